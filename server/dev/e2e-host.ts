@@ -1,0 +1,111 @@
+/** Serves the exported preview and gives each end-to-end test a real server and database of its own. */
+import { randomUUID } from 'node:crypto';
+import { cp, mkdir, rm } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import express from 'express';
+import type { Config } from '../src/config.js';
+import { migrateDatabase } from '../src/db/migrate.js';
+import { jobs } from '../src/jobs/registry.js';
+import { createLogger } from '../src/logger.js';
+import { startServer, type RunningServer } from '../src/server.js';
+import { DATA_DIRECTORY, loadDevelopmentConfig } from './config.js';
+import {
+  copyDatabase,
+  createEmptyDatabase,
+  dropDatabase,
+  hasDatabase,
+  replaceDatabaseName,
+} from './databases.js';
+import { runSeed, seedAgency, seedStaff } from './seed/seed.js';
+import { FakeClock } from './stand-ins/fake-clock.js';
+import { InMemoryMailer } from './stand-ins/in-memory-mailer.js';
+
+const HOST_PORT = Number(process.env.E2E_PORT);
+const PREVIEW_DIRECTORY = fileURLToPath(new URL('../../dev/dist', import.meta.url));
+const SEEDS = { agency: seedAgency, empty: seedStaff };
+
+interface Instance {
+  server: RunningServer;
+  clock: FakeClock;
+  mailer: InMemoryMailer;
+}
+
+const instances = new Map<string, Instance>();
+
+function createConfig(name: string): Config {
+  const fullName = `chhavi_e2e_${HOST_PORT}_${name}`;
+  return loadDevelopmentConfig({
+    DATABASE_URL: replaceDatabaseName(loadDevelopmentConfig().databaseUrl, fullName),
+    MEDIA_DIRECTORY: `${DATA_DIRECTORY}/${fullName}`,
+    CORS_ORIGINS: `http://localhost:${HOST_PORT}`,
+    AGENCY_PHONE: '+91 22 5550 0100',
+    PORT: '0',
+  });
+}
+
+async function deleteData(config: Config): Promise<void> {
+  await dropDatabase(config.databaseUrl);
+  await rm(config.mediaDirectory, { recursive: true, force: true });
+}
+
+async function createTemplates(): Promise<void> {
+  for (const [name, seed] of Object.entries(SEEDS)) {
+    const config = createConfig(name);
+    if (process.env.E2E_REUSE_SEED && (await hasDatabase(config.databaseUrl))) continue;
+    await deleteData(config);
+    await createEmptyDatabase(config.databaseUrl);
+    await mkdir(config.mediaDirectory, { recursive: true });
+    await migrateDatabase(config.databaseUrl);
+    await runSeed(config, seed);
+  }
+}
+
+async function startInstance(seedName: string): Promise<{ id: string; apiUrl: string }> {
+  const id = randomUUID().slice(0, 8);
+  const [config, template] = [createConfig(id), createConfig(seedName)];
+  await copyDatabase(config.databaseUrl, template.databaseUrl);
+  await cp(template.mediaDirectory, config.mediaDirectory, { recursive: true });
+  const [clock, mailer] = [new FakeClock(), new InMemoryMailer()];
+  const server = await startServer({ config, clock, mailer, logger: createLogger('error') });
+  // The port is known only once the server listens.
+  config.publicUrl = `http://localhost:${server.port}`;
+  instances.set(id, { server, clock, mailer });
+  return { id, apiUrl: config.publicUrl };
+}
+
+function getInstance(id: string): Instance {
+  const instance = instances.get(id);
+  if (!instance) throw new Error(`No server instance has id ${id}`);
+  return instance;
+}
+
+await createTemplates();
+
+const app = express().use(express.json());
+app.post('/instances', async ({ body }, response) => {
+  response.json(await startInstance(body.seed));
+});
+app.put('/instances/:id/clock', ({ params, body }, response) => {
+  getInstance(params.id).clock.setTime(body.time);
+  response.end();
+});
+app.get('/instances/:id/mails', ({ params }, response) => {
+  response.json(getInstance(params.id).mailer.sentMails);
+});
+app.post('/instances/:id/jobs/:name', async ({ params }, response) => {
+  const job = jobs.find(({ name }) => name === params.name);
+  await job?.run(getInstance(params.id).server.dependencies, undefined);
+  response.sendStatus(job ? 204 : 404);
+});
+app.delete('/instances/:id', async ({ params }, response) => {
+  const { server } = getInstance(params.id);
+  instances.delete(params.id);
+  await server.stop();
+  await deleteData(server.dependencies.config);
+  response.end();
+});
+app.use(express.static(PREVIEW_DIRECTORY));
+app.get('/*path', (_request, response) => {
+  response.sendFile('index.html', { root: PREVIEW_DIRECTORY });
+});
+app.listen(HOST_PORT, 'localhost');

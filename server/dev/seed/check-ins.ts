@@ -1,0 +1,5 @@
+import type { Dependencies } from '../../src/dependencies.js';
+
+export async function seedCheckIns(dependencies: Dependencies): Promise<void> {
+  void dependencies;
+}

@@ -1,0 +1,40 @@
+import { createHash } from 'node:crypto';
+import { getTableName } from 'drizzle-orm';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Database } from '../db/database.js';
+import { createRateLimitError } from './errors.js';
+import { rateLimits } from './table.js';
+
+export interface RateLimit {
+  name: string;
+  maxRequests: number;
+  windowSeconds: number;
+  /** The first sentence of the 429's `detail`. */
+  reason: string;
+}
+
+/** Counts one request against `key` and throws a 429 once the limit is exceeded. */
+export async function consumeRateLimit(
+  database: Database,
+  rateLimit: RateLimit,
+  key: string,
+): Promise<void> {
+  const limiter = new RateLimiterPostgres({
+    storeClient: database.$client,
+    storeType: 'pool',
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: rateLimit.name,
+    points: rateLimit.maxRequests,
+    duration: rateLimit.windowSeconds,
+  });
+  try {
+    // Keys are emails and IP addresses; only their hashes are stored.
+    await limiter.consume(createHash('sha256').update(key).digest('base64url'));
+  } catch (error) {
+    throw error instanceof RateLimiterRes
+      ? createRateLimitError(rateLimit.reason, error.msBeforeNext)
+      : error;
+  }
+}
