@@ -20,3 +20,5 @@ export const clients = pgTable(
     index('clients_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );
+
+export type ClientRow = typeof clients.$inferSelect;
