@@ -69,7 +69,7 @@ CREATE TABLE "check_ins" (
 	"received_at" timestamp (3) with time zone NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
-	"accuracy_m" real,
+	"accuracy_m" double precision,
 	"distance_m" integer,
 	"mocked" boolean DEFAULT false NOT NULL,
 	"flag" "check_in_flag" NOT NULL,
@@ -186,6 +186,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "bookings_call_time_id_index" ON "bookings" USING btree ("call_time","id");--> statement-breakpoint
 CREATE INDEX "bookings_model_id_call_time_index" ON "bookings" USING btree ("model_id","call_time");--> statement-breakpoint
 CREATE INDEX "bookings_client_id_call_time_index" ON "bookings" USING btree ("client_id","call_time");--> statement-breakpoint
+CREATE INDEX "check_ins_at_id_index" ON "check_ins" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "check_ins_review_status_at_id_index" ON "check_ins" USING btree ("review_status","at","id");--> statement-breakpoint
+CREATE INDEX "check_ins_model_id_at_index" ON "check_ins" USING btree ("model_id","at");--> statement-breakpoint
 CREATE INDEX "clients_search_text_id_index" ON "clients" USING btree ("search_text","id");--> statement-breakpoint
 CREATE INDEX "clients_search_index" ON "clients" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "enquiries_status_created_at_id_index" ON "enquiries" USING btree ("status","created_at","id");--> statement-breakpoint
