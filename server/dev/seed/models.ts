@@ -1,5 +1,76 @@
+import { join } from 'node:path';
+import { getOnlyRow } from '../../src/db/database.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import { ingestMedia, type MediaSource } from '../../src/modules/media/ingest.js';
+import { media, type MediaRow } from '../../src/modules/media/table.js';
+import { models } from '../../src/modules/models/table.js';
+import { normalizeSearchText } from '../../src/text/search.js';
+import { seedAccount } from './accounts.js';
+import { ARTWORK_DIRECTORY, readSeedPicture, readSeedPictures } from './pictures.js';
+import { SEED_MODELS, TALENT_MODEL_NAME, type SeedModel } from './roster.js';
+
+const HOUR_MS = 60 * 60 * 1000;
+const APPROVED_AGE_HOURS = 30 * 24;
+const VIDEO_INDEX = 2;
+
+interface PortfolioItem {
+  source: MediaSource;
+  status: MediaRow['status'];
+  ageHours: number;
+}
+
+async function loadPortfolio(seedModel: SeedModel): Promise<PortfolioItem[]> {
+  const { directoryName, hasVideo, additionalPhotos = [] } = seedModel;
+  const pictures = await readSeedPictures(directoryName);
+  const sources = pictures.map((image): MediaSource => ({ kind: 'photo', image }));
+  if (hasVideo) {
+    const path = join(ARTWORK_DIRECTORY, directoryName, 'showreel.mp4');
+    sources.splice(VIDEO_INDEX, 0, { kind: 'video', path, poster: pictures[0] });
+  }
+  const items = sources.map((source): PortfolioItem => ({
+    source,
+    status: 'approved',
+    ageHours: APPROVED_AGE_HOURS,
+  }));
+  for (const photo of additionalPhotos) {
+    const image = await readSeedPicture(photo.directoryName ?? directoryName, photo.index);
+    items.push({
+      source: { kind: 'photo', image },
+      status: photo.status,
+      ageHours: photo.ageHours,
+    });
+  }
+  return items;
+}
+
+async function seedModel(dependencies: Dependencies, definition: SeedModel): Promise<void> {
+  const { database, mediaStorage, clock } = dependencies;
+  const { profile } = definition;
+  const { id: modelId } = await database
+    .insert(models)
+    .values({
+      ...profile,
+      searchName: normalizeSearchText(profile.displayName),
+      published: true,
+      updatedAt: clock.now(),
+    })
+    .returning({ id: models.id })
+    .then(getOnlyRow);
+  if (profile.displayName === TALENT_MODEL_NAME) await seedAccount(dependencies, 'talent', modelId);
+
+  const items = await loadPortfolio(definition);
+  const rows = await Promise.all(
+    items.map(async ({ source, status, ageHours }, order) => ({
+      ...(await ingestMedia(mediaStorage, source)),
+      modelId,
+      order,
+      status,
+      createdAt: new Date(clock.now().getTime() - ageHours * HOUR_MS),
+    })),
+  );
+  await database.insert(media).values(rows);
+}
 
 export async function seedModels(dependencies: Dependencies): Promise<void> {
-  void dependencies;
+  for (const definition of SEED_MODELS) await seedModel(dependencies, definition);
 }
