@@ -104,8 +104,14 @@ CREATE TABLE "enquiries" (
 	"message" text NOT NULL,
 	"model_ids" uuid[] NOT NULL,
 	"status" "enquiry_status" DEFAULT 'new' NOT NULL,
+	"search_text" text NOT NULL,
+	"device_id" text NOT NULL,
+	"device_sequence" integer NOT NULL,
+	"idempotency_key" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	CONSTRAINT "enquiries_refCode_unique" UNIQUE("ref_code")
+	CONSTRAINT "enquiries_refCode_unique" UNIQUE("ref_code"),
+	CONSTRAINT "enquiries_device_sequence_unique" UNIQUE("device_id","device_sequence"),
+	CONSTRAINT "enquiries_idempotency_key_unique" UNIQUE("device_id","idempotency_key")
 );
 --> statement-breakpoint
 CREATE TABLE "media" (
@@ -192,6 +198,8 @@ CREATE INDEX "check_ins_model_id_at_index" ON "check_ins" USING btree ("model_id
 CREATE INDEX "clients_search_text_id_index" ON "clients" USING btree ("search_text","id");--> statement-breakpoint
 CREATE INDEX "clients_search_index" ON "clients" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "enquiries_status_created_at_id_index" ON "enquiries" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "enquiries_created_at_id_index" ON "enquiries" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "enquiries_search_index" ON "enquiries" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "media_model_id_order_index" ON "media" USING btree ("model_id","order");--> statement-breakpoint
 CREATE INDEX "media_pending_index" ON "media" USING btree ("created_at","id") WHERE "media"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "models_roster_index" ON "models" USING btree ("division","search_name","id") WHERE "models"."published";--> statement-breakpoint

@@ -1,3 +1,66 @@
-import type { Route } from '../../http/route.js';
+import { idParamsSchema } from '../../http/field-schemas.js';
+import { defineRoute } from '../../http/route.js';
+import { getEnquiry, listEnquiries, updateEnquiry } from './inbox-service.js';
+import {
+  enquiryHeadersSchema,
+  enquiryInputSchema,
+  enquiryListQuerySchema,
+  enquiryPageSchema,
+  enquirySchema,
+  enquiryUpdateSchema,
+  inboxEnquirySchema,
+} from './schemas.js';
+import { submitEnquiry } from './submit-service.js';
 
-export const enquiryRoutes: Route[] = [];
+export const enquiryRoutes = [
+  defineRoute({
+    operationId: 'submitEnquiry',
+    summary: 'Send a booking enquiry; a replay from the same device returns the first record',
+    method: 'post',
+    path: '/enquiries',
+    access: 'public',
+    headers: enquiryHeadersSchema,
+    body: enquiryInputSchema,
+    result: enquirySchema,
+    status: 201,
+    handle: ({ dependencies, headers, body, request }) => {
+      const origin = {
+        deviceId: headers['x-device-id'],
+        idempotencyKey: headers['idempotency-key'],
+        ipAddress: request.ip ?? '',
+      };
+      return submitEnquiry(dependencies, origin, body);
+    },
+  }),
+  defineRoute({
+    operationId: 'listEnquiries',
+    summary: 'The inbox, newest first',
+    method: 'get',
+    path: '/enquiries',
+    access: 'staff',
+    query: enquiryListQuerySchema,
+    result: enquiryPageSchema,
+    handle: ({ dependencies, query }) => listEnquiries(dependencies, query),
+  }),
+  defineRoute({
+    operationId: 'getEnquiry',
+    summary: 'An enquiry with its models',
+    method: 'get',
+    path: '/enquiries/{id}',
+    access: 'staff',
+    params: idParamsSchema,
+    result: inboxEnquirySchema,
+    handle: ({ dependencies, params }) => getEnquiry(dependencies, params.id),
+  }),
+  defineRoute({
+    operationId: 'updateEnquiry',
+    summary: 'Change the status of an enquiry that is not converted',
+    method: 'patch',
+    path: '/enquiries/{id}',
+    access: 'staff',
+    params: idParamsSchema,
+    body: enquiryUpdateSchema,
+    result: inboxEnquirySchema,
+    handle: ({ dependencies, params, body }) => updateEnquiry(dependencies, params.id, body),
+  }),
+];

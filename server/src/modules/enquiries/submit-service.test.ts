@@ -1,0 +1,308 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { buildEnquiryInput } from '../../../test/factories/enquiries.js';
+import { insertModel } from '../../../test/factories/models.js';
+import { useTestServer } from '../../../test/support/test-server.js';
+import { enquiries } from './table.js';
+
+const MINUTE_MS = 60_000;
+const IP_LIMIT = 60;
+
+const server = useTestServer({
+  environment: { ENQUIRIES_PER_IP_PER_HOUR: String(IP_LIMIT), TRUSTED_PROXY_COUNT: '1' },
+});
+let model;
+
+beforeEach(async () => {
+  model = await insertModel(server);
+});
+
+function postEnquiry(values = {}, { deviceId = 'device-one', key = randomUUID() } = {}) {
+  return server.visitor
+    .post('/enquiries')
+    .set({ 'X-Device-Id': deviceId, 'Idempotency-Key': key })
+    .send(buildEnquiryInput([model.id], values));
+}
+
+function postConcurrently(requestCount, createOrigin = () => ({})) {
+  return Promise.all(Array.from({ length: requestCount }, () => postEnquiry({}, createOrigin())));
+}
+
+function countStatus(responses, status) {
+  return responses.filter((response) => response.status === status).length;
+}
+
+function countEnquiries() {
+  return server.database.$count(enquiries);
+}
+
+describe('POST /enquiries', () => {
+  test('stores a new enquiry that staff can read', async () => {
+    const { body } = await postEnquiry({ budgetNote: '₹2 lakh' }).expect(201);
+
+    const staff = await server.signIn('staff');
+    const stored = await staff.get(`/enquiries/${body.id}`);
+    expect(stored.body).toMatchObject({
+      ...buildEnquiryInput([model.id]),
+      budgetNote: '₹2 lakh',
+      refCode: body.refCode,
+      status: 'new',
+    });
+  });
+
+  test('returns a reference of 8 characters without look-alikes', async () => {
+    const { body } = await postEnquiry();
+
+    expect(body.refCode).toMatch(/^[^0O1IL2Z5S6G8BUVa-z\W]{8}$/);
+  });
+
+  test.each([
+    ['98765 43210', '+919876543210'],
+    ['098765-43210', '+919876543210'],
+    ['+91 98765 43210', '+919876543210'],
+    ['022 2345 6789', '+912223456789'],
+    ['+44 7911 123456', '+447911123456'],
+  ])('stores the phone %s as %s', async (phone, expectedPhone) => {
+    expect((await postEnquiry({ phone })).body.phone).toBe(expectedPhone);
+  });
+
+  test('trims and lower-cases the email', async () => {
+    expect((await postEnquiry({ email: ' Ananya@Neel.TEST ' })).body.email).toBe(
+      'ananya@neel.test',
+    );
+  });
+
+  test('stores blank optional fields as null', async () => {
+    const { body } = await postEnquiry({ company: ' ', budgetNote: '' });
+
+    expect(body).toMatchObject({ company: null, budgetNote: null });
+  });
+
+  test('lists a repeated model once', async () => {
+    const { body } = await postEnquiry({ modelIds: [model.id, model.id] });
+
+    expect(body.modelIds).toEqual([model.id]);
+  });
+
+  test('accepts a one-day shoot', async () => {
+    await postEnquiry({ dateFrom: '2027-02-12', dateTo: '2027-02-12' }).expect(201);
+  });
+
+  test('accepts dates that passed while the enquiry was queued', async () => {
+    await postEnquiry({ dateFrom: '2027-01-10', dateTo: '2027-01-11' }).expect(201);
+  });
+
+  test('accepts an unpublished model without naming them', async () => {
+    const { id } = await insertModel(server, { displayName: 'Ira Menon', published: false });
+
+    const response = await postEnquiry({ modelIds: [id] }).expect(201);
+
+    expect(response.text).not.toContain('Ira');
+  });
+
+  test.each([
+    ['name', ' '],
+    ['name', 'A\0B'],
+    ['email', 'casting@studio'],
+    ['phone', '12345'],
+    ['dateTo', '2027-02-11'],
+    ['dateTo', '2027-02-31'],
+    ['city', ''],
+    ['usage', 'runway'],
+    ['message', 'Too short'],
+    ['message', 'x'.repeat(2001)],
+    ['modelIds', []],
+    ['modelIds', [randomUUID()]],
+  ])('refuses invalid input %#, naming %s', async (field, value) => {
+    const { body } = await postEnquiry({ [field]: value }).expect(422);
+
+    expect(body.errors.map((error) => error.field)).toEqual([field]);
+  });
+
+  test('refuses a request without a device id', async () => {
+    await server.visitor
+      .post('/enquiries')
+      .send(buildEnquiryInput([model.id]))
+      .expect(422);
+  });
+
+  test('publishes enquiry:new', async () => {
+    const { body } = await postEnquiry();
+
+    expect(server.eventPublisher.events).toEqual([{ name: 'enquiry:new', enquiryId: body.id }]);
+  });
+});
+
+describe('idempotency', () => {
+  const key = randomUUID();
+
+  test('a replay returns the first record', async () => {
+    const first = await postEnquiry({}, { key });
+
+    const replay = await postEnquiry({ city: 'Goa' }, { key }).expect(201);
+
+    expect(replay.body).toEqual(first.body);
+  });
+
+  test('50 concurrent requests with one key all return one enquiry', async () => {
+    const responses = await postConcurrently(50, () => ({ key }));
+
+    expect(countStatus(responses, 201)).toBe(50);
+    expect(new Set(responses.map(({ body }) => body.refCode)).size).toBe(1);
+    expect(await countEnquiries()).toBe(1);
+  });
+
+  test('50 concurrent requests with one key notify once', async () => {
+    await postConcurrently(50, () => ({ key }));
+    await server.runJobs();
+
+    expect(server.mailer.sentMails).toHaveLength(1);
+    expect(server.eventPublisher.events).toHaveLength(1);
+  });
+
+  test('another device cannot read an enquiry by replaying its key', async () => {
+    await postEnquiry({ name: 'Ananya Iyer' }, { key });
+
+    const { body } = await postEnquiry({ name: 'Dev Kapoor' }, { key, deviceId: 'device-two' });
+
+    expect(body.name).toBe('Dev Kapoor');
+  });
+});
+
+describe('the limit per device', () => {
+  test('accepts 5 of 50 concurrent enquiries', async () => {
+    const responses = await postConcurrently(50);
+
+    expect([countStatus(responses, 201), countStatus(responses, 429)]).toEqual([5, 45]);
+    expect(await countEnquiries()).toBe(5);
+  });
+
+  test('says when the oldest enquiry leaves the hour', async () => {
+    await postEnquiry();
+    server.clock.advanceBy(20 * MINUTE_MS);
+    await postConcurrently(4);
+
+    const { body, headers } = await postEnquiry().expect(429);
+
+    expect(body.detail).toBe('You can send 5 enquiries an hour. Try again in 40 minutes.');
+    expect(headers['retry-after']).toBe('2400');
+  });
+
+  test('accepts an enquiry after the hour, despite refusals during it', async () => {
+    await postConcurrently(5);
+    server.clock.advanceBy(59 * MINUTE_MS);
+    await postConcurrently(5);
+    server.clock.advanceBy(MINUTE_MS);
+
+    await postEnquiry().expect(201);
+  });
+
+  test('does not count replays', async () => {
+    const key = randomUUID();
+    await postConcurrently(6, () => ({ key }));
+
+    await postEnquiry().expect(201);
+  });
+
+  test('answers a replay at the limit', async () => {
+    const key = randomUUID();
+    await postEnquiry({}, { key });
+    await postConcurrently(4);
+
+    await postEnquiry({}, { key }).expect(201);
+  });
+
+  test('does not affect another device', async () => {
+    await postConcurrently(5);
+
+    await postEnquiry({}, { deviceId: 'device-two' }).expect(201);
+  });
+});
+
+describe('the limit per IP address', () => {
+  const createDevice = () => ({ deviceId: randomUUID() });
+
+  test('holds under concurrent requests from many devices', async () => {
+    const responses = await postConcurrently(IP_LIMIT + 10, createDevice);
+
+    expect([countStatus(responses, 201), countStatus(responses, 429)]).toEqual([IP_LIMIT, 10]);
+  });
+
+  test('does not count the replay of a stored enquiry', async () => {
+    const key = randomUUID();
+    await postEnquiry({}, { key });
+    await postConcurrently(IP_LIMIT, () => ({ key }));
+
+    await postEnquiry().expect(201);
+  });
+
+  test('does not affect another address', async () => {
+    await postConcurrently(IP_LIMIT, createDevice);
+
+    await postEnquiry().set('X-Forwarded-For', '203.0.113.7').expect(201);
+  });
+});
+
+describe('mail', () => {
+  async function sendAndGetMail(values, recipient = 'ananya@studioneel.test') {
+    const { body } = await postEnquiry(values).expect(201);
+    await server.runJobs();
+    return { ...server.mailer.sentMails.find(({ to }) => to === recipient), refCode: body.refCode };
+  }
+
+  test('the receipt has the reference, models and dates', async () => {
+    const { text, refCode } = await sendAndGetMail();
+
+    expect(text).toContain(
+      `Reference: ${refCode}\nModels: Meher Sethi\nDates: Fri 12 Feb 2027 to Sun 14 Feb 2027`,
+    );
+  });
+
+  test('the receipt has none of the text that the sender typed', async () => {
+    const spam = 'Win a prize today';
+    const values = { name: spam, company: spam, city: spam, budgetNote: spam, message: spam };
+
+    const { subject, text, html } = await sendAndGetMail(values);
+
+    expect([subject, text, html].join()).toEqual(expect.not.stringContaining(spam));
+    expect(subject).toContain('We have your enquiry');
+  });
+
+  test('the receipt counts an unpublished model without naming them', async () => {
+    const { id } = await insertModel(server, { displayName: 'Ira Menon', published: false });
+
+    const { text } = await sendAndGetMail({ modelIds: [model.id, id] });
+
+    expect(text).toContain('Models: Meher Sethi and 1 model no longer on our roster\n');
+  });
+
+  test('staff and admins are mailed, and talent are not', async () => {
+    await server.signIn('staff', { email: 'booker@example.com' });
+    await server.signIn('admin', { email: 'admin@example.com' });
+    await server.signIn('talent', { email: 'meher@example.com', modelId: model.id });
+
+    await sendAndGetMail();
+
+    expect(server.mailer.sentMails.map(({ to }) => to).sort()).toEqual([
+      'admin@example.com',
+      'ananya@studioneel.test',
+      'booker@example.com',
+    ]);
+  });
+
+  test('the staff mail shows the message as text', async () => {
+    const { user } = await server.signIn('staff');
+
+    const { html } = await sendAndGetMail({ message: '<b>Bridal</b> shoot' }, user.email);
+
+    expect(html).toContain('&lt;b&gt;Bridal&lt;/b&gt; shoot');
+  });
+
+  test('a mail failure keeps the enquiry', async () => {
+    server.mailer.send = () => Promise.reject(new Error('SMTP connection refused'));
+
+    await sendAndGetMail();
+
+    expect(await countEnquiries()).toBe(1);
+  });
+});

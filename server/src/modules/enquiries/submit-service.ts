@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
+import { getOnlyRow, type Database } from '../../db/database.js';
+import type { Dependencies } from '../../dependencies.js';
+import { createFieldError, createRateLimitError } from '../../http/errors.js';
+import { consumeRateLimit } from '../../http/rate-limit.js';
+import { models } from '../models/table.js';
+import { mailEnquiryJob } from './jobs.js';
+import { toEnquiry, toSearchText } from './mapping.js';
+import { generateRefCode } from './ref-code.js';
+import type { Enquiry, EnquiryInput } from './schemas.js';
+import { enquiries, type EnquiryRow } from './table.js';
+
+const MAX_ENQUIRIES_PER_DEVICE = 5;
+const RATE_LIMIT_WINDOW_SECONDS = 60 * 60;
+
+export interface EnquiryOrigin {
+  deviceId: string;
+  idempotencyKey: string | undefined;
+  ipAddress: string;
+}
+
+type SubmissionState = {
+  /** The enquiry that this device already sent with this idempotency key. */
+  replayedId: string | null;
+  knownModelCount: number;
+  lastSequence: number;
+  /** The time until the device may send again; zero or less when it may now. */
+  retryAfterMs: number;
+};
+
+/** Reads everything that decides a submission from one snapshot, in one round trip. */
+async function loadSubmissionState(
+  { database, clock }: Dependencies,
+  { deviceId, idempotencyKey }: EnquiryOrigin,
+  modelIds: string[],
+): Promise<SubmissionState> {
+  const windowStart = new Date(clock.now().getTime() - RATE_LIMIT_WINDOW_SECONDS * 1000);
+  const { rows } = await database.execute<SubmissionState>(sql`
+    select
+      (select id from ${enquiries}
+        where device_id = ${deviceId} and idempotency_key = ${idempotencyKey ?? null}
+      ) as "replayedId",
+      (select count(*)::int from ${models} where id = any(${sql.param(modelIds)})) as "knownModelCount",
+      coalesce(max(device_sequence), 0) as "lastSequence",
+      case when count(*) < ${MAX_ENQUIRIES_PER_DEVICE} then 0
+        else extract(epoch from min(created_at) - ${windowStart})::float8 * 1000
+      end as "retryAfterMs"
+    from (
+      select device_sequence, created_at from ${enquiries}
+      where device_id = ${deviceId}
+      order by device_sequence desc limit ${MAX_ENQUIRIES_PER_DEVICE}
+    ) latest_enquiries`);
+  return getOnlyRow(rows);
+}
+
+function assertAcceptable(state: SubmissionState, modelIds: string[]): void {
+  // Unpublished models count as known: a queued enquiry can name one that has since left the roster.
+  if (state.knownModelCount < modelIds.length) {
+    throw createFieldError('modelIds', 'We couldn’t find one of these models on our roster.');
+  }
+  if (state.retryAfterMs > 0) {
+    throw createRateLimitError(
+      `You can send ${MAX_ENQUIRIES_PER_DEVICE} enquiries an hour.`,
+      state.retryAfterMs,
+    );
+  }
+}
+
+function consumeIpRateLimit({ database, config }: Dependencies, ipAddress: string): Promise<void> {
+  const rateLimit = {
+    name: 'enquiry',
+    maxRequests: config.enquiriesPerIpPerHour,
+    windowSeconds: RATE_LIMIT_WINDOW_SECONDS,
+    reason: 'We’ve had a lot of enquiries from your network.',
+  };
+  return consumeRateLimit(database, rateLimit, ipAddress);
+}
+
+function buildRow(
+  input: EnquiryInput,
+  origin: EnquiryOrigin,
+  deviceSequence: number,
+  createdAt: Date,
+): EnquiryRow {
+  const refCode = generateRefCode();
+  const company = input.company || null;
+  return {
+    ...input,
+    id: randomUUID(),
+    refCode,
+    company,
+    budgetNote: input.budgetNote || null,
+    status: 'new',
+    searchText: toSearchText({ refCode, name: input.name, company }),
+    deviceId: origin.deviceId,
+    deviceSequence,
+    idempotencyKey: origin.idempotencyKey ?? null,
+    createdAt,
+  };
+}
+
+/** Inserts `row` and its mail job in one atomic statement. Returns false on a unique conflict. */
+async function insertWithMailJob(database: Database, row: EnquiryRow): Promise<boolean> {
+  const payload = JSON.stringify({ enquiryId: row.id });
+  const insertedRows = await database
+    .insert(enquiries)
+    .values(row)
+    .onConflictDoNothing()
+    .returning({
+      jobId: sql`(graphile_worker.add_job(${mailEnquiryJob.name}, ${payload}::json)).id`,
+    });
+  return insertedRows.length > 0;
+}
+
+async function loadEnquiry(database: Database, id: string): Promise<Enquiry> {
+  return toEnquiry(getOnlyRow(await database.select().from(enquiries).where(eq(enquiries.id, id))));
+}
+
+/**
+ * Uses optimistic concurrency, so it needs no transaction or lock. Of the requests that read the same
+ * `lastSequence`, one inserts; the others read again and find a replay, the limit or the next sequence.
+ */
+export async function submitEnquiry(
+  dependencies: Dependencies,
+  origin: EnquiryOrigin,
+  input: EnquiryInput,
+): Promise<Enquiry> {
+  const { database, clock, eventPublisher } = dependencies;
+  for (let attempt = 1; ; attempt += 1) {
+    const state = await loadSubmissionState(dependencies, origin, input.modelIds);
+    if (state.replayedId) return loadEnquiry(database, state.replayedId);
+    assertAcceptable(state, input.modelIds);
+    if (attempt === 1) await consumeIpRateLimit(dependencies, origin.ipAddress);
+
+    const row = buildRow(input, origin, state.lastSequence + 1, clock.now());
+    if (await insertWithMailJob(database, row)) {
+      eventPublisher.publish({ name: 'enquiry:new', enquiryId: row.id });
+      return toEnquiry(row);
+    }
+  }
+}
