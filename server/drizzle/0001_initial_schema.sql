@@ -1,4 +1,5 @@
 CREATE TYPE "public"."article_category" AS ENUM('news', 'editorial', 'feature');--> statement-breakpoint
+CREATE TYPE "public"."audition_response" AS ENUM('pending', 'attending', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."booking_status" AS ENUM('option', 'confirmed', 'completed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."check_in_flag" AS ENUM('ok', 'far', 'no_location');--> statement-breakpoint
 CREATE TYPE "public"."check_in_review_status" AS ENUM('pending', 'accepted', 'disputed');--> statement-breakpoint
@@ -26,6 +27,26 @@ CREATE TABLE "articles" (
 	"cover_image_id" uuid,
 	"published" boolean DEFAULT false NOT NULL,
 	"published_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "assignments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"audition_id" uuid NOT NULL,
+	"model_id" uuid NOT NULL,
+	"response" "audition_response" DEFAULT 'pending' NOT NULL,
+	CONSTRAINT "assignments_audition_model_unique" UNIQUE("audition_id","model_id")
+);
+--> statement-breakpoint
+CREATE TABLE "auditions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"brief" text DEFAULT '' NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"place" text NOT NULL,
+	"bring" text DEFAULT '' NOT NULL,
+	"created_by" uuid,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -179,6 +200,9 @@ CREATE TABLE "socket_io_attachments" (
 );
 --> statement-breakpoint
 ALTER TABLE "article_images" ADD CONSTRAINT "article_images_article_id_articles_id_fk" FOREIGN KEY ("article_id") REFERENCES "public"."articles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_audition_id_auditions_id_fk" FOREIGN KEY ("audition_id") REFERENCES "public"."auditions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auditions" ADD CONSTRAINT "auditions_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -188,6 +212,8 @@ ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_model_id_models_id_fk" FOREIGN
 ALTER TABLE "media" ADD CONSTRAINT "media_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "assignments_model_id_index" ON "assignments" USING btree ("model_id");--> statement-breakpoint
+CREATE INDEX "auditions_starts_at_id_index" ON "auditions" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bookings_call_time_id_index" ON "bookings" USING btree ("call_time","id");--> statement-breakpoint
 CREATE INDEX "bookings_model_id_call_time_index" ON "bookings" USING btree ("model_id","call_time");--> statement-breakpoint

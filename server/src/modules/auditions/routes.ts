@@ -1,3 +1,119 @@
-import type { Route } from '../../http/route.js';
+import { idParamsSchema } from '../../http/field-schemas.js';
+import { defineRoute } from '../../http/route.js';
+import {
+  createAssignment,
+  deleteAssignment,
+  listAssignments,
+  updateAssignment,
+} from './assignment-service.js';
+import { createAudition, deleteAudition, updateAudition } from './edit-service.js';
+import {
+  assignmentChangesSchema,
+  assignmentInputSchema,
+  assignmentListQuerySchema,
+  assignmentPageSchema,
+  assignmentSchema,
+  auditionChangesSchema,
+  auditionInputSchema,
+  auditionListQuerySchema,
+  auditionPageSchema,
+  auditionSchema,
+} from './schemas.js';
+import { getAudition, listAuditions } from './service.js';
 
-export const auditionRoutes: Route[] = [];
+export const auditionRoutes = [
+  defineRoute({
+    operationId: 'listAuditions',
+    summary: 'Auditions; talent get those they are assigned to',
+    method: 'get',
+    path: '/auditions',
+    access: 'user',
+    query: auditionListQuerySchema,
+    result: auditionPageSchema,
+    handle: ({ caller, dependencies, query }) => listAuditions(caller, dependencies, query),
+  }),
+  defineRoute({
+    operationId: 'getAudition',
+    summary: 'An audition with its assignments',
+    method: 'get',
+    path: '/auditions/{id}',
+    access: 'user',
+    params: idParamsSchema,
+    result: auditionSchema,
+    handle: ({ caller, dependencies, params }) => getAudition(caller, dependencies, params.id),
+  }),
+  defineRoute({
+    operationId: 'createAudition',
+    summary: 'Create an audition and assign models to it',
+    method: 'post',
+    path: '/auditions',
+    access: 'staff',
+    body: auditionInputSchema,
+    result: auditionSchema,
+    status: 201,
+    handle: ({ caller, dependencies, body }) => createAudition(caller, dependencies, body),
+  }),
+  defineRoute({
+    operationId: 'updateAudition',
+    summary: 'Change an audition; a new time resets the responses',
+    method: 'patch',
+    path: '/auditions/{id}',
+    access: 'staff',
+    params: idParamsSchema,
+    body: auditionChangesSchema,
+    result: auditionSchema,
+    handle: ({ caller, dependencies, params, body }) =>
+      updateAudition(caller, dependencies, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteAudition',
+    summary: 'Delete an audition and its assignments',
+    method: 'delete',
+    path: '/auditions/{id}',
+    access: 'staff',
+    params: idParamsSchema,
+    handle: ({ dependencies, params }) => deleteAudition(dependencies, params.id),
+  }),
+  defineRoute({
+    operationId: 'listAssignments',
+    summary: 'Audition assignments; talent get their own',
+    method: 'get',
+    path: '/assignments',
+    access: 'user',
+    query: assignmentListQuerySchema,
+    result: assignmentPageSchema,
+    handle: ({ caller, dependencies, query }) => listAssignments(caller, dependencies, query),
+  }),
+  defineRoute({
+    operationId: 'createAssignment',
+    summary: 'Assign a model to an audition',
+    method: 'post',
+    path: '/assignments',
+    access: 'staff',
+    body: assignmentInputSchema,
+    result: assignmentSchema,
+    status: 201,
+    handle: ({ dependencies, body }) => createAssignment(dependencies, body),
+  }),
+  defineRoute({
+    operationId: 'updateAssignment',
+    summary: 'Answer an audition',
+    method: 'patch',
+    path: '/assignments/{id}',
+    access: 'user',
+    params: idParamsSchema,
+    body: assignmentChangesSchema,
+    result: assignmentSchema,
+    handle: ({ caller, dependencies, params, body }) =>
+      updateAssignment(caller, dependencies, params.id, body.response),
+  }),
+  defineRoute({
+    operationId: 'deleteAssignment',
+    summary: 'Remove a model from an audition',
+    method: 'delete',
+    path: '/assignments/{id}',
+    access: 'staff',
+    params: idParamsSchema,
+    handle: ({ caller, dependencies, params }) => deleteAssignment(caller, dependencies, params.id),
+  }),
+];

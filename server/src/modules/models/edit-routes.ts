@@ -1,3 +1,31 @@
-import type { Route } from '../../http/route.js';
+import { idParamsSchema } from '../../http/field-schemas.js';
+import { defineRoute } from '../../http/route.js';
+import { modelChangesSchema, modelInputSchema } from './edit-schemas.js';
+import { createModel, updateModel } from './edit-service.js';
+import { modelSchema } from './schemas.js';
 
-export const modelEditRoutes: Route[] = [];
+export const modelEditRoutes = [
+  defineRoute({
+    operationId: 'createModel',
+    summary: 'Add a model to the roster',
+    method: 'post',
+    path: '/models',
+    access: 'staff',
+    body: modelInputSchema,
+    result: modelSchema,
+    status: 201,
+    handle: ({ caller, dependencies, body }) => createModel(caller, dependencies, body),
+  }),
+  defineRoute({
+    operationId: 'updateModel',
+    summary: 'Change a model; talent cannot change their name, division or published flag',
+    method: 'patch',
+    path: '/models/{id}',
+    access: 'user',
+    params: idParamsSchema,
+    body: modelChangesSchema,
+    result: modelSchema,
+    handle: ({ caller, dependencies, params, body }) =>
+      updateModel(caller, dependencies, params.id, body),
+  }),
+];
