@@ -65,6 +65,7 @@ CREATE TABLE "bookings" (
 	"client_id" uuid NOT NULL,
 	"enquiry_id" uuid,
 	"title" text NOT NULL,
+	"call_date" date NOT NULL,
 	"call_time" timestamp (3) with time zone NOT NULL,
 	"wrap_time" timestamp (3) with time zone NOT NULL,
 	"time_zone" text NOT NULL,
@@ -78,6 +79,7 @@ CREATE TABLE "bookings" (
 	"wardrobe" text DEFAULT '' NOT NULL,
 	"notes" text DEFAULT '' NOT NULL,
 	"status" "booking_status" NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "bookings_wrap_after_call" CHECK ("bookings"."wrap_time" > "bookings"."call_time")
 );
@@ -215,9 +217,12 @@ ALTER TABLE "users" ADD CONSTRAINT "users_model_id_models_id_fk" FOREIGN KEY ("m
 CREATE INDEX "assignments_model_id_index" ON "assignments" USING btree ("model_id");--> statement-breakpoint
 CREATE INDEX "auditions_starts_at_id_index" ON "auditions" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "bookings_call_time_id_index" ON "bookings" USING btree ("call_time","id");--> statement-breakpoint
-CREATE INDEX "bookings_model_id_call_time_index" ON "bookings" USING btree ("model_id","call_time");--> statement-breakpoint
-CREATE INDEX "bookings_client_id_call_time_index" ON "bookings" USING btree ("client_id","call_time");--> statement-breakpoint
+CREATE INDEX "bookings_call_date_call_time_id_index" ON "bookings" USING btree ("call_date","call_time","id");--> statement-breakpoint
+CREATE INDEX "bookings_status_call_date_call_time_id_index" ON "bookings" USING btree ("status","call_date","call_time","id");--> statement-breakpoint
+CREATE INDEX "bookings_model_id_call_date_call_time_id_index" ON "bookings" USING btree ("model_id","call_date","call_time","id");--> statement-breakpoint
+CREATE INDEX "bookings_client_id_call_date_call_time_id_index" ON "bookings" USING btree ("client_id","call_date","call_time","id");--> statement-breakpoint
+CREATE INDEX "bookings_enquiry_id_index" ON "bookings" USING btree ("enquiry_id");--> statement-breakpoint
+CREATE INDEX "bookings_confirmed_wrap_index" ON "bookings" USING btree ("wrap_time") WHERE "bookings"."status" = 'confirmed';--> statement-breakpoint
 CREATE INDEX "check_ins_at_id_index" ON "check_ins" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "check_ins_review_status_at_id_index" ON "check_ins" USING btree ("review_status","at","id");--> statement-breakpoint
 CREATE INDEX "check_ins_model_id_at_index" ON "check_ins" USING btree ("model_id","at");--> statement-breakpoint

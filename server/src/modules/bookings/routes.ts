@@ -1,3 +1,97 @@
-import type { Route } from '../../http/route.js';
+import { idParamsSchema } from '../../http/field-schemas.js';
+import { defineRoute } from '../../http/route.js';
+import {
+  getBooking,
+  listBookingDays,
+  listBookingLocations,
+  listBookings,
+  searchOverlaps,
+} from './read-service.js';
+import {
+  bookingChangesSchema,
+  bookingDayListSchema,
+  bookingDayQuerySchema,
+  bookingListQuerySchema,
+  bookingListSchema,
+  bookingLocationListSchema,
+  bookingPageSchema,
+  bookingSchema,
+  newBookingSchema,
+  overlapSearchSchema,
+} from './schemas.js';
+import { createBooking, updateBooking } from './write-service.js';
 
-export const bookingRoutes: Route[] = [];
+export const bookingRoutes = [
+  defineRoute({
+    operationId: 'listBookings',
+    summary: 'Bookings by day and call time; talent get their own, without rates',
+    method: 'get',
+    path: '/bookings',
+    access: 'user',
+    query: bookingListQuerySchema,
+    result: bookingPageSchema,
+    handle: ({ caller, dependencies, query }) => listBookings(caller, dependencies, query),
+  }),
+  defineRoute({
+    operationId: 'getBooking',
+    summary: 'One booking; talent get their own, without its rate',
+    method: 'get',
+    path: '/bookings/{id}',
+    access: 'user',
+    params: idParamsSchema,
+    result: bookingSchema,
+    handle: ({ caller, dependencies, params }) => getBooking(caller, dependencies, params.id),
+  }),
+  defineRoute({
+    operationId: 'createBooking',
+    summary: 'Creates an option (the default) or a confirmed booking',
+    method: 'post',
+    path: '/bookings',
+    access: 'staff',
+    body: newBookingSchema,
+    result: bookingSchema,
+    status: 201,
+    handle: ({ caller, dependencies, body }) => createBooking(caller, dependencies, body),
+  }),
+  defineRoute({
+    operationId: 'updateBooking',
+    summary: 'Changes fields or the status of a booking',
+    method: 'patch',
+    path: '/bookings/{id}',
+    access: 'staff',
+    params: idParamsSchema,
+    body: bookingChangesSchema,
+    result: bookingSchema,
+    handle: ({ caller, dependencies, params, body }) =>
+      updateBooking(caller, dependencies, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'searchBookingOverlaps',
+    summary: 'The confirmed bookings that planned days would overlap; changes nothing',
+    method: 'post',
+    path: '/bookings/overlap-search',
+    access: 'staff',
+    body: overlapSearchSchema,
+    result: bookingListSchema,
+    handle: ({ caller, dependencies, body }) => searchOverlaps(caller, dependencies, body),
+  }),
+  defineRoute({
+    operationId: 'listBookingDays',
+    summary: 'The number of bookings on each day that has any',
+    method: 'get',
+    path: '/booking-days',
+    access: 'staff',
+    query: bookingDayQuerySchema,
+    result: bookingDayListSchema,
+    handle: ({ dependencies, query }) => listBookingDays(dependencies, query),
+  }),
+  defineRoute({
+    operationId: 'listBookingLocations',
+    summary: 'Locations used before, latest first',
+    method: 'get',
+    path: '/booking-locations',
+    access: 'staff',
+    result: bookingLocationListSchema,
+    handle: ({ dependencies }) => listBookingLocations(dependencies),
+  }),
+];

@@ -1,0 +1,37 @@
+import { bookings } from '../../src/modules/bookings/table.js';
+import { getLocalDate } from '../../src/time/time-zones.js';
+import { insertClient } from './clients.js';
+import { insertModel } from './models.js';
+
+export const SHOOT_DETAILS = {
+  title: 'Festive campaign',
+  locationName: 'Haveli courtyard',
+  address: 'Amer Road, Jaipur 302002',
+  lat: 26.9124,
+  lng: 75.7873,
+};
+
+/**
+ * Inserts a confirmed booking on 12 February 2027, 6:30 am to 5:00 pm in India. `callTime` and
+ * `wrapTime` are instants (a `Date` or an ISO string). A missing model or client is created.
+ */
+export async function insertBooking(server, values = {}) {
+  const timeZone = values.timeZone ?? 'Asia/Kolkata';
+  const callTime = new Date(values.callTime ?? '2027-02-12T06:30+05:30');
+  const defaultDurationMs = 10.5 * 60 * 60 * 1000;
+  const [booking] = await server.database
+    .insert(bookings)
+    .values({
+      ...SHOOT_DETAILS,
+      status: 'confirmed',
+      ...values,
+      modelId: values.modelId ?? (await insertModel(server)).id,
+      clientId: values.clientId ?? (await insertClient(server)).id,
+      timeZone,
+      callDate: getLocalDate(callTime, timeZone),
+      callTime,
+      wrapTime: new Date(values.wrapTime ?? callTime.getTime() + defaultDurationMs),
+    })
+    .returning();
+  return booking;
+}
