@@ -5,6 +5,7 @@ import { isStaff, type Caller } from '../../http/caller.js';
 import { createTextSchema, idSchema } from '../../http/field-schemas.js';
 import { decodeCursor, toPage } from '../../http/pagination.js';
 import { toContainsPattern } from '../../text/search.js';
+import { buildCastingCondition } from './filter-service.js';
 import type { ModelListQuery, ModelPage } from './schemas.js';
 import { selectModelSummaries, toModelSummary } from './summaries.js';
 import { models } from './table.js';
@@ -22,6 +23,7 @@ function buildFilterCondition(query: ModelListQuery): SQL | undefined {
     query.search ? like(models.searchName, toContainsPattern(query.search)) : undefined,
     query.ids ? inArray(models.id, query.ids) : undefined,
     query.published === undefined ? undefined : eq(models.published, query.published),
+    buildCastingCondition(query),
   );
 }
 

@@ -1,7 +1,13 @@
 import { idParamsSchema } from '../../http/field-schemas.js';
 import { defineRoute } from '../../http/route.js';
+import { getFilterOptions } from './filter-service.js';
 import { listModels } from './list-service.js';
-import { modelListQuerySchema, modelPageSchema, modelSchema } from './schemas.js';
+import {
+  filterOptionsSchema,
+  modelListQuerySchema,
+  modelPageSchema,
+  modelSchema,
+} from './schemas.js';
 import { getModel } from './service.js';
 
 export const modelRoutes = [
@@ -14,6 +20,16 @@ export const modelRoutes = [
     query: modelListQuerySchema,
     result: modelPageSchema,
     handle: ({ caller, dependencies, query }) => listModels(caller, dependencies, query),
+  }),
+  // Precedes /models/{id}, which would also match this path.
+  defineRoute({
+    operationId: 'getFilterOptions',
+    summary: 'The measurement bounds, cities, hair and eye colours on the published roster',
+    method: 'get',
+    path: '/models/filter-options',
+    access: 'public',
+    result: filterOptionsSchema,
+    handle: ({ dependencies }) => getFilterOptions(dependencies),
   }),
   defineRoute({
     operationId: 'getModel',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   booleanQuerySchema,
   createArrayQuerySchema,
+  createLineSchema,
   idSchema,
   instantSchema,
   searchSchema,
@@ -43,15 +44,59 @@ export const modelSchema = modelSummarySchema
   })
   .meta({ id: 'Model' });
 
+export const MAX_MODEL_IDS = 100;
+const MAX_FILTER_VALUES = 50;
+
+const centimetreBoundSchema = z.coerce.number().int().min(0).max(300).optional();
+const shoeBoundSchema = z.coerce.number().min(0).max(100).multipleOf(0.5).optional();
+const filterValuesSchema = createArrayQuerySchema(createLineSchema(100), MAX_FILTER_VALUES)
+  .optional()
+  .meta({
+    description: 'Repeat to match any of several values. Case and outer spaces are ignored.',
+  });
+
 export const modelListQuerySchema = pageQuerySchema.extend({
   division: divisionSchema.optional(),
   search: searchSchema.optional(),
-  ids: createArrayQuerySchema(idSchema, 100).optional(),
+  ids: createArrayQuerySchema(idSchema, MAX_MODEL_IDS).optional(),
   published: booleanQuerySchema.optional(),
+  minHeightCm: centimetreBoundSchema,
+  maxHeightCm: centimetreBoundSchema,
+  minBustCm: centimetreBoundSchema,
+  maxBustCm: centimetreBoundSchema,
+  minWaistCm: centimetreBoundSchema,
+  maxWaistCm: centimetreBoundSchema,
+  minHipsCm: centimetreBoundSchema,
+  maxHipsCm: centimetreBoundSchema,
+  minShoeEu: shoeBoundSchema,
+  maxShoeEu: shoeBoundSchema,
+  city: filterValuesSchema,
+  hair: filterValuesSchema,
+  eyes: filterValuesSchema,
 });
 
 export const modelPageSchema = createPageSchema(modelSummarySchema).extend({ totalCount: z.int() });
 
+const boundsSchema = z.object({ min: z.number(), max: z.number() }).meta({ id: 'Bounds' });
+
+export const filterOptionsSchema = z
+  .object({
+    heightCm: boundsSchema.nullable(),
+    bustCm: boundsSchema.nullable(),
+    waistCm: boundsSchema.nullable(),
+    hipsCm: boundsSchema.nullable(),
+    shoeEu: boundsSchema.nullable(),
+    city: z.array(z.string()),
+    hair: z.array(z.string()),
+    eyes: z.array(z.string()),
+  })
+  .meta({
+    id: 'FilterOptions',
+    description: 'Bounds are null when no model has the measurement. Values are most common first.',
+  });
+
+export type Bounds = z.infer<typeof boundsSchema>;
+export type FilterOptions = z.infer<typeof filterOptionsSchema>;
 export type ModelSummary = z.infer<typeof modelSummarySchema>;
 export type Model = z.infer<typeof modelSchema>;
 export type ModelListQuery = z.infer<typeof modelListQuerySchema>;

@@ -1,0 +1,14 @@
+import type { Response } from 'express';
+import { html } from '../text/html.js';
+import { sendPage } from './page.js';
+
+/** Sends a refusal or failure to a browser, which would show problem details as raw JSON. */
+export function sendErrorPage(response: Response, status: number, detail: string): void {
+  const title = status === 404 ? 'This link isn’t available' : 'We couldn’t open this';
+  sendPage(response.status(status), {
+    title,
+    body: html`<h1>${title}</h1>
+      <p>${detail}</p>
+      ${status === 404 && html`<p>It may have been removed. Ask the sender for a new link.</p>`}`,
+  });
+}
