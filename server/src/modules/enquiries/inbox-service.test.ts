@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { insertBooking } from '../../../test/factories/bookings.js';
 import { insertEnquiry } from '../../../test/factories/enquiries.js';
 import { insertModel } from '../../../test/factories/models.js';
 import { useTestServer } from '../../../test/support/test-server.js';
@@ -92,6 +93,41 @@ describe('GET /enquiries/{id}', () => {
 
   test('returns 404 for an unknown id', async () => {
     await staff.get(`/enquiries/${randomUUID()}`).expect(404);
+  });
+});
+
+describe('the bookings of an enquiry for 12 to 14 February', () => {
+  async function getDetail({ id }) {
+    return (await staff.get(`/enquiries/${id}`).expect(200)).body;
+  }
+
+  test.each([
+    ['on the first day', { callTime: '2027-02-12T00:00+05:30' }],
+    ['on the last day', { callTime: '2027-02-14T23:00+05:30' }],
+    ['that is an option', { status: 'option' }],
+    ['that runs overnight into the first day', { callTime: '2027-02-11T20:00+05:30' }],
+  ])('include a booking %s', async (_description, values) => {
+    const { id } = await insertBooking(server, { modelId: model.id, ...values });
+
+    expect((await getDetail(await addEnquiry())).otherBookings).toMatchObject([{ id }]);
+  });
+
+  test.each([
+    ['that wraps at midnight', { callTime: '2027-02-11T13:30+05:30' }],
+    ['on the day after', { callTime: '2027-02-15T00:00+05:30' }],
+    ['that is cancelled', { status: 'cancelled' }],
+    ['of another model', { modelId: undefined }],
+  ])('exclude a booking %s', async (_description, values) => {
+    await insertBooking(server, { modelId: model.id, ...values });
+
+    expect((await getDetail(await addEnquiry())).otherBookings).toEqual([]);
+  });
+
+  test('list the converted bookings apart from the others', async () => {
+    const enquiry = await addEnquiry({ status: 'converted' });
+    const { id } = await insertBooking(server, { modelId: model.id, enquiryId: enquiry.id });
+
+    expect(await getDetail(enquiry)).toMatchObject({ bookings: [{ id }], otherBookings: [] });
   });
 });
 

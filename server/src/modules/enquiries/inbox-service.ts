@@ -1,14 +1,20 @@
-import { and, desc, eq, like, ne, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, like, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.js';
+import type { Caller } from '../../http/caller.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { idSchema } from '../../http/field-schemas.js';
 import { decodeCursor, instantKeySchema, toPage, type Page } from '../../http/pagination.js';
 import { toContainsPattern } from '../../text/search.js';
+import { loadBookings } from '../bookings/load-bookings.js';
+import type { Booking } from '../bookings/schemas.js';
+import { bookings } from '../bookings/table.js';
 import { loadModelSummaries } from '../models/summaries.js';
 import { toEnquiry } from './mapping.js';
-import type { EnquiryListQuery, EnquiryUpdate, InboxEnquiry } from './schemas.js';
-import { enquiries } from './table.js';
+import type { EnquiryDetail, EnquiryListQuery, EnquiryUpdate, InboxEnquiry } from './schemas.js';
+import { enquiries, type EnquiryRow } from './table.js';
+
+const MAX_BOOKING_COUNT = 2000;
 
 const sortKeySchema = z.tuple([instantKeySchema, idSchema]);
 
@@ -46,25 +52,64 @@ export async function listEnquiries(
   );
 }
 
-export async function getEnquiry(dependencies: Dependencies, id: string): Promise<InboxEnquiry> {
+async function loadOtherBookings(
+  caller: Caller,
+  dependencies: Dependencies,
+  { id, modelIds, dateFrom, dateTo }: EnquiryRow,
+): Promise<Booking[]> {
+  const condition = and(
+    inArray(bookings.modelId, modelIds),
+    // A night shoot called the day before can run into `dateFrom`.
+    between(bookings.callDate, sql`${dateFrom}::date - 1`, dateTo),
+    ne(bookings.status, 'cancelled'),
+    sql`${bookings.enquiryId} is distinct from ${id}`,
+  );
+  const candidates = await loadBookings(caller, dependencies, {
+    condition,
+    limit: MAX_BOOKING_COUNT,
+  });
+  const localStartTime = `${dateFrom}T00:00`;
+  return candidates.filter(
+    ({ wrapTime }) => wrapTime.slice(0, localStartTime.length) > localStartTime,
+  );
+}
+
+export async function getEnquiry(
+  caller: Caller,
+  dependencies: Dependencies,
+  id: string,
+): Promise<EnquiryDetail> {
   const [row] = await dependencies.database.select().from(enquiries).where(eq(enquiries.id, id));
   if (!row) throw createNotFoundError('enquiry');
-  const getModel = await loadModelSummaries(dependencies, row.modelIds);
-  return { ...toEnquiry(row), models: row.modelIds.map(getModel) };
+  const [getModel, ownBookings, otherBookings] = await Promise.all([
+    loadModelSummaries(dependencies, row.modelIds),
+    loadBookings(caller, dependencies, {
+      condition: eq(bookings.enquiryId, id),
+      limit: MAX_BOOKING_COUNT,
+    }),
+    loadOtherBookings(caller, dependencies, row),
+  ]);
+  return {
+    ...toEnquiry(row),
+    models: row.modelIds.map(getModel),
+    bookings: ownBookings,
+    otherBookings,
+  };
 }
 
 /** `converted` is final: leaving it would allow a second conversion. */
 export async function updateEnquiry(
+  caller: Caller,
   dependencies: Dependencies,
   id: string,
   { status }: EnquiryUpdate,
-): Promise<InboxEnquiry> {
-  if (!status) return getEnquiry(dependencies, id);
+): Promise<EnquiryDetail> {
+  if (!status) return getEnquiry(caller, dependencies, id);
   const { rowCount } = await dependencies.database
     .update(enquiries)
     .set({ status })
     .where(and(eq(enquiries.id, id), ne(enquiries.status, 'converted')));
-  const enquiry = await getEnquiry(dependencies, id);
+  const enquiry = await getEnquiry(caller, dependencies, id);
   if (rowCount === 0)
     throw new ApiError(409, 'This enquiry has already been converted to a booking.');
   return enquiry;

@@ -2,13 +2,13 @@ import { idParamsSchema } from '../../http/field-schemas.js';
 import { defineRoute } from '../../http/route.js';
 import { getEnquiry, listEnquiries, updateEnquiry } from './inbox-service.js';
 import {
+  enquiryDetailSchema,
   enquiryHeadersSchema,
   enquiryInputSchema,
   enquiryListQuerySchema,
   enquiryPageSchema,
   enquirySchema,
   enquiryUpdateSchema,
-  inboxEnquirySchema,
 } from './schemas.js';
 import { submitEnquiry } from './submit-service.js';
 
@@ -44,13 +44,13 @@ export const enquiryRoutes = [
   }),
   defineRoute({
     operationId: 'getEnquiry',
-    summary: 'An enquiry with its models',
+    summary: 'An enquiry with its models, its bookings and the models’ other bookings on its dates',
     method: 'get',
     path: '/enquiries/{id}',
     access: 'staff',
     params: idParamsSchema,
-    result: inboxEnquirySchema,
-    handle: ({ dependencies, params }) => getEnquiry(dependencies, params.id),
+    result: enquiryDetailSchema,
+    handle: ({ caller, dependencies, params }) => getEnquiry(caller, dependencies, params.id),
   }),
   defineRoute({
     operationId: 'updateEnquiry',
@@ -60,7 +60,8 @@ export const enquiryRoutes = [
     access: 'staff',
     params: idParamsSchema,
     body: enquiryUpdateSchema,
-    result: inboxEnquirySchema,
-    handle: ({ dependencies, params, body }) => updateEnquiry(dependencies, params.id, body),
+    result: enquiryDetailSchema,
+    handle: ({ caller, dependencies, params, body }) =>
+      updateEnquiry(caller, dependencies, params.id, body),
   }),
 ];

@@ -11,6 +11,7 @@ import {
 } from '../../http/field-schemas.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { dateSchema } from '../../time/time-zones.js';
+import { bookingSchema } from '../bookings/schemas.js';
 import { modelSummarySchema } from '../models/schemas.js';
 
 export const ENQUIRY_USAGES = [
@@ -85,6 +86,15 @@ export const inboxEnquirySchema = enquirySchema
   .extend({ models: z.array(modelSummarySchema) })
   .meta({ id: 'InboxEnquiry' });
 
+export const enquiryDetailSchema = inboxEnquirySchema
+  .extend({
+    bookings: z.array(bookingSchema).meta({ description: 'Created by converting this enquiry.' }),
+    otherBookings: z
+      .array(bookingSchema)
+      .meta({ description: 'What else the models have on the shoot dates, unless cancelled.' }),
+  })
+  .meta({ id: 'EnquiryDetail' });
+
 export const enquiryListQuerySchema = pageQuerySchema.extend({
   status: statusSchema.optional(),
   search: searchSchema.optional(),
@@ -100,5 +110,6 @@ export const enquiryUpdateSchema = z
 export type EnquiryInput = z.infer<typeof enquiryInputSchema>;
 export type Enquiry = z.infer<typeof enquirySchema>;
 export type InboxEnquiry = z.infer<typeof inboxEnquirySchema>;
+export type EnquiryDetail = z.infer<typeof enquiryDetailSchema>;
 export type EnquiryListQuery = z.infer<typeof enquiryListQuerySchema>;
 export type EnquiryUpdate = z.infer<typeof enquiryUpdateSchema>;
