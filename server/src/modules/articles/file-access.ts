@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { articleImages, articles } from './table.js';
 
@@ -7,6 +7,6 @@ export async function isArticleImagePublic(database: Database, imageId: string):
     .select({ id: articleImages.id })
     .from(articleImages)
     .innerJoin(articles, eq(articles.id, articleImages.articleId))
-    .where(and(eq(articleImages.id, imageId), eq(articles.published, true)));
+    .where(and(eq(articleImages.id, imageId), isNull(articleImages.unusedSince), eq(articles.published, true)));
   return rows.length > 0;
 }
