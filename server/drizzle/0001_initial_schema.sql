@@ -16,6 +16,8 @@ CREATE TABLE "article_images" (
 	"height" integer NOT NULL,
 	"variant_widths" integer[] NOT NULL,
 	"thumb_hash" text NOT NULL,
+	"focal_x" real NOT NULL,
+	"unused_since" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -27,6 +29,7 @@ CREATE TABLE "articles" (
 	"cover_image_id" uuid,
 	"published" boolean DEFAULT false NOT NULL,
 	"published_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -214,6 +217,9 @@ ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_model_id_models_id_fk" FOREIGN
 ALTER TABLE "media" ADD CONSTRAINT "media_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "article_images_article_id_index" ON "article_images" USING btree ("article_id");--> statement-breakpoint
+CREATE INDEX "articles_published_index" ON "articles" USING btree ("published_at","id") WHERE "articles"."published";--> statement-breakpoint
+CREATE INDEX "articles_draft_index" ON "articles" USING btree ("updated_at","id") WHERE not "articles"."published";--> statement-breakpoint
 CREATE INDEX "assignments_model_id_index" ON "assignments" USING btree ("model_id");--> statement-breakpoint
 CREATE INDEX "auditions_starts_at_id_index" ON "auditions" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
