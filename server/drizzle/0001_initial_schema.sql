@@ -238,6 +238,8 @@ CREATE INDEX "enquiries_status_created_at_id_index" ON "enquiries" USING btree (
 CREATE INDEX "enquiries_created_at_id_index" ON "enquiries" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "enquiries_search_index" ON "enquiries" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "media_model_id_order_index" ON "media" USING btree ("model_id","order");--> statement-breakpoint
+CREATE INDEX "media_created_at_id_index" ON "media" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "media_uploaded_by_index" ON "media" USING btree ("uploaded_by");--> statement-breakpoint
 CREATE INDEX "media_pending_index" ON "media" USING btree ("created_at","id") WHERE "media"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "models_roster_index" ON "models" USING btree ("division","search_name","id") WHERE "models"."published";--> statement-breakpoint
 CREATE INDEX "models_name_index" ON "models" USING btree ("search_name","id");--> statement-breakpoint

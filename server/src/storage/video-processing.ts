@@ -19,6 +19,7 @@ const MAX_EDGE_PX = 8192;
 // The codecs that both iOS and Android play.
 const ACCEPTED_CODECS = ['avc', 'hevc'];
 const WRITE_CHUNK_BYTES = 1024 * 1024;
+const DAMAGED_MESSAGE = 'This video is damaged and can’t be played.';
 
 export interface VideoProperties {
   width: number;
@@ -33,6 +34,9 @@ async function validateVideo(input: Input, field: string): Promise<VideoProperti
     throw createFieldError(field, 'This video’s format won’t play on phones. Use H.264 or HEVC.');
   }
   const durationSec = await input.computeDuration();
+  const declaredDurationSec = (await input.getDurationFromMetadata()) ?? durationSec;
+  const isTruncated = declaredDurationSec - durationSec > DURATION_TOLERANCE_SEC;
+  if (durationSec <= 0 || isTruncated) throw createFieldError(field, DAMAGED_MESSAGE);
   if (durationSec > MAX_VIDEO_DURATION_SEC + DURATION_TOLERANCE_SEC) {
     throw createFieldError(
       field,
@@ -94,7 +98,7 @@ export async function processVideo(
     return properties;
   } catch (error) {
     if (error instanceof ApiError || isSystemError(error)) throw error;
-    throw createFieldError(field, 'This video is damaged and can’t be played.');
+    throw createFieldError(field, DAMAGED_MESSAGE);
   } finally {
     input.dispose();
   }

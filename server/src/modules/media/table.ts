@@ -32,6 +32,8 @@ export const media = pgTable(
   },
   (table) => [
     index().on(table.modelId, table.order),
+    index().on(table.createdAt, table.id),
+    index().on(table.uploadedBy),
     index('media_pending_index')
       .on(table.createdAt, table.id)
       .where(sql`${table.status} = 'pending'`),
