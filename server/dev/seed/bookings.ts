@@ -1,5 +1,45 @@
+import { eq } from 'drizzle-orm';
+import { DateTime } from 'luxon';
+import { getOnlyRow } from '../../src/db/database.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import { bookings } from '../../src/modules/bookings/table.js';
+import { clients } from '../../src/modules/clients/table.js';
+import { enquiries } from '../../src/modules/enquiries/table.js';
+import { models } from '../../src/modules/models/table.js';
+import { SHOOTS, type SeedShoot } from './shoots.js';
 
-export async function seedBookings(dependencies: Dependencies): Promise<void> {
-  void dependencies;
+function getCallTime(now: DateTime, { dayOffset, call }: SeedShoot): DateTime {
+  if (call === 'now') return now.startOf('hour').set({ minute: now.minute < 30 ? 0 : 30 });
+  const date = now.plus({ days: dayOffset }).toFormat('yyyy-MM-dd');
+  return DateTime.fromISO(`${date}T${call}`, { zone: now.zone });
+}
+
+export async function seedBookings({ database, clock, config }: Dependencies): Promise<void> {
+  const enquiry = getOnlyRow(
+    await database.select().from(enquiries).where(eq(enquiries.status, 'converted')),
+  );
+
+  for (const shoot of SHOOTS) {
+    const timeZone = shoot.timeZone ?? config.agencyTimeZone;
+    const callTime = getCallTime(DateTime.fromJSDate(clock.now(), { zone: timeZone }), shoot);
+    const client = getOnlyRow(
+      await database.select().from(clients).where(eq(clients.company, shoot.company)),
+    );
+    for (const modelName of shoot.modelNames) {
+      const model = getOnlyRow(
+        await database.select().from(models).where(eq(models.displayName, modelName)),
+      );
+      await database.insert(bookings).values({
+        ...shoot,
+        ...shoot.location,
+        modelId: model.id,
+        clientId: client.id,
+        enquiryId: shoot.isFromEnquiry ? enquiry.id : null,
+        timeZone,
+        callDate: callTime.toFormat('yyyy-MM-dd'),
+        callTime: callTime.toJSDate(),
+        wrapTime: callTime.plus({ hours: shoot.durationHours }).toJSDate(),
+      });
+    }
+  }
 }

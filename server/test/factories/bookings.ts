@@ -35,3 +35,15 @@ export async function insertBooking(server, values = {}) {
     .returning();
   return booking;
 }
+
+/** Returns a valid body for `POST /bookings`. A missing model or client is created. */
+export async function buildBookingInput(server, values = {}) {
+  return {
+    ...SHOOT_DETAILS,
+    callTime: '2027-02-12T06:30',
+    wrapTime: '2027-02-12T17:00',
+    ...values,
+    modelId: values.modelId ?? (await insertModel(server)).id,
+    clientId: values.clientId ?? (await insertClient(server)).id,
+  };
+}
