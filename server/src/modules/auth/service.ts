@@ -1,26 +1,20 @@
 import { eq } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/errors.js';
-import { toUser } from '../users/service.js';
-import { users } from '../users/table.js';
-import { verifyPassword } from './passwords.js';
+import { CREDENTIALS_MISMATCH_MESSAGE, verifyCredentials } from './credentials.js';
 import type { Credentials, Session } from './schemas.js';
 import { hashSecretToken } from './secret-tokens.js';
-import { createSession } from './sessions.js';
+import { startUserSession } from './sessions.js';
 import { sessions } from './table.js';
 
 export async function logIn(
   dependencies: Dependencies,
   credentials: Credentials,
+  ipAddress: string | undefined,
 ): Promise<Session> {
-  const [user] = await dependencies.database
-    .select()
-    .from(users)
-    .where(eq(users.email, credentials.email));
-  if (!user || !(await verifyPassword(user.passwordHash, credentials.password))) {
-    throw new ApiError(401, 'That email and password don’t match.');
-  }
-  return { ...(await createSession(dependencies, user.id)), user: toUser(user) };
+  const user = await verifyCredentials(dependencies, credentials, ipAddress);
+  if (!user) throw new ApiError(401, CREDENTIALS_MISMATCH_MESSAGE);
+  return startUserSession(dependencies, user);
 }
 
 export async function logOut(

@@ -1,17 +1,19 @@
 import { and, eq, gt } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
-import { getOnlyRow } from '../../db/database.js';
+import { getOnlyRow, type Executor } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Caller } from '../../http/caller.js';
 import { createUnauthorizedError } from '../../http/errors.js';
-import { users } from '../users/table.js';
+import { toUser } from '../users/mapping.js';
+import { users, type UserRow } from '../users/table.js';
+import type { Session } from './schemas.js';
 import { generateSecretToken, hashSecretToken } from './secret-tokens.js';
 import { sessions } from './table.js';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
 const SESSION_IDLE_LIFETIME_MS = 60 * 24 * 60 * 60 * 1000;
 
-type SessionDependencies = Pick<Dependencies, 'database' | 'clock' | 'config'>;
+type SessionDependencies = Pick<Dependencies, 'clock' | 'config'> & { database: Executor };
 
 function getSessionExpiry({ clock }: SessionDependencies): Date {
   return new Date(clock.now().getTime() + SESSION_IDLE_LIFETIME_MS);
@@ -43,6 +45,20 @@ export async function createSession(
     .returning()
     .then(getOnlyRow);
   return { accessToken: await signAccessToken(dependencies, session), refreshToken };
+}
+
+/** Starts a session, unless the user was removed or its password changed since `user` was read. */
+export function startUserSession(dependencies: Dependencies, user: UserRow): Promise<Session> {
+  return dependencies.database.transaction(async (transaction) => {
+    const [unchangedUser] = await transaction
+      .select()
+      .from(users)
+      .where(and(eq(users.id, user.id), eq(users.passwordHash, user.passwordHash)))
+      .for('share');
+    if (!unchangedUser) throw createUnauthorizedError();
+    const tokens = await createSession({ ...dependencies, database: transaction }, user.id);
+    return { ...tokens, user: toUser(unchangedUser) };
+  });
 }
 
 /** Extends the session. The refresh token does not rotate, so a lost response signs nobody out. */

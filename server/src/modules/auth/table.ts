@@ -15,3 +15,15 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+export const passwordResets = pgTable(
+  'password_resets',
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    expiresAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

@@ -1,6 +1,11 @@
+import { idParamsSchema } from '../../http/field-schemas.js';
+import { createPageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
-import { userSchema, userSettingsUpdateSchema } from './schemas.js';
-import { getCurrentUser, updateCurrentUser } from './service.js';
+import { credentialsSchema } from '../auth/schemas.js';
+import { deletionPageRoutes } from './deletion-page.js';
+import { deleteCurrentUser, removeUser } from './deletion-service.js';
+import { teamMemberSchema, userListQuerySchema, userSchema, userSettingsUpdateSchema } from './schemas.js';
+import { getCurrentUser, listUsers, updateCurrentUser } from './service.js';
 
 export const userRoutes = [
   defineRoute({
@@ -22,4 +27,34 @@ export const userRoutes = [
     result: userSchema,
     handle: ({ caller, dependencies, body }) => updateCurrentUser(caller, dependencies, body),
   }),
+  defineRoute({
+    operationId: 'deleteCurrentUser',
+    summary: 'Delete the signed-in user’s account and personal data',
+    method: 'delete',
+    path: '/me',
+    access: 'user',
+    body: credentialsSchema.pick({ password: true }),
+    handle: ({ caller, dependencies, body, request }) =>
+      deleteCurrentUser(caller, dependencies, body.password, request.ip),
+  }),
+  defineRoute({
+    operationId: 'listUsers',
+    summary: 'List accounts by email',
+    method: 'get',
+    path: '/users',
+    access: 'admin',
+    query: userListQuerySchema,
+    result: createPageSchema(teamMemberSchema),
+    handle: ({ dependencies, query }) => listUsers(dependencies, query),
+  }),
+  defineRoute({
+    operationId: 'removeUser',
+    summary: 'Remove an account and end its access; a linked model is unchanged',
+    method: 'delete',
+    path: '/users/{id}',
+    access: 'admin',
+    params: idParamsSchema,
+    handle: ({ dependencies, params }) => removeUser(dependencies, params.id),
+  }),
+  ...deletionPageRoutes,
 ];

@@ -1,12 +1,16 @@
 import { z } from 'zod';
 import { ROLES } from '../../http/caller.js';
-import { instantSchema } from '../../http/field-schemas.js';
+import { createArrayQuerySchema, instantSchema, searchSchema } from '../../http/field-schemas.js';
+import { pageQuerySchema } from '../../http/pagination.js';
+import { modelSummarySchema } from '../models/schemas.js';
+
+export const roleSchema = z.enum(ROLES, 'Choose a role').meta({ id: 'Role' });
 
 export const userSchema = z
   .object({
     id: z.string(),
     email: z.string(),
-    role: z.enum(ROLES),
+    role: roleSchema,
     modelId: z.string().nullable(),
     reminderLeadMin: z.int(),
     remindersOn: z.boolean(),
@@ -25,3 +29,17 @@ export const userSettingsUpdateSchema = z
   .meta({ id: 'UserSettingsUpdate' });
 
 export type UserSettingsUpdate = z.infer<typeof userSettingsUpdateSchema>;
+
+export const teamMemberSchema = userSchema
+  .pick({ id: true, email: true, role: true, modelId: true, createdAt: true })
+  .extend({ model: modelSummarySchema.nullable() })
+  .meta({ id: 'TeamMember' });
+
+export type TeamMember = z.infer<typeof teamMemberSchema>;
+
+export const userListQuerySchema = pageQuerySchema.extend({
+  roles: createArrayQuerySchema(roleSchema, ROLES.length).optional(),
+  search: searchSchema.optional(),
+});
+
+export type UserListQuery = z.infer<typeof userListQuerySchema>;

@@ -1,0 +1,99 @@
+import type { Response } from 'express';
+import { z } from 'zod';
+import type { Config } from '../../config.js';
+import { ApiError } from '../../http/errors.js';
+import { parseFormBody } from '../../http/form-body.js';
+import { sendPage } from '../../http/page.js';
+import { defineRoute } from '../../http/route.js';
+import { html } from '../../text/html.js';
+import { credentialsSchema } from '../auth/schemas.js';
+import { deleteAccountByCredentials } from './deletion-service.js';
+
+const deletionFormSchema = credentialsSchema.extend({
+  confirmed: z.literal('yes', 'Tick the box to confirm'),
+});
+
+const FORM_STYLES = html`<style>
+  ul { margin: 0; padding-left: 20px }
+  li + li { margin-top: 6px }
+  .confirmation { display: flex; align-items: center; gap: 12px; min-height: 44px; font-size: 16px; font-weight: 400 }
+  .confirmation input { flex: none; width: 22px; height: 22px; margin: 0; accent-color: var(--danger) }
+  .button { background: var(--danger); margin-bottom: 24px }
+</style>`;
+
+function sendForm(response: Response, config: Config, email = '', errorMessage?: string): void {
+  sendPage(response, {
+    title: 'Delete your account',
+    head: FORM_STYLES,
+    body: html`<p class="overline">Talent and staff</p>
+      <h1>Delete your account</h1>
+      ${errorMessage && html`<p class="error" role="alert">Nothing was deleted. ${errorMessage}</p>`}
+      <p>Deleting takes effect at once and can’t be undone. You can do it here, or under Settings in the Chhavi app.</p>
+      <h2>What goes</h2>
+      <ul>
+        <li>Your email, password and settings</li>
+        <li>For talent: your place on the public roster, your bio, Instagram and every measurement except height</li>
+        <li>For talent: photos and videos that weren’t approved, and the locations of your check-ins</li>
+      </ul>
+      <h2>What stays with the agency</h2>
+      <ul>
+        <li>For talent: your unpublished record, approved portfolio and booking history</li>
+        <li>For staff: the bookings, clients and other records you worked on</li>
+      </ul>
+      <h2>Confirm it’s you</h2>
+      <form method="post">
+        <label for="email">Email</label>
+        <input id="email" name="email" type="email" value="${email}" autocomplete="username" required />
+        <label for="password">Password</label>
+        <input id="password" name="password" type="password" autocomplete="current-password" required />
+        <label class="confirmation">
+          <input name="confirmed" type="checkbox" value="yes" required />
+          I understand this can’t be undone
+        </label>
+        <button class="button">Delete my account</button>
+      </form>
+      <p>
+        Can’t sign in? Write to <a href="mailto:${config.agencyEmail}">${config.agencyEmail}</a> from
+        your account’s email. Our <a href="/privacy">privacy notice</a> has the details.
+      </p>`,
+  });
+}
+
+/** Google Play requires a way to delete an account without the app. */
+export const deletionPageRoutes = [
+  defineRoute({
+    operationId: 'getAccountDeletionPage',
+    summary: 'The web page for deleting an account',
+    method: 'get',
+    path: '/delete-account',
+    access: 'public',
+    contentType: 'text/html',
+    handle: ({ dependencies, response }) => sendForm(response, dependencies.config),
+  }),
+  defineRoute({
+    operationId: 'submitAccountDeletionPage',
+    summary: 'Delete an account from the web page',
+    method: 'post',
+    path: '/delete-account',
+    access: 'public',
+    formBody: { contentType: 'application/x-www-form-urlencoded', schema: deletionFormSchema },
+    contentType: 'text/html',
+    async handle({ dependencies, request, response }) {
+      try {
+        const credentials = await parseFormBody(request, response, deletionFormSchema);
+        await deleteAccountByCredentials(dependencies, credentials, request.ip);
+      } catch (error) {
+        if (!(error instanceof ApiError)) throw error;
+        const typedEmail = z.string().catch('').parse(request.body?.email);
+        const errorMessage = error.options.errors?.[0]?.message ?? error.message;
+        sendForm(response.status(error.status), dependencies.config, typedEmail, errorMessage);
+        return;
+      }
+      sendPage(response, {
+        title: 'Account deleted',
+        body: html`<h1>Your account is deleted</h1>
+          <p>You’ve been signed out everywhere. Uninstall the app to remove anything still saved on your phone.</p>`,
+      });
+    },
+  }),
+];
