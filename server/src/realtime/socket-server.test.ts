@@ -92,6 +92,15 @@ function waitForEventCount(events, eventCount) {
   return vi.waitFor(() => expect(events.length).toBeGreaterThanOrEqual(eventCount), WAIT_OPTIONS);
 }
 
+/** The adapter may reorder simultaneous events, so each is delivered before the next is published. */
+async function publishInOrder(events) {
+  const observer = await connectSocket(await createAccount('staff'));
+  for (const [index, event] of events.entries()) {
+    publishEvent(event);
+    await waitForEventCount(observer.events, index + 1);
+  }
+}
+
 function expectDisconnection(socket) {
   return expect.poll(() => socket.connected, WAIT_OPTIONS).toBe(false);
 }
@@ -115,9 +124,11 @@ describe('entitlement', () => {
   test.each(['staff', 'admin'])('%s receives every event, with ids only', async (role) => {
     const { events } = await connectSocket(await createAccount(role));
 
-    publishEvent({ name: 'enquiry:new', enquiryId: 'enquiry' });
-    publishEvent({ name: 'media:pending', mediaId: 'media', modelId: otherModelId });
-    publishEvent({ name: 'booking:changed', bookingId: 'booking', modelId: otherModelId });
+    await publishInOrder([
+      { name: 'enquiry:new', enquiryId: 'enquiry' },
+      { name: 'media:pending', mediaId: 'media', modelId: otherModelId },
+      { name: 'booking:changed', bookingId: 'booking', modelId: otherModelId },
+    ]);
 
     await waitForEventCount(events, 3);
     expect(events).toEqual([
@@ -132,11 +143,12 @@ describe('entitlement', () => {
     const { modelId } = talent;
     const { events } = await connectSocket(talent);
 
-    publishEvent({ name: 'enquiry:new', enquiryId: 'enquiry' });
-    publishEvent({ name: 'media:pending', mediaId: 'media', modelId });
-    publishEvent({ name: 'booking:changed', bookingId: 'other', modelId: otherModelId });
-    // Events arrive in order, so a leaked one would precede this one.
-    publishEvent({ name: 'booking:changed', bookingId: 'own', modelId });
+    await publishInOrder([
+      { name: 'enquiry:new', enquiryId: 'enquiry' },
+      { name: 'media:pending', mediaId: 'media', modelId },
+      { name: 'booking:changed', bookingId: 'other', modelId: otherModelId },
+      { name: 'booking:changed', bookingId: 'own', modelId },
+    ]);
 
     await waitForEventCount(events, 1);
     expect(events).toEqual([['booking:changed', { bookingId: 'own', modelId }]]);

@@ -8,6 +8,7 @@ import { deleteDirectoriesJob } from '../../storage/jobs.js';
 import { CREDENTIALS_MISMATCH_MESSAGE, verifyCredentials } from '../auth/credentials.js';
 import type { Credentials } from '../auth/schemas.js';
 import { checkIns } from '../checkins/table.js';
+import { getMediaDirectory } from '../media/ingest.js';
 import { media } from '../media/table.js';
 import { models } from '../models/table.js';
 import { getCurrentUser } from './service.js';
@@ -26,7 +27,11 @@ async function deleteUserRow(transaction: Transaction, userId: string): Promise<
   }
 }
 
-async function erasePersonalData(transaction: Transaction, modelId: string, now: Date): Promise<void> {
+async function erasePersonalData(
+  transaction: Transaction,
+  modelId: string,
+  now: Date,
+): Promise<void> {
   await transaction
     .update(models)
     .set({
@@ -49,7 +54,7 @@ async function erasePersonalData(transaction: Transaction, modelId: string, now:
     .where(and(eq(media.modelId, modelId), ne(media.status, 'approved')))
     .returning({ id: media.id });
   await enqueueJob(transaction, deleteDirectoriesJob, {
-    directories: deletedMedia.map(({ id }) => `media/${id}`),
+    directories: deletedMedia.map(({ id }) => getMediaDirectory(id)),
   });
 }
 
@@ -58,8 +63,9 @@ async function deleteAccount(
   user: UserRow,
 ): Promise<void> {
   await database.transaction(async (transaction) => {
-    await deleteUserRow(transaction, user.id);
+    // An upload locks the model before it references the user; the same order avoids a deadlock.
     if (user.modelId) await erasePersonalData(transaction, user.modelId, clock.now());
+    await deleteUserRow(transaction, user.id);
   });
   eventPublisher.disconnectUser(user.id);
 }
