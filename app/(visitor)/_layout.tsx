@@ -1,0 +1,1 @@
+export { VisitorTabs as default } from '@/features/navigation/VisitorTabs';

@@ -1,0 +1,1 @@
+export { TalentTabs as default } from '@/features/navigation/TalentTabs';

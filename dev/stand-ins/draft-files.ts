@@ -1,0 +1,3 @@
+import type { DraftFiles } from '@/device/draft-files';
+
+export const browserDraftFiles: DraftFiles = {};

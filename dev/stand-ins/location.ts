@@ -1,0 +1,3 @@
+import type { LocationProvider } from '@/device/location';
+
+export const browserLocationProvider: LocationProvider = {};

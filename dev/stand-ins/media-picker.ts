@@ -1,0 +1,3 @@
+import type { MediaPicker } from '@/device/media-picker';
+
+export const browserMediaPicker: MediaPicker = {};

@@ -1,0 +1,3 @@
+import type { Notifications } from '@/device/notifications';
+
+export const browserNotifications: Notifications = {};

@@ -1,0 +1,3 @@
+import type { Uploader } from '@/device/uploader';
+
+export const browserUploader: Uploader = {};

@@ -1,0 +1,129 @@
+import { expect } from '@playwright/test';
+
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const SETTLE_DELAY_MS = 450;
+
+/** The app in one browser context, which stands for one phone. */
+export class Phone {
+  private isOffline = false;
+
+  private constructor(
+    readonly page,
+    private readonly backend,
+  ) {}
+
+  static async connect(page, backend) {
+    await page.context().addInitScript((apiUrl) => {
+      if (location.protocol === 'http:') localStorage.setItem('preview.apiUrl', apiUrl);
+    }, backend.apiUrl);
+    if (page.viewportSize().height > 700) {
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    }
+    return new Phone(page, backend);
+  }
+
+  /** Opens `path` signed in as the seeded account for `role`, without the Sign in screen. */
+  async openAs(role, path) {
+    const { user, ...tokens } = await this.backend.logIn(role);
+    await this.page.goto('/metadata.json');
+    await this.page.evaluate(
+      ([storedUser, storedTokens]) => {
+        const session = { state: { user: storedUser, hasExpired: false }, version: 1 };
+        localStorage.setItem('chhavi.session', JSON.stringify(session));
+        localStorage.setItem('preview.tokens', JSON.stringify(storedTokens));
+      },
+      [user, tokens],
+    );
+    await this.page.goto(path);
+  }
+
+  /** Cuts or restores the API. The app itself still loads, so a reload is an offline restart. */
+  async setOffline(isOffline) {
+    if (isOffline === this.isOffline) return;
+    this.isOffline = isOffline;
+    // Unlike `page.route`, this leaves the HTTP cache on, which stands for the phone's image cache.
+    this.networkSession ??= await this.page.context().newCDPSession(this.page);
+    await this.networkSession.send('Network.enable');
+    await this.networkSession.send('Network.emulateNetworkConditionsByRule', {
+      offline: false,
+      matchedNetworkConditions: isOffline
+        ? [
+            {
+              urlPattern: `${this.backend.apiUrl}/*`,
+              offline: true,
+              latency: 0,
+              downloadThroughput: -1,
+              uploadThroughput: -1,
+            },
+          ]
+        : [],
+    });
+    await this.page.evaluate((isOnline) => {
+      Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
+      navigator.connection.dispatchEvent(new Event('change'));
+    }, !isOffline);
+  }
+
+  /** Leaves matching API requests unanswered, to show a loading or submitting state. */
+  async stallRequests(pathPattern) {
+    await this.page.route(`${this.backend.apiUrl}${pathPattern}`, () => undefined);
+  }
+
+  /** Answers matching API requests with problem details. */
+  async failRequests(
+    pathPattern,
+    status = 500,
+    detail = 'Something went wrong on our side. Please try again.',
+  ) {
+    await this.page.route(`${this.backend.apiUrl}${pathPattern}`, (route) =>
+      route.fulfill({
+        status,
+        headers: { 'Access-Control-Allow-Origin': '*' },
+        json: { title: 'Problem', status, detail },
+      }),
+    );
+  }
+
+  /** Waits until the persisted query cache contains `text`. */
+  async waitForSavedData(text) {
+    await expect
+      .poll(() => this.page.evaluate(() => localStorage.getItem('chhavi.query-cache') ?? ''))
+      .toContain(text);
+  }
+
+  /** Screens lower in the stack stay in the page, so this matches visible text only. */
+  getText(text, options = {}) {
+    return this.page.getByText(text, options).filter({ visible: true });
+  }
+
+  getInput(label) {
+    return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
+  async pressButton(name) {
+    await this.page.getByRole('button', { name, exact: typeof name === 'string' }).click();
+  }
+
+  async selectOption(name) {
+    await this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  async selectTab(name) {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Saves output/screenshots/`name`.png once the pictures have loaded. */
+  async captureScreen(name) {
+    await this.page.waitForTimeout(SETTLE_DELAY_MS);
+    await this.page.evaluate(() =>
+      Promise.race([
+        Promise.allSettled(
+          [...document.images].filter((image) => !image.complete).map((image) => image.decode()),
+        ),
+        new Promise((resolve) => setTimeout(resolve, 2000)),
+      ]),
+    );
+    await this.page.screenshot({ path: `output/screenshots/${name}.png`, animations: 'disabled' });
+  }
+}

@@ -1,0 +1,58 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**'];
+const SHARED_LAYER = ['./src/components', './src/services', './src/stores', './src/device'];
+
+module.exports = defineConfig([
+  { ignores: ['server/', '**/dist/', '**/.expo/', 'output/', '**/*.generated.ts'] },
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: {
+      // TypeScript already checks these, and they are slow.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['index.tsx', '{app,src}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: ['./index.tsx', './app', './src'], from: ['./dev', './server', './test'] },
+            { target: './src', from: './app' },
+            { target: SHARED_LAYER, from: './src/features' },
+            {
+              target: ['./src/constants', './src/utils'],
+              from: ['./src/features', ...SHARED_LAYER],
+            },
+          ],
+        },
+      ],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Import each icon from lucide-react-native/icons/<name>; the index adds 2 MB.',
+        },
+      ],
+    },
+  },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);

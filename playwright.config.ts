@@ -1,0 +1,46 @@
+import { execFileSync } from 'node:child_process';
+import { defineConfig } from '@playwright/test';
+
+const port = process.env.E2E_PORT ?? '4100';
+const [width = 390, height = 844] = process.env.SCREEN_SIZE?.split('x').map(Number) ?? [];
+
+function findChromium(): string {
+  const command = 'command -v chromium || command -v chromium-browser';
+  return process.env.CHROMIUM_PATH ?? execFileSync('sh', ['-c', command]).toString().trim();
+}
+
+export default defineConfig({
+  outputDir: 'output/playwright',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width, height },
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-IN',
+    timezoneId: 'Asia/Kolkata',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.screens.ts',
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+  webServer: {
+    command: 'node --env-file-if-exists=../.env --import tsx dev/e2e-host.ts',
+    cwd: 'server',
+    env: { E2E_PORT: port },
+    url: `http://localhost:${port}`,
+    timeout: 300_000,
+  },
+});

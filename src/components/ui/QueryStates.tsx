@@ -1,0 +1,40 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/constants/theme';
+import { getErrorMessage, NetworkError } from '@/services/api/errors';
+import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
+import type { RefreshableQuery } from './use-query-refresh';
+
+/** Replaces content that could not be loaded. */
+export function LoadErrorState({ query }: { query: RefreshableQuery }): ReactNode {
+  const { error } = query;
+  const isOffline = error instanceof NetworkError && !error.isTimeout;
+  return (
+    <EmptyState
+      icon={isOffline ? WifiOff : CloudAlert}
+      title={isOffline ? 'You’re offline' : 'We couldn’t load this'}
+      message={getErrorMessage(error)}
+      action={{ label: 'Retry', onPress: () => void query.refetch(), isLoading: query.isFetching }}
+    />
+  );
+}
+
+/** Sits above saved data that could not be refreshed. Renders nothing otherwise. */
+export function StaleDataNotice({ query }: { query: RefreshableQuery }): ReactNode {
+  const { error } = query;
+  if (!error || query.data === undefined) return null;
+  const isOffline = error instanceof NetworkError && !error.isTimeout;
+  return (
+    <Notice
+      icon={isOffline ? WifiOff : CloudAlert}
+      message={`${isOffline ? 'You’re offline' : 'Couldn’t refresh'}. Showing what was saved.`}
+      action={{ label: 'Retry', onPress: () => void query.refetch() }}
+      style={styles.notice}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ notice: { marginBottom: spacing.md } });

@@ -1,0 +1,39 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { hasStatus } from '@/services/api/errors';
+import { EmptyState } from './EmptyState';
+import { LoadErrorState, StaleDataNotice } from './QueryStates';
+import { DetailSkeleton } from './Skeleton';
+
+interface QueryViewProps<Data> {
+  query: UseQueryResult<Data>;
+  skeleton?: ReactNode;
+  notFound?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Returns the query's data, unless the server has since said that the record is gone. */
+export function getAvailableData<Data>(query: UseQueryResult<Data>): Data | undefined {
+  return hasStatus(query.error, 404) ? undefined : query.data;
+}
+
+/** Renders a query's loading, not-found, error, saved-data or loaded state. */
+export function QueryView<Data>({
+  query,
+  skeleton,
+  notFound,
+  children,
+}: QueryViewProps<Data>): ReactNode {
+  if (hasStatus(query.error, 404)) {
+    return notFound ?? <EmptyState title="No longer here" message="It may have been removed." />;
+  }
+  if (query.data === undefined) {
+    return query.error ? <LoadErrorState query={query} /> : (skeleton ?? <DetailSkeleton />);
+  }
+  return (
+    <>
+      <StaleDataNotice query={query} />
+      {children(query.data)}
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, spacing } from '@/constants/theme';
+import { IconButton } from './IconButton';
+import { ContentBottomPaddingContext } from './Screen';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  /** Takes the full height and leaves scrolling and gutters to `children`, for a searchable list. */
+  isFullHeight?: boolean;
+  footer?: ReactNode;
+  /** Mounted only while the sheet is open. */
+  children: ReactNode;
+}
+
+export function Sheet({
+  title,
+  isOpen,
+  onClose,
+  isFullHeight,
+  footer,
+  children,
+}: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  if (!isOpen) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.backdrop, { paddingTop: insets.top + spacing.lg }]}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            isFullHeight && styles.fullHeight,
+            { paddingBottom: Math.max(insets.bottom, spacing.md) },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.fullHeight}>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </View>
+          {isFullHeight ? (
+            <ContentBottomPaddingContext value={spacing.lg}>
+              <View style={styles.fullHeight}>{children}</View>
+            </ContentBottomPaddingContext>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  fullHeight: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingLeft: spacing.gutter,
+    paddingBottom: spacing.md,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+});

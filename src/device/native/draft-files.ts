@@ -1,0 +1,3 @@
+import type { DraftFiles } from '../draft-files';
+
+export const nativeDraftFiles: DraftFiles = {};

@@ -1,0 +1,3 @@
+import type { LocationProvider } from '../location';
+
+export const nativeLocationProvider: LocationProvider = {};

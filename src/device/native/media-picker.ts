@@ -1,0 +1,3 @@
+import type { MediaPicker } from '../media-picker';
+
+export const nativeMediaPicker: MediaPicker = {};

@@ -1,0 +1,3 @@
+import type { Uploader } from '../uploader';
+
+export const nativeUploader: Uploader = {};

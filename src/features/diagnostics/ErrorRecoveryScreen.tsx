@@ -1,0 +1,1 @@
+export { ErrorBoundary as ErrorRecoveryScreen } from 'expo-router';

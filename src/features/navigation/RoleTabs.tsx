@@ -1,0 +1,120 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TabBarHeightContext } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+
+const MAX_BADGE_COUNT = 99;
+
+interface Tab {
+  /** The route's file name. */
+  name: string;
+  label: string;
+  icon: LucideIcon;
+  badgeCount?: number;
+}
+
+function TabButton({
+  tab,
+  isActive,
+  onPress,
+}: {
+  tab: Tab;
+  isActive: boolean;
+  onPress: () => void;
+}): ReactNode {
+  const { label, icon: Icon, badgeCount } = tab;
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badgeCount ? `${label}, ${badgeCount}` : label}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View>
+        <Icon size={22} color={isActive ? colors.accent : colors.textMuted} />
+        {badgeCount ? (
+          <View style={styles.badge}>
+            <Text variant="tab" color="onAccent">
+              {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            </Text>
+          </View>
+        ) : null}
+      </View>
+      <Text variant="tab" color={isActive ? 'textPrimary' : 'textMuted'} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A tab navigator with the floating tab bar. */
+export function RoleTabs({ tabs }: { tabs: Tab[] }): ReactNode {
+  const bottomOffset = Math.max(useSafeAreaInsets().bottom - 10, spacing.md);
+
+  function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+    return (
+      <View role="tablist" style={[styles.bar, { bottom: bottomOffset }]}>
+        {state.routes.map((route, index) => {
+          const tab = tabs.find(({ name }) => name === route.name);
+          const selectTab = (): void => {
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            if (index !== state.index) navigation.navigate(route.name);
+          };
+          return (
+            tab && (
+              <TabButton
+                key={route.key}
+                tab={tab}
+                isActive={index === state.index}
+                onPress={selectTab}
+              />
+            )
+          );
+        })}
+      </View>
+    );
+  }
+
+  return (
+    <TabBarHeightContext value={bottomOffset + sizes.tabBar}>
+      <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        {tabs.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </TabBarHeightContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  badge: {
+    position: 'absolute',
+    top: -5,
+    left: 14,
+    minWidth: 17,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 1.5,
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+  },
+});

@@ -1,0 +1,29 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { Page } from './api/types';
+
+const STALE_TIME_MS = 30_000;
+
+/** Spread into a query's options to keep its data on disk for offline use. */
+export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: Infinity };
+
+/** Spread into the options of an infinite query over a cursor-paged list. */
+export const CURSOR_PAGING = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: Pick<Page<unknown>, 'nextCursor'>): string | null => page.nextCursor,
+};
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // NetInfo is only a hint, so a request is attempted even when it reports no connection.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+        staleTime: STALE_TIME_MS,
+      },
+      mutations: { networkMode: 'always' },
+      hydrate: { queries: { gcTime: Infinity } },
+    },
+  });
+}
