@@ -1,0 +1,93 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Check from 'lucide-react-native/icons/check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryList, usePagedItems } from '@/components/ui/QueryList';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { PendingMark } from '@/features/offline/PendingMark';
+import { useDebouncedValue } from '@/utils/use-debounced-value';
+import { ClientMonogram } from './ClientMonogram';
+import { useClients, type Client } from './queries';
+
+interface ClientListProps {
+  onPressClient: (client: Client) => void;
+  /** Offered when the list is empty. */
+  onAddClient?: () => void;
+  selectedId?: string;
+  header?: ReactNode;
+}
+
+/** A search box above the clients that match it. */
+export function ClientList({
+  onPressClient,
+  onAddClient,
+  selectedId,
+  header,
+}: ClientListProps): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const query = useClients(search);
+  const clients = usePagedItems(query);
+
+  function renderEmptyState(): ReactElement {
+    const action = onAddClient && { label: 'Add a client', onPress: onAddClient };
+    if (search) {
+      return (
+        <EmptyState
+          icon={SearchX}
+          title={`No client matches “${search}”`}
+          message="Search by company, contact name or email."
+          action={action}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon={Briefcase}
+        title="No clients yet"
+        message="Add the brands and studios that you work with, or convert an enquiry."
+        action={action}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchBox value={searchText} onChange={setSearchText} placeholder="Search clients" />
+      </View>
+      <QueryList
+        key={search}
+        query={query}
+        rows={clients}
+        keyExtractor={(client) => client.id}
+        extraData={selectedId}
+        header={header}
+        skeleton={<RowsSkeleton hasThumbnails />}
+        emptyState={renderEmptyState()}
+        renderItem={({ item: client }) => (
+          <ListRow
+            title={client.company}
+            subtitle={client.contactName}
+            leading={<ClientMonogram company={client.company} />}
+            accessory={
+              client.id === selectedId && (
+                <Check aria-label="Selected" size={sizes.icon} color={colors.accent} />
+              )
+            }
+            onPress={() => onPressClient(client)}
+          >
+            <PendingMark recordId={client.id} />
+          </ListRow>
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingBottom: spacing.sm } });

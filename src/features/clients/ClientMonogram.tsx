@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { colors, radii, sizes } from '@/constants/theme';
+
+/** "Studio Neel" is "SN". */
+function getInitials(company: string): string {
+  const initials = company.split(' ').flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
+  return initials.slice(0, 2).join('').toUpperCase();
+}
+
+export function ClientMonogram({ company }: { company: string }): ReactNode {
+  return (
+    <View aria-hidden style={styles.monogram}>
+      <Text variant="heading" color="accent" maxFontSizeMultiplier={1}>
+        {getInitials(company)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  monogram: {
+    width: sizes.button,
+    height: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.photo,
+    backgroundColor: colors.input,
+  },
+});

@@ -1,0 +1,50 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Schemas } from '@/services/api/types';
+import { useApi } from '@/services/context';
+import { CURSOR_PAGING, PERSISTED_QUERY } from '@/services/query-client';
+
+export type Client = Schemas['Client'];
+type ClientPages = InfiniteData<Schemas['ClientPage']>;
+
+const clientKeys = {
+  lists: ['clients', 'list'],
+  list: (search: string): unknown[] => ['clients', 'list', search],
+  detail: (clientId: string): unknown[] => ['clients', 'detail', clientId],
+};
+
+/** `search` matches the company, contact name or email. */
+export function useClients(search = ''): UseInfiniteQueryResult<ClientPages> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    ...(search ? {} : PERSISTED_QUERY),
+    queryKey: clientKeys.list(search),
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/clients', { query: { search: search || undefined, cursor: pageParam }, signal }),
+  });
+}
+
+/** Starts from a loaded list's copy, so a listed client opens at once and offline. An empty `clientId` loads nothing. */
+export function useClient(clientId: string): UseQueryResult<Client> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: clientKeys.detail(clientId),
+    queryFn: ({ signal }) => api.get('/clients/{id}', { params: { id: clientId }, signal }),
+    enabled: clientId !== '',
+    initialData: () =>
+      queryClient
+        .getQueriesData<ClientPages>({ queryKey: clientKeys.lists })
+        .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
+        .find((client) => client.id === clientId),
+    initialDataUpdatedAt: 0,
+  });
+}
