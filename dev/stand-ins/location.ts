@@ -1,3 +1,28 @@
 import type { LocationProvider } from '@/device/location';
+import { browserToast } from './toast';
 
-export const browserLocationProvider: LocationProvider = {};
+/** Reads the browser's position, which DevTools (Sensors) and Playwright can set. */
+export const browserLocationProvider: LocationProvider = {
+  async requestAccess() {
+    const { state } = await navigator.permissions.query({ name: 'geolocation' });
+    if (state !== 'prompt') return state;
+    return new Promise((resolve) => {
+      navigator.geolocation.getCurrentPosition(
+        () => resolve('granted'),
+        (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'granted'),
+      );
+    });
+  },
+
+  async readPosition() {
+    const { coords } = await new Promise<GeolocationPosition>((resolve, reject) => {
+      navigator.geolocation.getCurrentPosition(resolve, reject);
+    });
+    const { latitude, longitude, accuracy } = coords;
+    return { lat: latitude, lng: longitude, accuracyM: accuracy, mocked: false };
+  },
+
+  openSettings: async () => browserToast.show('A phone opens its location settings here.'),
+
+  openMap: async ({ lat, lng }) => browserToast.show(`A phone opens its map at ${lat}, ${lng}.`),
+};
