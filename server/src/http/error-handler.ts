@@ -1,6 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { NextFunction, Request, Response } from 'express';
+import { sendErrorPage } from './error-page.js';
 import { ApiError } from './errors.js';
 
 const RETRY_AFTER_OUTAGE_SECONDS = 5;
@@ -49,6 +50,10 @@ export function handleError(
   const { status, message, options } = toApiError(error);
   if (status >= 500) request.log.error({ error }, 'Request failed');
   if (options.retryAfterSeconds) response.set('Retry-After', String(options.retryAfterSeconds));
+  if (request.accepts(['json', 'html']) === 'html') {
+    sendErrorPage(response, status, message);
+    return;
+  }
   response
     .status(status)
     .set('Cache-Control', 'no-store')

@@ -9,6 +9,6 @@ export function sendErrorPage(response: Response, status: number, detail: string
     title,
     body: html`<h1>${title}</h1>
       <p>${detail}</p>
-      ${status === 404 && html`<p>It may have been removed. Ask the sender for a new link.</p>`}`,
+      ${status === 404 && html`<p>If someone sent you this link, ask them for a new one.</p>`}`,
   });
 }

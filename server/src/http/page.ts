@@ -3,7 +3,7 @@ import { brandColors as colors, logoMark } from '../brand.js';
 import { Html, html } from '../text/html.js';
 
 const BASE_STYLES = new Html(`
-@font-face { font-family: Serif Display; src: url(/fonts/serif.ttf); font-display: swap }
+@font-face { font-family: 'Serif Display'; src: url(/fonts/serif.ttf); font-display: swap }
 @font-face { font-family: Outfit; src: url(/fonts/sans.ttf); font-display: swap }
 @font-face { font-family: Outfit; font-weight: 600; src: url(/fonts/sans-semibold.ttf); font-display: swap }
 @font-face { font-family: Space Mono; src: url(/fonts/mono.ttf); font-display: swap }
