@@ -7,6 +7,9 @@ import { buildSession } from './factories/users';
 import { FakeApi } from './fakes/api';
 import { createFakeDevice } from './fakes/device';
 
+// expo-router's testing library registers a Reanimated mock that lacks hooks which the app uses.
+jest.dontMock('react-native-reanimated');
+
 const queryClients = [];
 
 afterEach(() => queryClients.splice(0).forEach((queryClient) => queryClient.clear()));

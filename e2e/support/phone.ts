@@ -46,7 +46,7 @@ export class Phone {
     this.networkSession ??= await this.page.context().newCDPSession(this.page);
     await this.networkSession.send('Network.enable');
     await this.networkSession.send('Network.emulateNetworkConditionsByRule', {
-      offline: false,
+      offline: isOffline,
       matchedNetworkConditions: isOffline
         ? [
             {
