@@ -13,13 +13,8 @@ export interface RateLimit {
   reason: string;
 }
 
-/** Counts one request against `key` and throws a 429 once the limit is exceeded. */
-export async function consumeRateLimit(
-  database: Database,
-  rateLimit: RateLimit,
-  key: string,
-): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+function createLimiter(database: Database, rateLimit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: database.$client,
     storeType: 'pool',
     tableName: getTableName(rateLimits),
@@ -29,12 +24,25 @@ export async function consumeRateLimit(
     points: rateLimit.maxRequests,
     duration: rateLimit.windowSeconds,
   });
+}
+
+/** Keys are emails and IP addresses; only their hashes are stored. */
+function hashKey(key: string): string {
+  return createHash('sha256').update(key).digest('base64url');
+}
+
+/** Counts one request against `key` and throws a 429 once the limit is exceeded. */
+export async function consumeRateLimit(database: Database, rateLimit: RateLimit, key: string): Promise<void> {
   try {
-    // Keys are emails and IP addresses; only their hashes are stored.
-    await limiter.consume(createHash('sha256').update(key).digest('base64url'));
+    await createLimiter(database, rateLimit).consume(hashKey(key));
   } catch (error) {
     throw error instanceof RateLimiterRes
       ? createRateLimitError(rateLimit.reason, error.msBeforeNext)
       : error;
   }
+}
+
+/** Reverses one `consumeRateLimit`, for a limit that counts only failures. */
+export async function refundRateLimit(database: Database, rateLimit: RateLimit, key: string): Promise<void> {
+  await createLimiter(database, rateLimit).reward(hashKey(key));
 }

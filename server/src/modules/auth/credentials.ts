@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
-import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.js';
+import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../http/rate-limit.js';
 import { users, type UserRow } from '../users/table.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import type { Credentials } from './schemas.js';
@@ -35,5 +35,7 @@ export async function verifyCredentials(
   }
   if (!(await verifyPassword(user.passwordHash, password))) return undefined;
 
+  await refundRateLimit(database, FAILURES_PER_IP, ipAddress);
+  await refundRateLimit(database, FAILURES_PER_EMAIL, email);
   return user;
 }

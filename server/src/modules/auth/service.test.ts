@@ -57,6 +57,13 @@ describe('POST /auth/login', () => {
     expect(response.body.detail).toMatch(/^Too many wrong passwords\. Try again in \d+ minutes\.$/);
   });
 
+  test('does not count successful sign-ins against the limit', async () => {
+    await signInWithPassword(server, 'staff', { email: EMAIL });
+    for (let index = 0; index < 10; index += 1) await logIn(EMAIL, PASSWORD);
+
+    expect((await logIn(EMAIL, PASSWORD)).status).toBe(200);
+  });
+
   test('limits simultaneous guesses for an unknown email too', async () => {
     expect(await countStatuses(20, () => logIn(EMAIL, PASSWORD))).toEqual({ 401: 10, 429: 10 });
   });

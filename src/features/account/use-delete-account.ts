@@ -1,0 +1,18 @@
+import { Image } from 'expo-image';
+import { useServices } from '@/services/context';
+
+/** Returns a function that deletes the account on the server, then its data on this phone. */
+export function useDeleteAccount(): (userId: string, password: string) => Promise<void> {
+  const { api, session, offlineQueue } = useServices();
+  return async (userId, password) => {
+    await api.delete('/me', { body: { password } });
+    // The account is gone, so a failed clean-up step must not prevent the others or the sign-out.
+    await Promise.allSettled([
+      offlineQueue.discardAccountEntries(userId),
+      Image.clearDiskCache(),
+      Image.clearMemoryCache(),
+    ]);
+    // Signing out clears the tokens, the query cache and the reminders.
+    await session.signOut();
+  };
+}

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import * as z from 'zod';
+import { ChoiceField } from '@/components/forms/ChoiceField';
+import { FieldError } from '@/components/forms/Field';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { EMAIL_INPUT, TextField } from '@/components/forms/TextField';
+import { ModelField } from '@/features/models/ModelField';
+import { ModelRow } from '@/features/models/ModelRow';
+import type { ModelSummary } from '@/features/models/queries';
+import { useServices } from '@/services/context';
+import { emailSchema } from '@/utils/field-schemas';
+import { playHaptic } from '@/utils/haptics';
+import { useInvalidateTeam } from './queries';
+import { ROLE_LABELS, type Role } from './roles';
+
+const ROLES = ['talent', 'staff', 'admin'] as const;
+const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: ROLE_LABELS[role] }));
+
+const ROLE_DESCRIPTIONS: Record<Role, string> = {
+  talent: 'Sees their own bookings and auditions, and looks after their portfolio.',
+  staff: 'Manages the roster, enquiries, bookings, clients and Insider.',
+  admin: 'Does everything staff do, and invites and removes people.',
+};
+
+const invitationFormSchema = z
+  .object({ email: emailSchema, role: z.enum(ROLES), model: z.custom<ModelSummary | null>() })
+  .refine(({ role, model }) => role !== 'talent' || model, {
+    path: ['model'],
+    error: 'Choose the model this account is for',
+  });
+
+type InvitationFormValues = z.infer<typeof invitationFormSchema>;
+
+interface InvitationFormProps {
+  initialRole: Role;
+  /** Invites this model, without a choice of role. */
+  fixedModel?: ModelSummary;
+  onSent: () => void;
+}
+
+export function InvitationForm({ initialRole, fixedModel, onSent }: InvitationFormProps): ReactNode {
+  const { api, device } = useServices();
+  const invalidateTeam = useInvalidateTeam();
+  const form = useForm({
+    resolver: zodResolver(invitationFormSchema),
+    defaultValues: { email: '', role: initialRole, model: fixedModel ?? null },
+  });
+  const selectedRole = useWatch({ control: form.control, name: 'role' });
+
+  async function sendInvitation({ email, role, model }: InvitationFormValues): Promise<void> {
+    const modelId = role === 'talent' ? model?.id : undefined;
+    await api.post('/auth/invite', { body: { email, role, modelId } });
+    invalidateTeam();
+    playHaptic('success');
+    device.toast.show(`Invitation sent to ${email}`);
+    onSent();
+  }
+
+  return (
+    <FormScreen
+      title={fixedModel ? 'Invite to the app' : 'Invite someone'}
+      submitLabel="Send invitation"
+      form={form}
+      fieldNames={{ modelId: 'model' }}
+      onSubmit={sendInvitation}
+    >
+      {fixedModel ? (
+        <ModelRow model={fixedModel} subtitle={ROLE_DESCRIPTIONS.talent}>
+          <FieldError message={form.formState.errors.model?.message} />
+        </ModelRow>
+      ) : (
+        <>
+          <ChoiceField name="role" label="Role" options={ROLE_OPTIONS} hint={ROLE_DESCRIPTIONS[selectedRole]} />
+          {selectedRole === 'talent' && <ModelField name="model" label="Model" />}
+        </>
+      )}
+      <TextField
+        name="email"
+        label="Their email"
+        hint="We’ll email a link to choose a password. It works for 7 days."
+        {...EMAIL_INPUT}
+        autoComplete="off"
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
+      />
+    </FormScreen>
+  );
+}
