@@ -12,3 +12,8 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* A multiline input on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/NotFoundScreen';
+export { PendingChangesScreen as default } from '@/features/offline/PendingChangesScreen';

@@ -9,13 +9,15 @@ import { getDisplayedWidthPx, selectVariantUrl, toImageSource, type Size } from 
 import { LogoMark } from './LogoMark';
 
 // Cropping favours the top of a picture, so that heads stay whole.
-const CROP_POSITION = { top: '12%', left: '50%' } as const;
+const CROP_TOP = '12%';
 const MAX_LOGO_HEIGHT = 96;
 
 interface RemoteImageProps extends Size {
   /** `null`, or a video without a poster, shows the logo. */
   image: Schemas['Image'] | null;
   fit?: 'cover' | 'contain';
+  /** The horizontal position that a crop keeps; 50 is the centre. */
+  cropLeftPercent?: number;
   radius?: number;
   /** The relative URL of a smaller, already cached variant to show instead of the ThumbHash. */
   previewUrl?: string;
@@ -31,6 +33,7 @@ export function RemoteImage({
   width,
   height,
   fit = 'cover',
+  cropLeftPercent = 50,
   radius = radii.photo,
   previewUrl,
   accessibilityLabel,
@@ -55,7 +58,9 @@ export function RemoteImage({
           placeholder={getPlaceholder()}
           placeholderContentFit={fit}
           contentFit={fit}
-          contentPosition={fit === 'cover' ? CROP_POSITION : 'center'}
+          contentPosition={
+            fit === 'cover' ? { top: CROP_TOP, left: `${cropLeftPercent}%` } : 'center'
+          }
           cachePolicy="memory-disk"
           transition={isMotionReduced ? 0 : MOTION_DURATION_MS}
           accessible={Boolean(accessibilityLabel)}

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
@@ -59,25 +60,32 @@ export function RoleTabs({ tabs }: { tabs: Tab[] }): ReactNode {
 
   function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     return (
-      <View role="tablist" style={[styles.bar, { bottom: bottomOffset }]}>
-        {state.routes.map((route, index) => {
-          const tab = tabs.find(({ name }) => name === route.name);
-          const selectTab = (): void => {
-            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            if (index !== state.index) navigation.navigate(route.name);
-          };
-          return (
-            tab && (
-              <TabButton
-                key={route.key}
-                tab={tab}
-                isActive={index === state.index}
-                onPress={selectTab}
-              />
-            )
-          );
-        })}
-      </View>
+      <>
+        <LinearGradient
+          colors={[colors.canvasClear, colors.canvas]}
+          locations={[0, 0.6]}
+          style={[styles.fade, { height: bottomOffset + sizes.tabBar }]}
+        />
+        <View role="tablist" style={[styles.bar, { bottom: bottomOffset }]}>
+          {state.routes.map((route, index) => {
+            const tab = tabs.find(({ name }) => name === route.name);
+            const selectTab = (): void => {
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              if (index !== state.index) navigation.navigate(route.name);
+            };
+            return (
+              tab && (
+                <TabButton
+                  key={route.key}
+                  tab={tab}
+                  isActive={index === state.index}
+                  onPress={selectTab}
+                />
+              )
+            );
+          })}
+        </View>
+      </>
     );
   }
 
@@ -93,6 +101,7 @@ export function RoleTabs({ tabs }: { tabs: Tab[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.md,

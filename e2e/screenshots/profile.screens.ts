@@ -1,0 +1,98 @@
+import { expect, test } from '../support/fixtures';
+import { createModelWithPhotos, downloadSeedPhotos } from '../support/portfolios';
+
+test('profile and viewer', async ({ page, phone }) => {
+  await page.goto('/');
+  await page.getByRole('link', { name: /Meher Sethi/ }).click();
+  await expect(phone.getText('Waist')).toBeVisible();
+  await phone.captureScreen('profile/top');
+
+  await phone.selectOption('ft / in');
+  await page.mouse.wheel(0, 470);
+  await phone.captureScreen('profile/stats-and-portfolio');
+  await page.mouse.wheel(0, 2000);
+  await phone.captureScreen('profile/about');
+
+  await phone.pressButton(/^Open video/);
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  await page.waitForTimeout(1200);
+  await phone.captureScreen('profile/viewer-video');
+  await page.getByRole('button', { name: /^Show photo 2/ }).click();
+  await phone.captureScreen('profile/viewer-photo');
+
+  await phone.pressButton(/^Show video/);
+  await phone.pressButton('Close');
+  await page.mouse.wheel(0, -3000);
+  await phone.captureScreen('profile/video-poster');
+});
+
+test('profile with a landscape picture', async ({ page, phone, backend }) => {
+  const { items } = await backend.callApi(null, 'GET', '/models?limit=100');
+  const models = await Promise.all(
+    items.map(({ id }) => backend.callApi(null, 'GET', `/models/${id}`)),
+  );
+  const isLandscape = (item) => item.width > item.height;
+  const model = models.find(({ media }) => media.some(isLandscape));
+  await page.goto(`/models/${model.id}`);
+  await expect(phone.getText('Portfolio')).toBeVisible();
+  await page.mouse.wheel(0, 2000);
+  await phone.captureScreen('profile/landscape-mosaic');
+
+  await phone.pressButton(new RegExp(`^Open photo ${model.media.findIndex(isLandscape) + 1} `));
+  await phone.captureScreen('profile/landscape-viewer');
+  await phone.pressButton('Close');
+  await page.mouse.wheel(0, -3000);
+  await phone.captureScreen('profile/landscape-gallery');
+});
+
+test('profile with little or much content', async ({ page, phone, backend }) => {
+  const displayName = 'Lakshmi Priyadarshini Venkataraghavan';
+  const sparseModel = await createModelWithPhotos(backend, {
+    displayName,
+    city: 'Thiruvananthapuram',
+  });
+  await page.goto(`/models/${sparseModel.id}`);
+  await expect(phone.getText('Height')).toBeVisible();
+  await phone.captureScreen('profile/no-photos-long-name');
+
+  const photos = await downloadSeedPhotos(backend, 14);
+  const fullModel = await createModelWithPhotos(
+    backend,
+    {
+      displayName: 'अनन्या जोशी',
+      division: 'talent',
+      bustCm: 86,
+      waistCm: 66,
+      hipsCm: 94,
+      shoeEu: 38.5,
+    },
+    photos,
+  );
+  await page.goto(`/models/${fullModel.id}`);
+  await expect(phone.getText('Portfolio · 14')).toBeVisible();
+  await page.mouse.wheel(0, 500);
+  await phone.captureScreen('profile/large-portfolio');
+});
+
+test('profile states', async ({ page, phone, backend }) => {
+  await page.goto('/models/00000000-0000-4000-8000-000000000000');
+  await expect(phone.getText('This profile isn’t available')).toBeVisible();
+  await phone.captureScreen('profile/not-found');
+
+  const { id } = await backend.findModel('Ira Menon');
+  await phone.stallRequests('/models/*');
+  await page.goto(`/models/${id}`);
+  await phone.captureScreen('profile/loading');
+  await page.goto('/');
+  await page.getByRole('link', { name: /Ira Menon/ }).click();
+  await phone.captureScreen('profile/opening-from-card');
+
+  await phone.failRequests('/models/*');
+  await page.goto(`/models/${id}`);
+  await expect(phone.getText('We couldn’t load this')).toBeVisible();
+  await phone.captureScreen('profile/error');
+
+  await page.goto('/no-such-page');
+  await expect(phone.getText('This link leads nowhere')).toBeVisible();
+  await phone.captureScreen('profile/unknown-link');
+});

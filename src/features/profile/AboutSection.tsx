@@ -1,0 +1,26 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
+import { Section } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import type { Model } from '@/features/models/queries';
+
+export function AboutSection({ model: { bio, instagram } }: { model: Model }): ReactNode {
+  if (!bio && !instagram) return null;
+  return (
+    <Section title="About">
+      {bio ? <Text color="textSecondary">{bio}</Text> : null}
+      {instagram ? (
+        <MenuGroup>
+          <MenuRow
+            icon={AtSign}
+            title={instagram}
+            subtitle="Instagram"
+            onPress={() => Linking.openURL(`https://www.instagram.com/${instagram}/`)}
+          />
+        </MenuGroup>
+      ) : null}
+    </Section>
+  );
+}

@@ -1,0 +1,150 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { FlatList, Pressable, StyleSheet, View } from 'react-native';
+import { getDisplayedWidthPx, selectVariantUrl, type Size } from '@/components/ui/image-source';
+import { RemoteImage } from '@/components/ui/RemoteImage';
+import { Text } from '@/components/ui/Text';
+import { colors, spacing } from '@/constants/theme';
+import { describeItem, formatPosition } from '@/features/media-viewer/media-labels';
+import { DIVISION_LABELS } from '@/features/models/divisions';
+import type { ModelSummary } from '@/features/models/queries';
+import { getGridLayout } from '@/features/roster/grid-layout';
+import type { Schemas } from '@/services/api/types';
+import { joinDetails } from '@/utils/text';
+import { HeroSlide } from './HeroSlide';
+
+const LONG_NAME_LENGTH = 18;
+
+type Slide = Schemas['Image'] & Partial<Schemas['Media']>;
+
+export interface HeroGalleryHandle {
+  showItem(index: number): void;
+}
+
+interface HeroGalleryProps extends Size {
+  ref: Ref<HeroGalleryHandle>;
+  model: ModelSummary;
+  /** Empty until the profile has loaded; the cover stands in meanwhile. */
+  items: Schemas['Media'][];
+  onPressItem: (index: number) => void;
+}
+
+/** The variant that the model's roster card has already loaded. */
+function getCardImageUrl(cover: Schemas['Image'], screenWidth: number): string | undefined {
+  const { cardWidth, coverHeight } = getGridLayout(screenWidth);
+  return selectVariantUrl(
+    cover,
+    getDisplayedWidthPx(cover, { width: cardWidth, height: coverHeight }, 'cover'),
+  );
+}
+
+export function HeroGallery({
+  ref,
+  model,
+  items,
+  width,
+  height,
+  onPressItem,
+}: HeroGalleryProps): ReactNode {
+  const listRef = useRef<FlatList<Slide>>(null);
+  const [scrolledIndex, setScrolledIndex] = useState(0);
+  const slides: Slide[] = items.length > 0 || !model.cover ? items : [model.cover];
+  const activeIndex = Math.max(0, Math.min(scrolledIndex, slides.length - 1));
+  useImperativeHandle(ref, () => ({
+    showItem: (index) =>
+      listRef.current?.scrollToOffset({ offset: index * width, animated: false }),
+  }));
+
+  return (
+    <View style={{ height }}>
+      <FlatList
+        ref={listRef}
+        horizontal
+        pagingEnabled
+        data={slides}
+        keyExtractor={(slide) => slide.url.replace(/\?.*/, '')}
+        getItemLayout={(_data, index) => ({ index, length: width, offset: index * width })}
+        // The visible slide and one neighbour on each side are mounted, which preloads them.
+        windowSize={3}
+        initialNumToRender={1}
+        removeClippedSubviews={false}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setScrolledIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
+        ListEmptyComponent={<RemoteImage image={null} width={width} height={height} radius={0} />}
+        renderItem={({ item, index }) => (
+          <Pressable
+            role="button"
+            aria-label={describeItem(item.kind ?? 'photo', index, slides.length)}
+            disabled={items.length === 0}
+            onPress={() => onPressItem(index)}
+          >
+            <HeroSlide
+              image={item}
+              durationSec={item.durationSec}
+              previewUrl={item.url === model.cover?.url ? getCardImageUrl(item, width) : undefined}
+              width={width}
+              height={height}
+            />
+          </Pressable>
+        )}
+      />
+      <LinearGradient colors={[colors.scrim, colors.canvasClear]} style={styles.statusBarScrim} />
+      <LinearGradient
+        colors={[colors.canvasClear, colors.canvasVeil, colors.canvas]}
+        locations={[0, 0.55, 1]}
+        style={styles.caption}
+      >
+        <Text variant="overline" color="accent">
+          {joinDetails(DIVISION_LABELS[model.division], model.city)}
+        </Text>
+        <View style={styles.nameRow}>
+          <Text
+            role="heading"
+            variant={model.displayName.length > LONG_NAME_LENGTH ? 'title' : 'display'}
+            numberOfLines={3}
+            style={styles.name}
+          >
+            {model.displayName}
+          </Text>
+          {items.length > 1 && (
+            <Text variant="overline" style={styles.position}>
+              {formatPosition(activeIndex, items.length)}
+            </Text>
+          )}
+        </View>
+        <View style={styles.track}>
+          {items.length > 1 && (
+            <View
+              style={[
+                styles.indicator,
+                { width: `${100 / items.length}%`, left: `${(100 * activeIndex) / items.length}%` },
+              ]}
+            />
+          )}
+        </View>
+      </LinearGradient>
+    </View>
+  );
+}
+
+const overlay = { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' } as const;
+
+const styles = StyleSheet.create({
+  statusBarScrim: { ...overlay, top: 0, height: 90 },
+  // It overlaps the next section by a point, so that no seam shows at fractional heights.
+  caption: {
+    ...overlay,
+    bottom: -1,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: 110,
+    paddingBottom: spacing.md,
+  },
+  nameRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  name: { flex: 1 },
+  position: { marginBottom: 6 },
+  track: { height: 2, marginTop: spacing.sm, backgroundColor: colors.borderStrong },
+  indicator: { height: 2, backgroundColor: colors.textPrimary },
+});

@@ -1,0 +1,118 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { QueryView } from '@/components/ui/QueryView';
+import { useContentBottomPadding } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { useQueryRefresh } from '@/components/ui/use-query-refresh';
+import { radii, spacing } from '@/constants/theme';
+import { MediaViewer } from '@/features/media-viewer/MediaViewer';
+import type { Model, ModelSummary } from '@/features/models/queries';
+import { AboutSection } from './AboutSection';
+import { getGalleryItems } from './gallery-items';
+import { HeroGallery, type HeroGalleryHandle } from './HeroGallery';
+import { layOutMosaic } from './mosaic-layout';
+import { MosaicRowView } from './MosaicRowView';
+import { PROFILE_HEADER_HEIGHT, ProfileHeader } from './ProfileHeader';
+import { StatsSection } from './StatsSection';
+
+// The distance from the bottom of the gallery to the middle of the name.
+const NAME_OFFSET = 48;
+
+export function useHeroHeight(): number {
+  const { width, height } = useWindowDimensions();
+  return Math.round(Math.min(width * 1.5, height * 0.68));
+}
+
+export function StatsSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock width="30%" height={14} />
+      <SkeletonBlock height={146} radius={radii.card} />
+    </Skeleton>
+  );
+}
+
+interface ProfileContentProps {
+  /** Known before `query` has data when the profile was opened from a list. */
+  summary: ModelSummary;
+  query: UseQueryResult<Model>;
+}
+
+export function ProfileContent({ summary, query }: ProfileContentProps): ReactNode {
+  const { width } = useWindowDimensions();
+  const heroHeight = useHeroHeight();
+  const solidHeaderOffset =
+    heroHeight - NAME_OFFSET - PROFILE_HEADER_HEIGHT - useSafeAreaInsets().top;
+  const paddingBottom = useContentBottomPadding();
+  const refreshControl = useQueryRefresh(query);
+  const heroRef = useRef<HeroGalleryHandle>(null);
+  const [isHeaderSolid, setIsHeaderSolid] = useState(false);
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+
+  const model = query.data;
+  const items = useMemo(() => (model ? getGalleryItems(model) : []), [model]);
+  const mosaicRows = useMemo(() => layOutMosaic(items, width - 2 * spacing.gutter), [items, width]);
+
+  function closeViewer(lastIndex: number): void {
+    heroRef.current?.showItem(lastIndex);
+    setViewerIndex(null);
+  }
+
+  return (
+    <>
+      <FlashList
+        data={mosaicRows}
+        getItemType={(row) => row.tiles.length}
+        renderItem={({ item: row }) => (
+          <MosaicRowView row={row} items={items} onPressItem={setViewerIndex} />
+        )}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={({ nativeEvent }) =>
+          setIsHeaderSolid(nativeEvent.contentOffset.y > solidHeaderOffset)
+        }
+        contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={
+          <>
+            <HeroGallery
+              ref={heroRef}
+              model={summary}
+              items={items}
+              width={width}
+              height={heroHeight}
+              onPressItem={setViewerIndex}
+            />
+            <View style={styles.sections}>
+              <QueryView query={query} skeleton={<StatsSkeleton />}>
+                {(loadedModel) => <StatsSection model={loadedModel} />}
+              </QueryView>
+              {items.length > 0 && (
+                <View style={styles.portfolioLabel}>
+                  <SectionLabel title={`Portfolio · ${items.length}`} />
+                </View>
+              )}
+            </View>
+          </>
+        }
+        ListFooterComponent={
+          <View style={styles.footer}>{model && <AboutSection model={model} />}</View>
+        }
+      />
+      <ProfileHeader name={summary.displayName} isSolid={isHeaderSolid} />
+      {viewerIndex !== null && (
+        <MediaViewer items={items} initialIndex={viewerIndex} onClose={closeViewer} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { paddingHorizontal: spacing.gutter },
+  portfolioLabel: { marginTop: spacing.xl, marginBottom: spacing.md },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  skeleton: { gap: 23, paddingTop: 15 },
+});
