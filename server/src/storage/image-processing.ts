@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { createFieldError } from '../http/errors.js';
@@ -15,6 +16,9 @@ export const FULL_SIZE_IMAGE_NAME = 'full.jpg';
 
 // Every input is decoded once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
+
+// Bounds the decoded bitmaps in memory, and leaves two of libuv's four threads to serve files.
+const limitConcurrency = pLimit(2);
 
 export interface ImageProperties {
   width: number;
@@ -54,14 +58,7 @@ async function computeThumbHash(image: Sharp): Promise<string> {
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
 
-/**
- * Orients an image, converts it to sRGB, drops its metadata and encodes every stored size.
- * `source` is a buffer or a file path; `field` names the request field in a refusal.
- */
-export async function processImage(
-  source: Buffer | string,
-  field: string,
-): Promise<ProcessedImage> {
+async function convertImage(source: Buffer | string, field: string): Promise<ProcessedImage> {
   await validateImage(source, field);
   const { data, info } = await sharp(source, { autoOrient: true, failOn: 'error' })
     .resize(MAX_EDGE_PX, MAX_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
@@ -89,6 +86,14 @@ export async function processImage(
     files,
     thumbHash: await computeThumbHash(openPixels().raw()),
   };
+}
+
+/**
+ * Orients an image, converts it to sRGB, drops its metadata and encodes every stored size.
+ * `source` is a buffer or a file path; `field` names the request field in a refusal.
+ */
+export function processImage(source: Buffer | string, field: string): Promise<ProcessedImage> {
+  return limitConcurrency(convertImage, source, field);
 }
 
 export async function storeImage(
