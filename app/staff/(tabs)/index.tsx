@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/NotFoundScreen';
+export { DashboardScreen as default } from '@/features/dashboard/DashboardScreen';

@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import { zonedTimeSchema } from '../../time/time-zones.js';
 import { bookingSchema } from '../bookings/schemas.js';
 
 export const dashboardSchema = z
   .object({
-    localTime: zonedTimeSchema.meta({ description: 'Now, in the agency’s time zone.' }),
-    today: z.string().meta({ format: 'date' }),
+    today: z.string().meta({ format: 'date', description: 'In the agency’s time zone.' }),
     newEnquiryCount: z.int(),
     todayBookingCount: z.int().meta({ description: 'Excludes cancelled bookings.' }),
     pendingCheckInCount: z.int(),

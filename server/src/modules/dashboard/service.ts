@@ -1,7 +1,7 @@
 import { and, eq, gt, inArray, ne, or, sql } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import type { Caller } from '../../http/caller.js';
-import { formatZonedTime, getLocalDate } from '../../time/time-zones.js';
+import { getLocalDate } from '../../time/time-zones.js';
 import { loadBookings } from '../bookings/load-bookings.js';
 import { bookings } from '../bookings/table.js';
 import { checkIns } from '../checkins/table.js';
@@ -40,7 +40,6 @@ export async function getDashboard(caller: Caller, dependencies: Dependencies): 
     loadBookings(caller, dependencies, { condition: isOnSet, limit: MAX_ON_SET_COUNT }),
   ]);
   return {
-    localTime: formatZonedTime(now, config.agencyTimeZone),
     today,
     newEnquiryCount,
     todayBookingCount,

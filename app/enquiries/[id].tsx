@@ -1,0 +1,1 @@
+export { EnquiryStatusScreen as default } from '@/features/enquiry/EnquiryStatusScreen';

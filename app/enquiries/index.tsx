@@ -1,0 +1,1 @@
+export { YourEnquiriesScreen as default } from '@/features/enquiry/YourEnquiriesScreen';

@@ -1,0 +1,1 @@
+export { EnquiryFormScreen as default } from '@/features/enquiry/EnquiryFormScreen';

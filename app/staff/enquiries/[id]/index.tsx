@@ -1,0 +1,1 @@
+export { EnquiryDetailScreen as default } from '@/features/inbox/EnquiryDetailScreen';

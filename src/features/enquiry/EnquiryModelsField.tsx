@@ -1,0 +1,85 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Field } from '@/components/forms/Field';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, PORTRAIT_ASPECT_RATIO, radii, spacing } from '@/constants/theme';
+import { ModelThumbnail } from '@/features/models/ModelRow';
+import { AddModelsSheet } from './AddModelsSheet';
+import { toEnquiryModel, type EnquiryFormValues, type EnquiryModel } from './form-schema';
+import { formatModelNames } from './wording';
+
+const TILE_WIDTH = 62;
+
+/** Edits the form's `models`. */
+export function EnquiryModelsField(): ReactNode {
+  const {
+    field: { ref, value: models, onChange },
+    fieldState: { error },
+  } = useController<EnquiryFormValues, 'models'>({ name: 'models' });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function toggleModel(model: EnquiryModel): void {
+    const otherModels = models.filter(({ id }) => id !== model.id);
+    onChange(otherModels.length < models.length ? otherModels : [...models, toEnquiryModel(model)]);
+  }
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <Field label={formatModelNames(models) || 'Models'} error={error?.message} focusRef={ref}>
+      <View style={styles.tiles}>
+        {models.map((model) => (
+          <Touchable key={model.id} aria-label={`Remove ${model.displayName}`} onPress={() => toggleModel(model)}>
+            <ModelThumbnail model={model} width={TILE_WIDTH} />
+            <View style={styles.removeDisc}>
+              <X size={14} color={colors.textPrimary} />
+            </View>
+          </Touchable>
+        ))}
+        <Touchable aria-label="Add models" onPress={openSheet} style={[styles.addTile, error && styles.invalidTile]}>
+          <Plus size={18} color={colors.textSecondary} />
+          <Text variant="badge" color="textSecondary">
+            Add
+          </Text>
+        </Touchable>
+      </View>
+      {isSheetOpen && (
+        <AddModelsSheet selectedModels={models} onToggle={toggleModel} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </Field>
+  );
+}
+
+const centered = { alignItems: 'center', justifyContent: 'center' } as const;
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  removeDisc: {
+    ...centered,
+    position: 'absolute',
+    top: 3,
+    right: 3,
+    width: 22,
+    height: 22,
+    borderRadius: radii.round,
+    backgroundColor: colors.scrim,
+  },
+  addTile: {
+    ...centered,
+    gap: spacing.xs,
+    width: TILE_WIDTH,
+    height: TILE_WIDTH / PORTRAIT_ASPECT_RATIO,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+  },
+  invalidTile: { borderColor: colors.danger },
+});

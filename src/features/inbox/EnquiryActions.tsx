@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { ActionRow } from '@/components/ui/Row';
+import { useWriteFeedback } from '@/features/offline/use-write-feedback';
+import { getErrorMessage } from '@/services/api/errors';
+import { useSetEnquiryStatus, type InboxEnquiry, type SettableStatus } from './queries';
+import { ENQUIRY_STATUS_BADGES } from './statuses';
+
+const STATUS_CHOICES: { status: SettableStatus; description: string }[] = [
+  { status: 'new', description: 'Nobody has picked it up' },
+  { status: 'in_progress', description: 'A booker is talking to the client' },
+  { status: 'closed', description: 'It isn’t going ahead' },
+];
+
+/** The footer of an enquiry that is not converted yet. */
+export function EnquiryActions({ enquiry }: { enquiry: InboxEnquiry }): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const showFeedback = useWriteFeedback();
+  const statusChange = useMutation({
+    mutationFn: useSetEnquiryStatus(enquiry),
+    onSuccess: (outcome) => showFeedback(outcome, 'Status changed'),
+  });
+
+  return (
+    <>
+      {statusChange.error && <Notice tone="danger" message={getErrorMessage(statusChange.error)} />}
+      <ActionRow
+        leading={
+          <Button label="Status" variant="secondary" icon={ChevronsUpDown} isLoading={statusChange.isPending} onPress={() => setIsSheetOpen(true)} />
+        }
+      >
+        <Button label="Convert to booking" onPress={() => router.push(`/staff/enquiries/${enquiry.id}/convert`)} />
+      </ActionRow>
+      <OptionSheet
+        title="Status"
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        options={STATUS_CHOICES.map(({ status, description }) => ({
+          label: ENQUIRY_STATUS_BADGES[status].label,
+          description,
+          isSelected: status === enquiry.status,
+          onPress: () => statusChange.mutate(status),
+        }))}
+      />
+    </>
+  );
+}

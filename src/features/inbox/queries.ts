@@ -1,0 +1,50 @@
+import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { PagedQuery } from '@/components/ui/QueryList';
+import type { Query, Schemas } from '@/services/api/types';
+import { useApi } from '@/services/context';
+import { useSubmitWrite } from '@/services/offline-queue/hooks';
+import type { WriteOutcome } from '@/services/offline-queue/offline-queue';
+import { CURSOR_PAGING, PERSISTED_QUERY } from '@/services/query-client';
+import { ENQUIRY_STATUS_BADGES } from './statuses';
+
+export type InboxEnquiry = Schemas['InboxEnquiry'];
+export type EnquiryDetail = Schemas['EnquiryDetail'];
+export type SettableStatus = NonNullable<Schemas['EnquiryUpdate']['status']>;
+type EnquiryFilters = Pick<Query<'get', '/enquiries'>, 'status' | 'search'>;
+
+export const enquiryKeys = {
+  list: (filters: EnquiryFilters): unknown[] => ['enquiries', 'list', filters],
+  detail: (enquiryId: string): unknown[] => ['enquiries', 'detail', enquiryId],
+};
+
+export function useEnquiries(filters: EnquiryFilters): PagedQuery<InboxEnquiry> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    ...(filters.search ? {} : PERSISTED_QUERY),
+    queryKey: enquiryKeys.list(filters),
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/enquiries', { query: { ...filters, cursor: pageParam }, signal }),
+  });
+}
+
+export function useEnquiry(enquiryId: string): UseQueryResult<EnquiryDetail> {
+  const api = useApi();
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: enquiryKeys.detail(enquiryId),
+    queryFn: ({ signal }) => api.get('/enquiries/{id}', { params: { id: enquiryId }, signal }),
+  });
+}
+
+export function useSetEnquiryStatus({ id, refCode }: InboxEnquiry): (status: SettableStatus) => Promise<WriteOutcome> {
+  const submitWrite = useSubmitWrite();
+  return (status) =>
+    submitWrite('patch', '/enquiries/{id}', {
+      params: { id },
+      body: { status },
+      label: `Mark enquiry ${refCode} as ${ENQUIRY_STATUS_BADGES[status].label.toLowerCase()}`,
+      recordIds: [id],
+      invalidates: ['enquiries', 'dashboard'],
+    });
+}
