@@ -16,7 +16,11 @@ export function DashboardScreen(): ReactNode {
   const date = query.data?.today ?? getToday();
 
   return (
-    <Screen header={<TabHeader overline={formatLongDay(date)} title={getGreeting(new Date().getHours())} />}>
+    <Screen
+      header={
+        <TabHeader overline={formatLongDay(date)} title={getGreeting(new Date().getHours())} />
+      }
+    >
       <ScrollContent query={query}>
         <PendingChangesNotice />
         <QueryView
@@ -31,7 +35,7 @@ export function DashboardScreen(): ReactNode {
           {(dashboard) => (
             <>
               <CountTiles dashboard={dashboard} />
-              <OnSetSection dashboard={dashboard} />
+              <OnSetSection dashboard={dashboard} fetchedAt={new Date(query.dataUpdatedAt)} />
             </>
           )}
         </QueryView>

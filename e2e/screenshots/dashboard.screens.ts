@@ -1,0 +1,34 @@
+import { expect, test } from '../support/fixtures';
+
+test('dashboard', async ({ page, phone }) => {
+  await phone.openAs('staff', '/staff');
+  await phone.waitForSavedData('newEnquiryCount');
+  await phone.captureScreen('dashboard/loaded');
+
+  await phone.setOffline(true);
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await page.reload();
+  await expect(phone.getText('Showing what was saved')).toBeVisible();
+  await phone.captureScreen('dashboard/offline-saved');
+});
+
+test.describe('without records', () => {
+  test.use({ seed: 'empty' });
+
+  test('dashboard states', async ({ page, phone }) => {
+    await phone.stallRequests('/dashboard');
+    await phone.openAs('staff', '/staff');
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    await phone.captureScreen('dashboard/loading');
+
+    await phone.failRequests('/dashboard');
+    await page.reload();
+    await expect(phone.getText('We couldn’t load this')).toBeVisible();
+    await phone.captureScreen('dashboard/error');
+
+    await page.unrouteAll();
+    await phone.pressButton('Retry');
+    await expect(phone.getText('Nobody is on set today')).toBeVisible();
+    await phone.captureScreen('dashboard/empty');
+  });
+});

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { spacing } from '@/constants/theme';
+import type { Booking } from '@/features/bookings/queries';
+import { ModelRow } from '@/features/models/ModelRow';
+import { formatTime, isInOtherTimeZone } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+import { getAttendanceBadge } from './attendance';
+import type { Dashboard } from './queries';
+
+function formatCallTime({ callTime, timeZoneAbbreviation }: Booking): string {
+  const time = formatTime(callTime);
+  return isInOtherTimeZone(callTime) ? `${time} ${timeZoneAbbreviation}` : time;
+}
+
+interface OnSetSectionProps {
+  dashboard: Dashboard;
+  /** When `dashboard` was fetched. Saved data says nothing about check-ins due since then. */
+  fetchedAt: Date;
+}
+
+export function OnSetSection({ dashboard, fetchedAt }: OnSetSectionProps): ReactNode {
+  const { onSetBookings, todayBookingCount, today } = dashboard;
+  return (
+    <View style={styles.section}>
+      <SectionLabel title="On set today" />
+      {onSetBookings.length === 0 && (
+        <EmptyState
+          icon={Clapperboard}
+          title="Nobody is on set today"
+          message="Confirmed shoots appear here, with each model’s check-in."
+        />
+      )}
+      {onSetBookings.map((booking) => (
+        <ModelRow
+          key={booking.id}
+          model={booking.model}
+          overline={booking.callDate < today ? 'Since last night' : undefined}
+          subtitle={joinDetails(formatCallTime(booking), booking.client.company)}
+          accessory={<Badge {...getAttendanceBadge(booking, fetchedAt)} />}
+          onPress={() => router.push(`/staff/bookings/${booking.id}`)}
+        />
+      ))}
+      {todayBookingCount > onSetBookings.length && (
+        <Button
+          label="See all of today’s bookings"
+          variant="link"
+          onPress={() => router.navigate(`/staff/bookings?date=${today}`)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { marginTop: spacing.md } });
