@@ -1,3 +1,3 @@
-export { PlainStack as default } from '@/features/navigation/PlainStack';
+export { TalentStack as default } from '@/features/navigation/TalentStack';
 
 export const unstable_settings = { anchor: '(tabs)' };

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/NotFoundScreen';
+export { CalendarScreen as default } from '@/features/calendar/CalendarScreen';

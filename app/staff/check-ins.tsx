@@ -1,0 +1,1 @@
+export { CheckInReviewScreen as default } from '@/features/check-in/CheckInReviewScreen';

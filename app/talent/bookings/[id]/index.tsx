@@ -1,0 +1,1 @@
+export { TalentBookingScreen as default } from '@/features/calendar/TalentBookingScreen';

@@ -1,0 +1,28 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Shirt from 'lucide-react-native/icons/shirt';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { DetailRow } from '@/components/ui/DetailRow';
+import type { Booking } from './queries';
+import { useOpenMap } from './use-open-map';
+
+/** Where to go, whom to ask for and what to bring. */
+export function BookingFacts({ booking }: { booking: Booking }): ReactNode {
+  const openMap = useOpenMap();
+  return (
+    <>
+      <DetailRow
+        icon={MapPin}
+        label="Location"
+        value={booking.locationName}
+        caption={booking.address}
+        accessory={<Button label="Open in Maps" variant="link" onPress={() => openMap(booking)} />}
+      />
+      <DetailRow icon={User} label="Ask for" value={booking.contactRole} />
+      <DetailRow icon={Shirt} label="Wardrobe" value={booking.wardrobe} />
+      <DetailRow icon={NotebookPen} label="Notes" value={booking.notes} />
+    </>
+  );
+}

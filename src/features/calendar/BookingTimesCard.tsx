@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { Text } from '@/components/ui/Text';
+import { colors, spacing } from '@/constants/theme';
+import {
+  formatDay,
+  formatTime,
+  isInOtherTimeZone,
+  parseWallClock,
+  toDeviceTime,
+} from '@/utils/dates';
+import type { Booking } from './queries';
+
+interface TimeColumnProps {
+  label: string;
+  zonedTime: string;
+  zoneAbbreviation: string;
+}
+
+function TimeColumn({ label, zonedTime, zoneAbbreviation }: TimeColumnProps): ReactNode {
+  const time = parseWallClock(zonedTime);
+  return (
+    <View
+      accessible
+      aria-label={`${label} ${formatTime(zonedTime)} ${zoneAbbreviation}`}
+      style={styles.column}
+    >
+      <Text variant="overline" color="textMuted">
+        {label}
+      </Text>
+      <View style={styles.time}>
+        <Text variant="title">{time.format('h:mm')}</Text>
+        <Text variant="caption" color="textSecondary">
+          {time.format('a')} {zoneAbbreviation}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** Call and wrap in the shoot's time zone. */
+export function BookingTimesCard({ booking }: { booking: Booking }): ReactNode {
+  const { callTime, wrapTime } = booking;
+  const isOvernight = !wrapTime.startsWith(booking.callDate);
+  const deviceCallTime = toDeviceTime(callTime);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.columns}>
+        <TimeColumn
+          label="Call"
+          zonedTime={callTime}
+          zoneAbbreviation={booking.timeZoneAbbreviation}
+        />
+        <View style={styles.rule} />
+        <TimeColumn
+          label={isOvernight ? 'Wrap, next day' : 'Wrap'}
+          zonedTime={wrapTime}
+          zoneAbbreviation={booking.wrapTimeZoneAbbreviation}
+        />
+      </View>
+      {isInOtherTimeZone(callTime) && (
+        <>
+          <Divider />
+          <Text variant="caption" color="textSecondary">
+            These times are local to the shoot. Where you are now, the call is at{' '}
+            {formatTime(deviceCallTime)} on {formatDay(deviceCallTime)}.
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  columns: { flexDirection: 'row', gap: spacing.lg },
+  column: { flex: 1 },
+  rule: { width: 1, backgroundColor: colors.border },
+  time: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+});

@@ -1,0 +1,49 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StackHeader, TitleBlock } from '@/components/ui/Header';
+import { getAvailableData, QueryView } from '@/components/ui/QueryView';
+import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { CheckInButton } from '@/features/check-in/CheckInButton';
+import { CheckInStatus } from '@/features/check-in/CheckInStatus';
+import { ReminderRow } from '@/features/reminders/ReminderRow';
+import { formatDay } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+import { BookingFacts } from './BookingFacts';
+import { BookingNotFound } from './BookingNotFound';
+import { BookingStatusBadge } from './BookingStatusBadge';
+import { BookingTimesCard } from './BookingTimesCard';
+import { useTalentBooking } from './queries';
+
+export function TalentBookingScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useTalentBooking(id);
+  const loadedBooking = getAvailableData(query);
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          accessory={loadedBooking && <BookingStatusBadge status={loadedBooking.status} />}
+        />
+      }
+      footer={loadedBooking && <CheckInButton booking={loadedBooking} />}
+    >
+      <ScrollContent query={query}>
+        <QueryView query={query} notFound={<BookingNotFound />}>
+          {(booking) => (
+            <>
+              <TitleBlock
+                overline={joinDetails(booking.client.company, formatDay(booking.callDate))}
+                title={booking.title}
+              />
+              <BookingTimesCard booking={booking} />
+              <CheckInStatus booking={booking} />
+              <BookingFacts booking={booking} />
+              <ReminderRow booking={booking} />
+            </>
+          )}
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+}

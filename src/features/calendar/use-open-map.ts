@@ -1,0 +1,9 @@
+import type { LocationProvider } from '@/device/location';
+import { useDevice } from '@/services/context';
+
+/** Returns `LocationProvider.openMap`, with its failure reported to the user. */
+export function useOpenMap(): LocationProvider['openMap'] {
+  const { location, toast } = useDevice();
+  return (site) =>
+    location.openMap(site).catch(() => toast.show('This phone has no map app to open.'));
+}

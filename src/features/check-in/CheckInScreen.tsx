@@ -1,0 +1,96 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackHeader } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { getAvailableData, QueryView } from '@/components/ui/QueryView';
+import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { BookingNotFound } from '@/features/calendar/BookingNotFound';
+import { useTalentBooking, type Booking } from '@/features/calendar/queries';
+import { getErrorMessage } from '@/services/api/errors';
+import { playHaptic } from '@/utils/haptics';
+import { LocationReading } from './LocationReading';
+import { useSubmitCheckIn } from './queries';
+import { SiteRadar } from './SiteRadar';
+import { useCheckInAvailability } from './use-check-in-availability';
+import { useLocationReading } from './use-location-reading';
+
+const HEADER = <StackHeader title="Check in" />;
+
+function CheckInFlow({ booking }: { booking: Booking }): ReactNode {
+  const { state, message } = useCheckInAvailability(booking);
+  const submission = useSubmitCheckIn(booking);
+  // This screen's own submission makes the state `done` before the screen closes.
+  const isSubmitted = submission.isPending || submission.isSuccess;
+  const isOpen = state === 'open' || isSubmitted;
+  const { reading, retry } = useLocationReading(isOpen);
+  const position = reading?.result.status === 'located' ? reading.result.position : undefined;
+
+  function returnToBooking(): void {
+    router.dismissTo(`/talent/bookings/${booking.id}`);
+  }
+
+  function submitCheckIn(): void {
+    // A position is evidence only for the time at which it was read.
+    const at = reading && position ? reading.takenAt : Date.now();
+    submission.mutate(
+      { at, position },
+      { onSuccess: returnToBooking, onError: () => playHaptic('error') },
+    );
+  }
+
+  if (!isOpen) {
+    return (
+      <Screen header={HEADER}>
+        <ScrollContent>
+          <EmptyState
+            icon={state === 'done' ? MapPinCheck : Clock}
+            title={state === 'done' ? 'You’re checked in' : 'Check-in isn’t open'}
+            message={`${message}.`}
+            action={{ label: 'View booking', onPress: returnToBooking }}
+          />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={HEADER}
+      footer={
+        <>
+          {submission.error && <Notice tone="danger" message={getErrorMessage(submission.error)} />}
+          <Button
+            label={reading && !position ? 'Check in with no location' : 'Confirm check-in'}
+            isDisabled={!reading}
+            isLoading={isSubmitted}
+            onPress={submitCheckIn}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <SiteRadar site={booking} position={position} isSearching={!reading} />
+        <LocationReading result={reading?.result} booking={booking} onRetry={retry} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function CheckInScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useTalentBooking(id);
+  const booking = getAvailableData(query);
+  if (booking) return <CheckInFlow booking={booking} />;
+  return (
+    <Screen header={HEADER}>
+      <ScrollContent>
+        <QueryView query={query} notFound={<BookingNotFound />}>
+          {() => null}
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Circle, Text as SvgText } from 'react-native-svg';
+import { colors, fonts, radii } from '@/constants/theme';
+import type { Coordinates } from '@/device/location';
+import { getBearing, getDistanceM, isOnSite, SITE_RADIUS_M } from './distance';
+
+const OUTER_RADIUS = 140;
+const SITE_RADIUS = 98;
+const MARKER_HALO_RADIUS = 15;
+const FULL_SIZE = 2 * (OUTER_RADIUS + MARKER_HALO_RADIUS);
+const MAX_WINDOW_HEIGHT_SHARE = 0.37;
+const PULSE_DURATION_MS = 1600;
+
+/** To scale within the site; beyond it the marker approaches the outer ring without reaching it. */
+function getMarkerRadius(distanceM: number): number {
+  if (isOnSite(distanceM)) return (SITE_RADIUS * distanceM) / SITE_RADIUS_M;
+  return OUTER_RADIUS - ((OUTER_RADIUS - SITE_RADIUS) * SITE_RADIUS_M) / distanceM;
+}
+
+function PositionMarker({ site, position }: Record<'site' | 'position', Coordinates>): ReactNode {
+  const radius = getMarkerRadius(getDistanceM(position, site));
+  const bearing = getBearing(site, position);
+  const centre = { cx: radius * Math.sin(bearing), cy: -radius * Math.cos(bearing) };
+  return (
+    <>
+      <Circle {...centre} r={MARKER_HALO_RADIUS} fill={colors.accent} opacity={0.25} />
+      <Circle {...centre} r={7} fill={colors.accent} />
+    </>
+  );
+}
+
+function SearchPulse(): ReactNode {
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1));
+  }, [progress]);
+  const pulseStyle = useAnimatedStyle(() => ({
+    opacity: 1 - progress.get(),
+    transform: [{ scale: progress.get() }],
+  }));
+  return <Animated.View style={[styles.pulse, pulseStyle]} />;
+}
+
+interface SiteRadarProps {
+  site: Coordinates;
+  position: Coordinates | undefined;
+  isSearching: boolean;
+}
+
+/** Draws the phone's position against the check-in radius, with north at the top. */
+export function SiteRadar({ site, position, isSearching }: SiteRadarProps): ReactNode {
+  const size = Math.min(FULL_SIZE, useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE);
+  const isActive = isSearching || position !== undefined;
+  const SiteIcon = isActive ? MapPin : MapPinOff;
+  return (
+    <View aria-hidden style={[styles.radar, { width: size, height: size }]}>
+      {isSearching && <SearchPulse />}
+      <Svg
+        width={size}
+        height={size}
+        viewBox={`${-FULL_SIZE / 2} ${-FULL_SIZE / 2} ${FULL_SIZE} ${FULL_SIZE}`}
+        style={StyleSheet.absoluteFill}
+      >
+        <Circle r={OUTER_RADIUS} fill="none" stroke={colors.border} />
+        <Circle
+          r={SITE_RADIUS}
+          fill={isActive ? colors.success : colors.textMuted}
+          fillOpacity={0.07}
+          stroke={isActive ? colors.success : colors.ornament}
+          strokeDasharray="3 5"
+        />
+        <Circle r={SITE_RADIUS / 2} fill="none" stroke={colors.border} />
+        <SvgText
+          y={-SITE_RADIUS - 9}
+          textAnchor="middle"
+          fill={colors.textMuted}
+          fontFamily={fonts.mono}
+          fontSize={(11 * FULL_SIZE) / size}
+          letterSpacing={1.4}
+        >
+          {`${SITE_RADIUS_M} M`}
+        </SvgText>
+        {position && <PositionMarker site={site} position={position} />}
+      </Svg>
+      <View>
+        <SiteIcon size={26} color={isActive ? colors.textPrimary : colors.textMuted} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  radar: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  pulse: {
+    position: 'absolute',
+    inset: MARKER_HALO_RADIUS,
+    borderRadius: radii.round,
+    backgroundColor: colors.successTint,
+  },
+});

@@ -1,0 +1,70 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/SectionLabel';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
+import { spacing } from '@/constants/theme';
+import { getErrorMessage } from '@/services/api/errors';
+import { useDevice } from '@/services/context';
+import { LEAD_TIME_OPTIONS } from './lead-times';
+import { useReminderSettings, useUpdateReminderSettings } from './queries';
+import { ReminderPermissionNotice } from './ReminderPermissionNotice';
+
+export function ReminderSettingsSection(): ReactNode {
+  const { openExactAlarmSettings } = useDevice().notifications;
+  const update = useUpdateReminderSettings();
+  const { remindersOn, reminderLeadMin } = {
+    ...useReminderSettings(),
+    ...(update.isPending && update.variables),
+  };
+
+  return (
+    <Section title="Reminders">
+      <View>
+        <ReminderPermissionNotice />
+        <MenuGroup>
+          <MenuRow
+            icon={Bell}
+            title="Call-time reminders"
+            subtitle="For confirmed bookings, even with no signal"
+            accessory={
+              <Toggle
+                label="Call-time reminders"
+                value={remindersOn}
+                onChange={(isOn) => update.mutate({ remindersOn: isOn })}
+              />
+            }
+          />
+          {remindersOn && (
+            <View style={styles.leadTime}>
+              <Text variant="label" color="textSecondary">
+                How long before call
+              </Text>
+              <SegmentedControl
+                options={LEAD_TIME_OPTIONS}
+                value={LEAD_TIME_OPTIONS.find(({ value }) => value === reminderLeadMin)?.value}
+                onChange={(leadTime) => update.mutate({ reminderLeadMin: leadTime })}
+              />
+            </View>
+          )}
+          {remindersOn && openExactAlarmSettings && (
+            <MenuRow
+              icon={AlarmClock}
+              title="Alarms and reminders"
+              subtitle="Allow this for Chhavi, or Android may deliver reminders late"
+              onPress={openExactAlarmSettings}
+            />
+          )}
+        </MenuGroup>
+      </View>
+      {update.error && <Notice tone="danger" message={getErrorMessage(update.error)} />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ leadTime: { gap: spacing.xs, paddingVertical: spacing.md } });
