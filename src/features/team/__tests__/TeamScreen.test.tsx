@@ -1,0 +1,87 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildModel } from '@test/factories/models';
+import { buildUser } from '@test/factories/users';
+import { createPage, createProblem } from '@test/fakes/api';
+import { renderApp } from '@test/render-app';
+
+const admin = buildUser('admin');
+const staff = buildUser('staff');
+const invitation = {
+  id: 'invitation',
+  email: 'nikhil@example.com',
+  role: 'staff',
+  modelId: null,
+  model: null,
+  expiresAt: '2027-01-08T00:00:00.000Z',
+  expired: true,
+  createdAt: '2027-01-01T00:00:00.000Z',
+};
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('staff see a permission message instead of the team', async () => {
+  await renderApp({ url: '/staff/team', user: staff });
+
+  expect(await screen.findByText('For admins only')).toBeOnTheScreen();
+});
+
+test('a removed member leaves the list', async () => {
+  let members = [{ ...staff, model: null }];
+  const routes = {
+    'GET /users': () => createPage(members),
+    'DELETE /users/staff-user': () => {
+      members = [];
+    },
+  };
+  await renderApp({ url: '/staff/team', user: admin, routes });
+
+  await pressButton(/staff@example.com/);
+  await pressButton(/Remove account/);
+  await pressButton('Remove');
+
+  expect(await screen.findByText('No one has joined yet')).toBeOnTheScreen();
+});
+
+test('a refused resend shows the server’s message', async () => {
+  const routes = {
+    'GET /invitations': createPage([invitation]),
+    'POST /invitations/invitation/resend': createProblem(404, 'We couldn’t find that invitation.'),
+  };
+  await renderApp({ url: '/staff/team?group=invited', user: admin, routes });
+
+  await pressButton(/nikhil@example.com/);
+  await pressButton(/Resend invitation/);
+
+  expect(await screen.findByText('We couldn’t find that invitation.')).toBeOnTheScreen();
+});
+
+test('a talent invitation requires a model', async () => {
+  await renderApp({ url: '/staff/invite?role=talent', user: admin });
+
+  fireEvent.changeText(await screen.findByLabelText('Their email'), 'kabir@example.com');
+  await pressButton('Send invitation');
+
+  expect(await screen.findByText('Choose the model this account is for')).toBeOnTheScreen();
+});
+
+test('an invitation opened from a model is linked to that model', async () => {
+  const model = buildModel();
+  const routes = { [`GET /models/${model.id}`]: model, 'POST /auth/invite': invitation };
+  const { api } = await renderApp({
+    url: `/staff/invite?modelId=${model.id}`,
+    user: admin,
+    routes,
+  });
+
+  fireEvent.changeText(await screen.findByLabelText('Their email'), 'meher@example.com');
+  await pressButton('Send invitation');
+
+  await screen.findByRole('tab', { name: 'Dashboard' });
+  expect(api.getRequests('POST /auth/invite')[0].body).toEqual({
+    email: 'meher@example.com',
+    role: 'talent',
+    modelId: model.id,
+  });
+});
