@@ -1,0 +1,1 @@
+export { MediaApprovalsScreen as default } from '@/features/portfolio/MediaApprovalsScreen';

@@ -1,0 +1,1 @@
+export { StaffPortfolioScreen as default } from '@/features/portfolio/PortfolioScreen';

@@ -1,0 +1,1 @@
+export { TalentPortfolioScreen as default } from '@/features/portfolio/PortfolioScreen';

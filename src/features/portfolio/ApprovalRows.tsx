@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { EqualColumns } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/constants/theme';
+import { ModelThumbnail } from '@/features/models/ModelRow';
+import type { ModelSummary } from '@/features/models/queries';
+import { formatTimeAgo } from '@/utils/dates';
+import { formatCount, joinDetails } from '@/utils/text';
+import { KIND_LABELS } from './media-labels';
+import { MediaPreview } from './MediaPreview';
+import type { Media, PendingMediaGroup } from './queries';
+import { useHasUnsentWrite } from './use-has-unsent-write';
+import { useMediaWrites } from './use-media-writes';
+
+export function ApprovalGroupHeader({ model, media }: PendingMediaGroup): ReactNode {
+  const writes = useMediaWrites(model);
+  return (
+    <View style={styles.group}>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={`Open ${model.displayName}’s portfolio`}
+          onPress={() => router.push(`/staff/models/${model.id}/portfolio`)}
+          style={[styles.row, styles.fill]}
+        >
+          <ModelThumbnail model={model} width={39} />
+          <View style={styles.fill}>
+            <Text variant="heading" numberOfLines={2}>
+              {model.displayName}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {formatCount(media.length, 'upload')}
+            </Text>
+          </View>
+        </Touchable>
+        {media.length > 1 && (
+          <Button
+            label="Approve all"
+            accessibilityLabel={`Approve all for ${model.displayName}`}
+            variant="link"
+            isLoading={writes.isSaving}
+            onPress={() => writes.approveAll(media)}
+          />
+        )}
+      </View>
+      {writes.errorMessage && <Notice tone="danger" message={writes.errorMessage} />}
+    </View>
+  );
+}
+
+interface ApprovalCardProps {
+  model: ModelSummary;
+  item: Media;
+  isPlaying: boolean;
+  onPlay: () => void;
+}
+
+export function ApprovalCard({ model, item, ...playback }: ApprovalCardProps): ReactNode {
+  const writes = useMediaWrites(model);
+  const hasUnsentWrite = useHasUnsentWrite(item.id);
+  const buttonProps = { isCompact: true, isDisabled: writes.isSaving || hasUnsentWrite };
+  const subject = `${model.displayName}’s ${item.kind}`;
+
+  return (
+    <View style={styles.card}>
+      <MediaPreview item={item} maxHeightRatio={0.58} {...playback} />
+      <View style={styles.row}>
+        <Text variant="overline" color="textMuted" style={styles.fill}>
+          {joinDetails(KIND_LABELS[item.kind], formatTimeAgo(item.createdAt))}
+        </Text>
+        {hasUnsentWrite && <Badge label="Waiting to send" tone="info" />}
+      </View>
+      {writes.errorMessage && <Notice tone="danger" message={writes.errorMessage} />}
+      <EqualColumns>
+        <Button
+          label="Reject"
+          accessibilityLabel={`Reject ${subject}`}
+          icon={X}
+          variant="danger"
+          onPress={() => writes.reviewMedia(item, 'rejected')}
+          {...buttonProps}
+        />
+        <Button
+          label="Approve"
+          accessibilityLabel={`Approve ${subject}`}
+          icon={Check}
+          variant="secondary"
+          onPress={() => writes.reviewMedia(item, 'approved')}
+          {...buttonProps}
+        />
+      </EqualColumns>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  card: { gap: spacing.md, paddingBottom: spacing.xxl },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { Draft } from '@/features/uploads/drafts';
+import { useUploadQueue } from '@/features/uploads/UploadQueueProvider';
+
+export function DraftSheet({ draft, onClose }: { draft: Draft; onClose: () => void }): ReactNode {
+  const queue = useUploadQueue();
+  const { failure, kind } = draft;
+
+  function retryUpload(): void {
+    onClose();
+    queue.retry(draft.id);
+  }
+
+  function discardDraft(): void {
+    onClose();
+    void queue.discard(draft);
+  }
+
+  return (
+    <Sheet
+      title={failure ? `This ${kind} wasn’t uploaded` : `Uploading this ${kind}`}
+      isOpen
+      onClose={onClose}
+      footer={
+        <>
+          {failure && <Button label="Retry upload" icon={RotateCw} onPress={retryUpload} />}
+          <Button
+            label={failure ? 'Remove draft' : 'Cancel upload'}
+            variant="danger"
+            onPress={discardDraft}
+          />
+        </>
+      }
+    >
+      {failure && <Notice tone="danger" message={failure.message} />}
+      <Text variant="caption" color="textSecondary">
+        It’s kept on this phone as a draft until it uploads. If you remove it here, the original
+        stays in your gallery.
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,81 @@
+import { useFocusEffect } from 'expo-router';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackHeader } from '@/components/ui/Header';
+import { QueryList, usePagedItems } from '@/components/ui/QueryList';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { radii, sizes, spacing } from '@/constants/theme';
+import { ApprovalCard, ApprovalGroupHeader } from './ApprovalRows';
+import { usePendingMedia, type Media, type PendingMediaGroup } from './queries';
+
+/** A row without an `item` is its group's header. */
+interface Row {
+  id: string;
+  group: PendingMediaGroup;
+  item?: Media;
+}
+
+function toRows(group: PendingMediaGroup): Row[] {
+  return [
+    { id: group.model.id, group },
+    ...group.media.map((item) => ({ id: item.id, group, item })),
+  ];
+}
+
+function ApprovalsSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock width="55%" height={52} radius={radii.control} />
+      <SkeletonBlock height={466} radius={radii.photo} />
+      <SkeletonBlock width="40%" height={16} />
+      <SkeletonBlock height={sizes.touchTarget} radius={radii.control} />
+    </Skeleton>
+  );
+}
+
+export function MediaApprovalsScreen(): ReactNode {
+  const query = usePendingMedia();
+  const rows = usePagedItems(query).flatMap(toRows);
+  const [playingId, setPlayingId] = useState<string | null>(null);
+  useFocusEffect(useCallback(() => () => setPlayingId(null), []));
+
+  // The keys keep a recycled row from inheriting another row's saving state.
+  function renderRow({ id, group, item }: Row): ReactElement {
+    if (!item) return <ApprovalGroupHeader key={id} {...group} />;
+    return (
+      <ApprovalCard
+        key={id}
+        model={group.model}
+        item={item}
+        isPlaying={playingId === id}
+        onPlay={() => setPlayingId(id)}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<StackHeader title="Media approvals" />}>
+      <QueryList
+        query={query}
+        rows={rows}
+        extraData={playingId}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => (row.item ? 'card' : 'header')}
+        renderItem={({ item }) => renderRow(item)}
+        skeleton={<ApprovalsSkeleton />}
+        emptyState={
+          <EmptyState
+            icon={CheckCheck}
+            title="Nothing to approve"
+            message="New photos and videos wait here until you approve them."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.md, paddingTop: spacing.xs } });
