@@ -37,7 +37,7 @@ export default defineConfig({
     },
   ],
   webServer: {
-    command: 'node --env-file-if-exists=../.env --import tsx dev/e2e-host.ts',
+    command: 'node --import tsx dev/e2e-host.ts',
     cwd: 'server',
     env: { E2E_PORT: port },
     url: `http://localhost:${port}`,

@@ -1,7 +1,12 @@
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { parseConfig, type Config } from '../src/config.js';
 
 export const DATA_DIRECTORY = fileURLToPath(new URL('../.data', import.meta.url));
+
+const ENVIRONMENT_FILE = fileURLToPath(new URL('../../.env', import.meta.url));
+
+if (existsSync(ENVIRONMENT_FILE)) process.loadEnvFile(ENVIRONMENT_FILE);
 
 const DEVELOPMENT_DEFAULTS = {
   DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/chhavi_dev',

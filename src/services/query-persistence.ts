@@ -44,12 +44,19 @@ function toStoredQuery({ state, ...query }: StoredQuery): StoredQuery {
   };
 }
 
-/** Keeps the most recently fetched queries that fit within `MAX_CACHE_LENGTH`. */
+/** Orders queries with `meta.isEssential` first, then the most recently fetched. */
+function compareByPriority(first: StoredQuery, second: StoredQuery): number {
+  const essentialOrder =
+    Number(second.meta?.isEssential ?? false) - Number(first.meta?.isEssential ?? false);
+  return essentialOrder || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+}
+
+/** Keeps the highest-priority queries that fit within `MAX_CACHE_LENGTH`. */
 function serializeCache(cache: PersistedClient): string {
   let totalLength = 0;
   const queries = cache.clientState.queries
     .map(toStoredQuery)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .sort(compareByPriority)
     .filter((query) => {
       const queryLength = JSON.stringify(query).length;
       if (totalLength + queryLength > MAX_CACHE_LENGTH) return false;

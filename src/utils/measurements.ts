@@ -1,7 +1,7 @@
 export type MeasurementUnit = 'cm' | 'in';
 
 export const CM_PER_INCH = 2.54;
-const INCHES_PER_FOOT = 12;
+export const INCHES_PER_FOOT = 12;
 
 export function toWholeInches(lengthCm: number): number {
   return Math.round(lengthCm / CM_PER_INCH);

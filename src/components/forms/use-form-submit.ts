@@ -26,7 +26,7 @@ export function useFormSubmit<Values extends FieldValues, Output>({
         name: fieldNames?.[field] ?? (field as Path<Values>),
         message,
       }))
-      .filter(({ name }) => name in form.getValues());
+      .filter(({ name }) => form.getValues(name) !== undefined);
     fieldErrors.forEach(({ name, message }, index) =>
       form.setError(name, { message }, { shouldFocus: index === 0 }),
     );

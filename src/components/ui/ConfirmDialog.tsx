@@ -4,7 +4,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-interface Question {
+export interface Question {
   title: string;
   /** Names what is lost or changed. */
   message: string;

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ConfirmDialogHost } from '@/components/ui/ConfirmDialog';
 import { colors } from '@/constants/theme';
+import { ReminderSync } from '@/features/reminders/ReminderSync';
 import { UploadQueueProvider } from '@/features/uploads/UploadQueueProvider';
 import { getHomePath, useCurrentUser } from '@/stores/session';
 
@@ -38,6 +39,7 @@ export function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <StatusBar style="light" />
+      <ReminderSync />
       <UploadQueueProvider>
         <ConfirmDialogHost>
           <Stack screenOptions={{ headerShown: false }}>

@@ -1,0 +1,130 @@
+import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
+
+const APPLICATION_ID = 'in.chhavi.app';
+const CANVAS_COLOR = '#111013';
+const ACCENT_COLOR = '#F2A33A';
+
+const COLLECTED_DATA_TYPES = [
+  'Name',
+  'EmailAddress',
+  'PhoneNumber',
+  'PreciseLocation',
+  'PhotosorVideos',
+  'OtherUserContent',
+  'OtherFinancialInfo',
+  'UserID',
+  'DeviceID',
+];
+// Crash reports and request logs carry no account or device id.
+const UNLINKED_DATA_TYPES = ['CrashData', 'OtherUsageData'];
+
+/** The required-reason APIs that React Native and the Expo modules call, with Apple's reason codes. */
+const ACCESSED_API_REASONS = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1', '0A2A.1', '3B52.1'],
+  DiskSpace: ['E174.1', '85F4.1'],
+  SystemBootTime: ['35F9.1'],
+};
+
+/** Expo sets NODE_ENV to "production" whenever it bundles a release. */
+function getApiUrl(): string | undefined {
+  const apiUrl = process.env.API_URL?.trim().replace(/\/+$/, '');
+  if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+    throw new Error(`A release build needs API_URL to be an https address; got "${apiUrl ?? ''}"`);
+  }
+  return apiUrl;
+}
+
+const config: ExpoConfig = {
+  name: 'Chhavi',
+  slug: 'chhavi',
+  scheme: 'chhavi',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: CANVAS_COLOR,
+  primaryColor: ACCENT_COLOR,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    // Plain HTTP is allowed only to a development server on the local network.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [...COLLECTED_DATA_TYPES, ...UNLINKED_DATA_TYPES].map(
+        (dataType) => ({
+          NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+          NSPrivacyCollectedDataTypeLinked: COLLECTED_DATA_TYPES.includes(dataType),
+          NSPrivacyCollectedDataTypeTracking: false,
+          NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+        }),
+      ),
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(
+        ([category, reasons]) => ({
+          NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+          NSPrivacyAccessedAPITypeReasons: reasons,
+        }),
+      ),
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: CANVAS_COLOR,
+    },
+    // A restored backup would copy cached bookings and unsent writes to another phone.
+    allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // The system photo picker needs no storage permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: CANVAS_COLOR },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'call-times' },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Chhavi reads your location once when you check in on set, or when you pin a shoot’s location.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission:
+          'Chhavi uploads the photos and videos that you choose for a portfolio or an article.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+  ],
+  extra: { apiUrl: getApiUrl() },
+};
+
+// expo-notifications adds the push entitlement, but reminders are local notifications.
+export default withEntitlementsPlist(config, (modConfig) => {
+  delete modConfig.modResults['aps-environment'];
+  return modConfig;
+});

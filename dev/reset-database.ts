@@ -1,0 +1,4 @@
+import { loadEnvironmentFile, prepareDatabase } from './server-process';
+
+loadEnvironmentFile();
+prepareDatabase('--reset');
