@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { QueryList, usePagedItems, type PagedQuery } from '@/components/ui/QueryList';
+import { QueryList, type PagedQuery } from '@/components/ui/QueryList';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/constants/theme';
 import type { ModelSummary } from '@/features/models/queries';
@@ -27,12 +27,13 @@ function GridSkeleton({ columnCount, cardWidth, coverHeight }: GridLayout): Reac
 
 interface RosterGridProps {
   query: PagedQuery<ModelSummary>;
+  models: ModelSummary[];
   emptyState: ReactElement;
+  header?: ReactNode;
 }
 
-export function RosterGrid({ query, emptyState }: RosterGridProps): ReactNode {
+export function RosterGrid({ query, models, emptyState, header }: RosterGridProps): ReactNode {
   const layout = getGridLayout(useWindowDimensions().width);
-  const models = usePagedItems(query);
   const listRef = useRef<FlashListRef<ModelSummary>>(null);
   useScrollToTop(listRef);
 
@@ -46,6 +47,7 @@ export function RosterGrid({ query, emptyState }: RosterGridProps): ReactNode {
       horizontalPadding={spacing.gutter - COLUMN_GAP / 2}
       skeleton={<GridSkeleton {...layout} />}
       emptyState={emptyState}
+      header={header}
       renderItem={({ item }) => (
         <ModelCard model={item} width={layout.cardWidth} coverHeight={layout.coverHeight} />
       )}

@@ -1,0 +1,1 @@
+export { SharedShortlistScreen as default } from '@/features/sharing/SharedShortlistScreen';
