@@ -30,7 +30,10 @@ describe('POST /auditions', () => {
   test('uses the agency’s time zone by default', async () => {
     const { body } = await postAudition().expect(201);
 
-    expect(body).toMatchObject({ startsAt: '2027-02-12T14:30:00+05:30', timeZoneLabel: 'IST' });
+    expect(body).toMatchObject({
+      startsAt: '2027-02-12T14:30:00+05:30',
+      timeZoneAbbreviation: 'IST',
+    });
   });
 
   test.each([

@@ -27,7 +27,7 @@ export const auditionSchema = z
     brief: z.string(),
     startsAt: zonedTimeSchema,
     timeZone: z.string(),
-    timeZoneLabel: z.string(),
+    timeZoneAbbreviation: z.string(),
     place: z.string(),
     bring: z.string(),
     createdBy: z.string().nullable(),

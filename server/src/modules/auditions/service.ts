@@ -56,7 +56,7 @@ async function loadAuditionMapper(
   return (row) => ({
     ...row,
     startsAt: formatZonedTime(row.startsAt, row.timeZone),
-    timeZoneLabel: getZoneAbbreviation(row.startsAt, row.timeZone),
+    timeZoneAbbreviation: getZoneAbbreviation(row.startsAt, row.timeZone),
     assignments: items.filter((item) => item.auditionId === row.id),
   });
 }

@@ -1,0 +1,1 @@
+export { StaffRosterScreen as default } from '@/features/model-editing/StaffRosterScreen';

@@ -1,0 +1,1 @@
+export { EditAuditionScreen as default } from '@/features/auditions/EditAuditionScreen';

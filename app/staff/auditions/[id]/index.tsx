@@ -1,0 +1,1 @@
+export { StaffAuditionScreen as default } from '@/features/auditions/StaffAuditionScreen';

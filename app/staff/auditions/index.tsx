@@ -1,0 +1,1 @@
+export { StaffAuditionsScreen as default } from '@/features/auditions/StaffAuditionsScreen';

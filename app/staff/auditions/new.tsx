@@ -1,0 +1,1 @@
+export { NewAuditionScreen as default } from '@/features/auditions/NewAuditionScreen';

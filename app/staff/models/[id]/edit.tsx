@@ -1,0 +1,1 @@
+export { EditModelScreen as default } from '@/features/model-editing/EditModelScreen';

@@ -1,0 +1,1 @@
+export { StaffModelScreen as default } from '@/features/model-editing/StaffModelScreen';

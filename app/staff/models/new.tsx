@@ -1,0 +1,1 @@
+export { NewModelScreen as default } from '@/features/model-editing/NewModelScreen';

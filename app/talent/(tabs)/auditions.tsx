@@ -1,0 +1,1 @@
+export { TalentAuditionsScreen as default } from '@/features/auditions/TalentAuditionsScreen';

@@ -1,0 +1,1 @@
+export { TalentAuditionScreen as default } from '@/features/auditions/TalentAuditionScreen';

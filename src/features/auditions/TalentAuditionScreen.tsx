@@ -1,0 +1,107 @@
+import { useLocalSearchParams } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { StackHeader } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { getAvailableData, QueryView } from '@/components/ui/QueryView';
+import { EqualColumns } from '@/components/ui/Row';
+import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { PendingMark } from '@/features/offline/PendingMark';
+import { getErrorMessage } from '@/services/api/errors';
+import { useNow } from '@/utils/use-now';
+import { AuditionDetails, AuditionHeading, AuditionNotFound } from './AuditionDetails';
+import { useAnswerAudition } from './mutations';
+import { useAudition, useResponseLookup, type Assignment, type Audition } from './queries';
+import { getTalentBadge, hasStarted, type AuditionResponse } from './responses';
+
+const PROMPTS: Record<AuditionResponse, string> = {
+  pending: 'Can you make it? Answer before it starts.',
+  attending: 'You’re attending. You can change this until it starts.',
+  declined: 'You’ve declined. You can change this until it starts.',
+};
+
+interface AssignmentProps {
+  audition: Audition;
+  assignment: Assignment;
+}
+
+function ResponseBadges({ audition, assignment }: AssignmentProps): ReactNode {
+  const response = useResponseLookup()(assignment);
+  const isClosed = hasStarted(audition, useNow());
+  return (
+    <>
+      <PendingMark recordId={assignment.id} />
+      <Badge {...getTalentBadge(response, isClosed)} />
+    </>
+  );
+}
+
+function AnswerButtons({ audition, assignment }: AssignmentProps): ReactNode {
+  const answerAudition = useAnswerAudition(audition);
+  const response = useResponseLookup()(assignment);
+  const isClosed = hasStarted(audition, useNow());
+
+  function getButtonProps(answer: AuditionResponse): { isLoading: boolean; onPress(): void } {
+    return {
+      isLoading: answerAudition.isPending && answerAudition.variables.response === answer,
+      onPress: () => answerAudition.mutate({ assignmentId: assignment.id, response: answer }),
+    };
+  }
+
+  return (
+    <>
+      {answerAudition.error && (
+        <Notice tone="danger" message={getErrorMessage(answerAudition.error)} />
+      )}
+      <Text variant="caption" color="textSecondary" align="center">
+        {isClosed ? 'Answers closed when this audition started.' : PROMPTS[response]}
+      </Text>
+      {!isClosed && (
+        <EqualColumns>
+          <Button
+            {...getButtonProps('declined')}
+            label={response === 'declined' ? 'Declined' : 'Decline'}
+            variant="secondary"
+            isDisabled={response === 'declined'}
+          />
+          <Button
+            {...getButtonProps('attending')}
+            label={response === 'attending' ? 'Attending' : 'I’ll attend'}
+            icon={Check}
+            isDisabled={response === 'attending'}
+          />
+        </EqualColumns>
+      )}
+    </>
+  );
+}
+
+export function TalentAuditionScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useAudition(id);
+  const audition = getAvailableData(query);
+  const assignment = audition?.assignments[0];
+  const assignmentProps = audition && assignment && { audition, assignment };
+  return (
+    <Screen
+      header={
+        <StackHeader accessory={assignmentProps && <ResponseBadges {...assignmentProps} />} />
+      }
+      footer={assignmentProps && <AnswerButtons {...assignmentProps} />}
+    >
+      <ScrollContent query={query}>
+        <QueryView query={query} notFound={<AuditionNotFound />}>
+          {(loadedAudition) => (
+            <>
+              <AuditionHeading audition={loadedAudition} />
+              <AuditionDetails audition={loadedAudition} />
+            </>
+          )}
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+}

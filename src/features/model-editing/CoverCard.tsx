@@ -1,0 +1,57 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { TitleBlock } from '@/components/ui/Header';
+import { RemoteImage } from '@/components/ui/RemoteImage';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { colors, radii, spacing } from '@/constants/theme';
+import { DIVISION_LABELS } from '@/features/models/divisions';
+import type { Model } from '@/features/models/queries';
+import { joinDetails } from '@/utils/text';
+
+const MAX_SCREEN_HEIGHT_RATIO = 0.42;
+
+function useCoverSize(): { width: number; height: number } {
+  const window = useWindowDimensions();
+  const width = window.width - 2 * spacing.gutter;
+  return { width, height: Math.min(width, window.height * MAX_SCREEN_HEIGHT_RATIO) };
+}
+
+/** The model's cover with their name over it. */
+export function CoverCard({ model }: { model: Model }): ReactNode {
+  return (
+    <RemoteImage image={model.cover} {...useCoverSize()} radius={radii.card}>
+      <LinearGradient
+        colors={[colors.canvasClear, colors.canvasVeil, colors.surface]}
+        locations={[0, 0.5, 1]}
+        style={styles.scrim}
+      >
+        <TitleBlock
+          overline={joinDetails(DIVISION_LABELS[model.division], model.city)}
+          title={model.displayName}
+        />
+      </LinearGradient>
+    </RemoteImage>
+  );
+}
+
+export function CoverCardSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock {...useCoverSize()} radius={radii.card} />
+      <SkeletonBlock height={200} radius={radii.card} />
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    padding: spacing.lg,
+    paddingTop: 56,
+  },
+  skeleton: { gap: spacing.lg },
+});
