@@ -6,7 +6,7 @@ import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useServices } from '@/services/context';
 import { createErrorReport } from './error-report';
 
-/** Replaces the app after a render error. */
+/** Replaces the app after a render error. `retry` remounts the navigator at its first screen. */
 export function ErrorRecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { api, queryClient } = useServices();
 
@@ -27,7 +27,7 @@ export function ErrorRecoveryScreen({ error, retry }: ErrorBoundaryProps): React
     <Screen
       footer={
         <>
-          <Button label="Try again" onPress={() => void retry()} />
+          <Button label="Start again" onPress={() => void retry()} />
           <Button
             label="Still stuck? Reload everything"
             variant="link"

@@ -21,7 +21,9 @@ export function ChoiceFilter({
 }: ChoiceFilterProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const listedOptions = isExpanded ? options : options.slice(0, COLLAPSED_OPTION_COUNT);
-  const values = [...new Set([...listedOptions, ...selectedValues])];
+  const values = [...new Set([...listedOptions, ...selectedValues])].sort((first, second) =>
+    first.localeCompare(second),
+  );
   if (values.length === 0) return null;
   return (
     <Section title={title}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/types';
-import { formatRange, type Range, type Scale } from './measurement-ranges';
+import { formatRange, setRangeEnd, type Range, type Scale } from './measurement-ranges';
 import { RangeSlider, type Thumb } from './RangeSlider';
 
 interface RangeFilterProps {
@@ -36,10 +36,9 @@ export function RangeFilter({
   }
 
   function changeEnd(thumb: Thumb, value: number): void {
-    onChange({
-      ...range,
-      [thumb]: value === bounds[thumb] ? undefined : scale.toStoredValue(value),
-    });
+    onChange(
+      setRangeEnd(range, thumb, value === bounds[thumb] ? undefined : scale.toStoredValue(value)),
+    );
   }
 
   return (
@@ -47,7 +46,7 @@ export function RangeFilter({
       <View style={styles.heading}>
         <Text variant="label">{label}</Text>
         <Text variant="label" color={rangeText ? 'accent' : 'textMuted'}>
-          {rangeText ?? 'Any'}
+          {rangeText ?? `Any (${formatRange(rosterBounds, scale)})`}
         </Text>
       </View>
       <RangeSlider

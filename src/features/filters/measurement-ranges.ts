@@ -54,6 +54,14 @@ export function getScale(field: MeasurementField, unit: MeasurementUnit): Scale 
   return field === 'heightCm' ? FEET_AND_INCHES_SCALE : INCH_SCALE;
 }
 
+/** Stops `value` at the other end, which it can pass by a centimetre when both are the same inch. */
+export function setRangeEnd(range: Range, end: keyof Range, value: number | undefined): Range {
+  if (value === undefined) return { ...range, [end]: undefined };
+  return end === 'min'
+    ? { ...range, min: Math.min(value, range.max ?? value) }
+    : { ...range, max: Math.max(value, range.min ?? value) };
+}
+
 /** Extends each end over every centimetre value that is displayed the same: 5′9″ is 174–176 cm. */
 export function widenToDisplayedRange({ min, max }: Range, scale: Scale): Range {
   function extendEnd(end: number | undefined, direction: 1 | -1): number | undefined {

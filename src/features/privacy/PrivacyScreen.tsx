@@ -1,23 +1,18 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { StackHeader } from '@/components/ui/Header';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useDevice } from '@/services/context';
+import { useOpenLink } from '@/components/ui/use-open-link';
 import { usePrivacyNotice, type PrivacyNotice } from './queries';
 
 function ContactSection({ text, email, phone }: PrivacyNotice['contact']): ReactNode {
-  const { toast } = useDevice();
-
-  function openLink(url: string): void {
-    Linking.openURL(url).catch(() => toast.show('This phone has no app for that.'));
-  }
-
+  const openLink = useOpenLink();
   return (
     <Section title="Contact us">
       <Text color="textSecondary">{text}</Text>

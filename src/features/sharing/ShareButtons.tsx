@@ -1,8 +1,8 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
-import type { ModelSummary } from '@/features/models/queries';
 import type { Sharing } from '@/device/device-services';
+import type { ModelSummary } from '@/features/models/queries';
 import { useDevice, useServices } from '@/services/context';
 import { formatCount } from '@/utils/text';
 import { createModelLink, createShortlistLink, MAX_SHARED_MODELS } from './links';
@@ -54,12 +54,6 @@ export function ShareShortlistButton({ modelIds }: { modelIds: string[] }): Reac
   }
 
   return (
-    <IconButton
-      icon={Share}
-      label="Share shortlist"
-      variant="action"
-      isDisabled={modelIds.length === 0}
-      onPress={shareShortlist}
-    />
+    <IconButton icon={Share} label="Share shortlist" variant="action" onPress={shareShortlist} />
   );
 }

@@ -8,9 +8,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { StaleDataNotice } from '@/components/ui/QueryStates';
+import { ActionRow } from '@/components/ui/Row';
 import { Screen, useContentBottomPadding } from '@/components/ui/Screen';
 import { useQueryRefresh } from '@/components/ui/use-query-refresh';
 import { spacing } from '@/constants/theme';
+import { ShareShortlistButton } from '@/features/sharing/ShareButtons';
 import {
   addToShortlist,
   removeFromShortlist,
@@ -84,10 +86,12 @@ export function ShortlistScreen(): ReactNode {
         />
       )}
       {availableIds.length > 0 && (
-        <Button
-          label="Enquire about all"
-          onPress={() => router.push(`/enquiries/new?modelIds=${availableIds.join(',')}`)}
-        />
+        <ActionRow leading={<ShareShortlistButton modelIds={availableIds} />}>
+          <Button
+            label="Enquire about all"
+            onPress={() => router.push(`/enquiries/new?modelIds=${availableIds.join(',')}`)}
+          />
+        </ActionRow>
       )}
     </>
   );

@@ -82,7 +82,7 @@ test('a thumb returned to the end of the track clears the range', async () => {
 
   adjustSlider('Minimum height', 'decrement');
 
-  expect(screen.getByText('Any')).toBeOnTheScreen();
+  expect(screen.getByText('Any (174–177 cm)')).toBeOnTheScreen();
 });
 
 test('closing the sheet discards the draft', async () => {

@@ -1,6 +1,6 @@
 import { toWholeInches } from '@/utils/measurements';
 import { listActiveFilters, toModelFilters } from '../casting-filters';
-import { getScale } from '../measurement-ranges';
+import { getScale, setRangeEnd } from '../measurement-ranges';
 
 function listIntegers(first, last) {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
@@ -34,6 +34,12 @@ describe('toModelFilters', () => {
   test('omits a choice with no values', () => {
     expect(toModelFilters({ city: [], hair: ['Black'] }, 'cm')).toEqual({ hair: ['Black'] });
   });
+});
+
+test('a minimum chosen in inches never exceeds a maximum chosen in centimetres', () => {
+  const minCm = getScale('heightCm', 'in').toStoredValue(toWholeInches(174));
+
+  expect(setRangeEnd({ max: 174 }, 'min', minCm)).toEqual({ min: 174, max: 174 });
 });
 
 describe('listActiveFilters', () => {
