@@ -85,8 +85,8 @@ test('team', async ({ phone, backend }) => {
   await phone.openAs('admin', '/staff/more');
   await captureWhenVisible(phone, 'Insider editor', 'more');
   await phone.pressButton('Team and invitations');
-  await captureWhenVisible(phone, accounts.staff.email, 'team-staff');
-  await phone.pressButton(/booker@chhavi/);
+  await captureWhenVisible(phone, 'booker', 'team-staff');
+  await phone.pressButton(/^booker/);
   await phone.pressButton(/Remove account/);
   await captureWhenVisible(phone, 'Remove this account?', 'team-remove');
   await phone.pressButton('Cancel');
@@ -189,6 +189,6 @@ test.describe('on a small phone', () => {
     await captureWhenVisible(phone, 'Welcome back', 'sign-in-small');
     await inviteStaff(backend, LONG_EMAIL);
     await phone.openAs('admin', '/staff/team?group=invited');
-    await captureWhenVisible(phone, LONG_EMAIL, 'team-small');
+    await captureWhenVisible(phone, 'Expires', 'team-small');
   });
 });

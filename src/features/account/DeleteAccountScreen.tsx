@@ -24,7 +24,7 @@ const TALENT_DATA = {
     'The locations of your check-ins',
     'Reminders, drafts and unsent changes on this phone',
   ],
-  retained: ['Your unpublished record and approved portfolio', 'Booking history, under your name'],
+  retained: ['An unpublished record: name, division, city, height, hair and eyes', 'Your approved portfolio', 'Booking history, under your name'],
 };
 
 const STAFF_DATA = {

@@ -7,24 +7,32 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import Settings from 'lucide-react-native/icons/settings';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
+import { Badge } from '@/components/ui/Badge';
 import { TabHeader } from '@/components/ui/Header';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/SectionLabel';
+import { useDashboard } from '@/features/dashboard/queries';
 import { PendingChangesNotice } from '@/features/offline/PendingChangesNotice';
 import { useCurrentUser } from '@/stores/session';
 
+function CountBadge({ count, suffix }: { count: number | undefined; suffix: string }): ReactNode {
+  return count ? <Badge label={`${count} ${suffix}`} tone="accent" /> : null;
+}
+
 export function MoreScreen(): ReactNode {
   const user = useCurrentUser();
+  const query = useDashboard();
+  const counts = query.data;
   return (
     <Screen header={<TabHeader overline="Back office" title="More" />}>
-      <ScrollContent>
+      <ScrollContent query={query}>
         <PendingChangesNotice />
         <Section title="Review">
           <MenuGroup>
-            <MenuRow icon={Inbox} title="Enquiries" onPress={() => router.push('/staff/enquiries')} />
-            <MenuRow icon={MapPinCheck} title="Check-ins" onPress={() => router.push('/staff/check-ins')} />
-            <MenuRow icon={Images} title="Media approvals" onPress={() => router.push('/staff/media-approvals')} />
+            <MenuRow icon={Inbox} title="Enquiries" accessory={<CountBadge count={counts?.newEnquiryCount} suffix="new" />} onPress={() => router.push('/staff/enquiries')} />
+            <MenuRow icon={MapPinCheck} title="Check-ins" accessory={<CountBadge count={counts?.pendingCheckInCount} suffix="to review" />} onPress={() => router.push('/staff/check-ins')} />
+            <MenuRow icon={Images} title="Media approvals" accessory={<CountBadge count={counts?.pendingMediaCount} suffix="waiting" />} onPress={() => router.push('/staff/media-approvals')} />
           </MenuGroup>
         </Section>
         <Section title="Agency">

@@ -10,6 +10,7 @@ import { StackHeader } from '@/components/ui/Header';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/SectionLabel';
+import { ReminderSettingsSection } from '@/features/reminders/ReminderSettingsSection';
 import { useServices } from '@/services/context';
 import { useQueueEntries } from '@/services/offline-queue/hooks';
 import { useCurrentUser } from '@/stores/session';
@@ -39,6 +40,7 @@ export function SettingsScreen(): ReactNode {
     <Screen header={<StackHeader title="Settings" />}>
       <ScrollContent>
         <AccountSummary />
+{isTalent && <ReminderSettingsSection />}
         <Section title="Your data">
           <MenuGroup>
             <MenuRow

@@ -10,7 +10,7 @@ export function AcceptInvitationScreen(): ReactNode {
     <PasswordLinkScreen
       detailsPath="/auth/invite-details"
       submitPath="/auth/invite-accept"
-      title="Invitation"
+      overline="Your invitation"
       heading="Welcome to Chhavi"
       introduction="Choose a password, and your account is ready."
       submitLabel="Create account"

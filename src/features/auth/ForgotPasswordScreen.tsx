@@ -13,7 +13,6 @@ import { useApi } from '@/services/context';
 import { playHaptic } from '@/utils/haptics';
 import { credentialsSchema } from './form-schemas';
 
-const TITLE = 'Reset password';
 const resetRequestSchema = credentialsSchema.pick({ email: true });
 
 export function ForgotPasswordScreen(): ReactNode {
@@ -30,7 +29,7 @@ export function ForgotPasswordScreen(): ReactNode {
 
   if (requestedEmail) {
     return (
-      <Screen header={<StackHeader title={TITLE} />} footer={<Button label="Done" onPress={navigateBack} />}>
+      <Screen header={<StackHeader />} footer={<Button label="Done" onPress={navigateBack} />}>
         <ScrollContent>
           <EmptyState
             icon={MailCheck}
@@ -44,9 +43,9 @@ export function ForgotPasswordScreen(): ReactNode {
   }
 
   return (
-    <FormScreen title={TITLE} submitLabel="Send link" canLeaveFreely form={form} onSubmit={requestLink}>
+    <FormScreen title="" submitLabel="Send link" canLeaveFreely form={form} onSubmit={requestLink}>
       <TitleBlock
-        title="Forgot your password?"
+        overline="Reset password" title="Forgot your password?"
         subtitle="Enter the email you sign in with, and we’ll send a link to choose a new one."
       />
       <TextField name="email" label="Email" {...EMAIL_INPUT} enterKeyHint="done" submitBehavior="blurAndSubmit" />

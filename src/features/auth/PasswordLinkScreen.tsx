@@ -11,6 +11,7 @@ import { Input } from '@/components/ui/Input';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { colors } from '@/constants/theme';
 import { hasStatus } from '@/services/api/errors';
 import { useServices } from '@/services/context';
 import { getCurrentUserId, getHomePath, useCurrentUser } from '@/stores/session';
@@ -22,7 +23,7 @@ import { useLinkAccount, type LinkDetailsPath } from './queries';
 interface PasswordLinkScreenProps {
   detailsPath: LinkDetailsPath;
   submitPath: '/auth/reset-confirm' | '/auth/invite-accept';
-  title: string;
+  overline: string;
   heading: string;
   introduction: string;
   submitLabel: string;
@@ -50,13 +51,13 @@ function PasswordForm({
   }
 
   return (
-    <FormScreen title={screen.title} submitLabel={screen.submitLabel} canLeaveFreely form={form} onSubmit={savePassword}>
-      <TitleBlock title={screen.heading} subtitle={screen.introduction} />
+    <FormScreen title="" submitLabel={screen.submitLabel} canLeaveFreely form={form} onSubmit={savePassword}>
+      <TitleBlock overline={screen.overline} title={screen.heading} subtitle={screen.introduction} />
       {currentUser && currentUser.email !== email && (
         <Notice tone="info" message={`Continuing signs ${currentUser.email} out on this phone.`} />
       )}
       <Field label="Email">
-        <Input aria-label="Email" value={email} autoComplete="username" readOnly />
+        <Input aria-label="Email" value={email} autoComplete="username" readOnly style={{ color: colors.textMuted }} />
       </Field>
       <PasswordField
         label="New password"
@@ -75,7 +76,7 @@ export function PasswordLinkScreen(props: PasswordLinkScreenProps): ReactNode {
   if (query.data) return <PasswordForm {...props} token={token} email={query.data.email} />;
 
   return (
-    <Screen header={<StackHeader title={props.title} />}>
+    <Screen header={<StackHeader />}>
       <ScrollContent>
         {hasStatus(query.error, 410) ? (
           <EmptyState

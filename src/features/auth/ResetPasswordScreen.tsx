@@ -7,7 +7,7 @@ export function ResetPasswordScreen(): ReactNode {
     <PasswordLinkScreen
       detailsPath="/auth/reset-details"
       submitPath="/auth/reset-confirm"
-      title="Reset password"
+      overline="Reset password"
       heading="Choose a new password"
       introduction="You’ll be signed in here, and signed out on every other phone."
       submitLabel="Save and sign in"

@@ -10,7 +10,7 @@ import { colors, spacing } from '@/constants/theme';
 const FORM_HEIGHT = 490;
 const MIN_HEIGHT = 200;
 const MAX_HEIGHT = 420;
-const TITLE_HEIGHT = 28;
+const TITLE_OVERHANG = 28;
 
 /** Spans the screen's width from inside a scroll view that has gutters. */
 export function SignInHero(): ReactNode {
@@ -22,14 +22,13 @@ export function SignInHero(): ReactNode {
         <Image
           source={require('../../../assets/sign-in.webp')}
           contentFit="cover"
-          contentPosition="top"
           accessible={false}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
         <LinearGradient
           colors={[colors.canvasClear, colors.canvasVeil, colors.canvas]}
-          locations={[0.45, 0.85, 1]}
+          locations={[0.52, 0.87, 1]}
           style={StyleSheet.absoluteFill}
         />
       </View>
@@ -50,5 +49,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.gutter,
     paddingHorizontal: spacing.gutter,
   },
-  artwork: { position: 'absolute', top: 0, left: 0, right: 0, bottom: TITLE_HEIGHT },
+  artwork: { position: 'absolute', top: 0, left: 0, right: 0, bottom: TITLE_OVERHANG },
 });

@@ -39,7 +39,7 @@ export function SignInScreen(): ReactNode {
         <FormScrollView>
           <SignInHero />
           {hasSessionExpired && submitCount === 0 && (
-            <Notice tone="info" message="Your session has ended. Sign in again to carry on." />
+            <Notice tone="info" message="Your session has ended. Sign in again." />
           )}
           <TextField name="email" label="Email" {...EMAIL_INPUT} autoComplete="username" />
           <PasswordField label="Password" enterKeyHint="go" onSubmitEditing={submitForm} />

@@ -16,7 +16,6 @@ interface AccountRowProps {
 /** A member or an invitation. Staff have no name, so the email's local part is the title. */
 export function AccountRow({ account: { email, model }, caption, badge, onPress }: AccountRowProps): ReactNode {
   const rowProps = {
-    subtitle: email,
     accessory: badge && <Badge {...badge} />,
     onPress,
     children: (
@@ -25,6 +24,7 @@ export function AccountRow({ account: { email, model }, caption, badge, onPress 
       </Text>
     ),
   };
-  if (model) return <ModelRow model={model} {...rowProps} />;
-  return <ListRow title={email.slice(0, email.indexOf('@'))} leading={<EmailAvatar email={email} />} {...rowProps} />;
+  if (model) return <ModelRow model={model} subtitle={email} {...rowProps} />;
+  const [localPart = '', domain] = email.split('@');
+  return <ListRow title={localPart} subtitle={`@${domain}`} leading={<EmailAvatar email={email} />} {...rowProps} />;
 }

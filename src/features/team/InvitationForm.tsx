@@ -79,7 +79,7 @@ export function InvitationForm({ initialRole, fixedModel, onSent }: InvitationFo
       <TextField
         name="email"
         label="Their email"
-        hint="We’ll email a link to choose a password. It works for 7 days."
+        hint="We’ll send a link that works for 7 days."
         {...EMAIL_INPUT}
         autoComplete="off"
         enterKeyHint="done"

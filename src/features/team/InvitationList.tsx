@@ -27,7 +27,7 @@ export function InvitationList({ actions }: { actions: TeamActions }): ReactNode
           <AccountRow
             account={invitation}
             caption={joinDetails(ROLE_LABELS[invitation.role], describeInvitationExpiry(invitation))}
-            badge={getInvitationBadge(invitation)}
+            badge={invitation.expired ? getInvitationBadge(invitation) : undefined}
             onPress={() => setSelectedInvitation(invitation)}
           />
         )}

@@ -37,7 +37,7 @@ function sendForm(response: Response, config: Config, email = '', errorMessage?:
       </ul>
       <h2>What stays with the agency</h2>
       <ul>
-        <li>For talent: your unpublished record, approved portfolio and booking history</li>
+        <li>For talent: an unpublished record (name, division, city, height, hair and eyes), your approved portfolio and booking history</li>
         <li>For staff: the bookings, clients and other records you worked on</li>
       </ul>
       <h2>Confirm it’s you</h2>

@@ -37,7 +37,7 @@ test('a removed member leaves the list', async () => {
   };
   await renderApp({ url: '/staff/team', user: admin, routes });
 
-  await pressButton(/staff@example.com/);
+  await pressButton(/staff.*@example.com/);
   await pressButton(/Remove account/);
   await pressButton('Remove');
 
@@ -51,7 +51,7 @@ test('a refused resend shows the server’s message', async () => {
   };
   await renderApp({ url: '/staff/team?group=invited', user: admin, routes });
 
-  await pressButton(/nikhil@example.com/);
+  await pressButton(/nikhil/);
   await pressButton(/Resend invitation/);
 
   expect(await screen.findByText('We couldn’t find that invitation.')).toBeOnTheScreen();
