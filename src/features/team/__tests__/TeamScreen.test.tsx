@@ -37,7 +37,7 @@ test('a removed member leaves the list', async () => {
   };
   await renderApp({ url: '/staff/team', user: admin, routes });
 
-  await pressButton(/staff.*@example.com/);
+  await pressButton(/^staff/);
   await pressButton(/Remove account/);
   await pressButton('Remove');
 
