@@ -1,0 +1,1 @@
+export { InsiderScreen as default } from '@/features/insider/InsiderScreen';

@@ -1,0 +1,32 @@
+import { expect, test } from './support/fixtures';
+
+test('staff add a client from details typed loosely', async ({ phone }) => {
+  await phone.openAs('staff', '/staff/clients');
+  await phone.pressButton('New client');
+  await phone.getInput('Company').fill('Indigo Room');
+  await phone.getInput('Contact name').fill('Rhea Sen');
+  await phone.getInput('Email').fill('Rhea@Example.com ');
+  await phone.getInput('Phone').fill('098765-43210');
+  await phone.getInput('GST number').fill('27 aapfu 0939f 1zv');
+
+  await phone.pressButton('Save client');
+
+  await expect(phone.getText('27AAPFU0939F1ZV')).toBeVisible();
+  await expect(phone.getText('+91 98765 43210')).toBeVisible();
+});
+
+test('a client edited offline is marked until the change is sent', async ({ phone }) => {
+  await phone.openAs('staff', '/staff/clients');
+  await phone.getInput('Search clients').fill('neel');
+  await expect(phone.getText('Loom Denim')).toBeHidden();
+  await phone.pressButton(/Studio Neel/);
+  await phone.pressButton('Edit client');
+  await phone.getInput('Contact name').fill('Rhea Sen');
+  await phone.setOffline(true);
+  await phone.pressButton('Save client');
+  await expect(phone.getText('Waiting to send', { exact: true })).toBeVisible();
+
+  await phone.setOffline(false);
+
+  await expect(phone.getText('Rhea Sen')).toBeVisible();
+});

@@ -1,0 +1,48 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StackHeader } from '@/components/ui/Header';
+import { getAvailableData, QueryView } from '@/components/ui/QueryView';
+import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { useArticle } from '@/features/insider/queries';
+import type { Article } from '@/features/insider/types';
+import { useHasHydrated } from '@/stores/persistence';
+import { ArticleForm } from './ArticleForm';
+import { getArticleContent, toFormValues } from './conversion';
+import { useLocalDraft, useLocalDraftStore, type LocalDraft } from './local-drafts';
+import type { EditorSession } from './use-article-editor';
+
+const TITLE = 'Edit article';
+
+function restoreSession({ articleId, values, baseline, isQueued }: LocalDraft): EditorSession {
+  return { articleId, values, lastSave: { values: isQueued ? values : null, baseline, isQueued } };
+}
+
+function createSession(article: Article): EditorSession {
+  const content = getArticleContent(article);
+  const values = toFormValues(content);
+  const baseline = { content, updatedAt: article.updatedAt };
+  return { articleId: article.id, values, lastSave: { values, baseline, isQueued: false } };
+}
+
+/** Opens the phone's unsaved writing if there is any, and otherwise the server's latest version. */
+export function EditArticleScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useArticle(id, { refetchOnMount: 'always' });
+  const hasHydrated = useHasHydrated(useLocalDraftStore);
+  const draft = useLocalDraft(id);
+  const article = getAvailableData(query);
+  const [session, setSession] = useState<EditorSession>();
+
+  if (session) return <ArticleForm title={TITLE} session={session} />;
+  if (hasHydrated && draft) setSession(restoreSession(draft));
+  else if (hasHydrated && article && !query.isFetching) setSession(createSession(article));
+
+  return (
+    <Screen header={<StackHeader title={TITLE} />}>
+      <ScrollContent>
+        <QueryView query={query}>{() => <DetailSkeleton />}</QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,148 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildArticle, buildArticleImage } from '@test/factories/articles';
+import { buildUser } from '@test/factories/users';
+import { createPage, createProblem } from '@test/fakes/api';
+import { renderApp } from '@test/render-app';
+import type { Article } from '@/features/insider/types';
+import { useLocalDraftStore } from '../local-drafts';
+
+const PATCH_ROUTE = 'PATCH /articles/silk';
+const FIRST_BLOCK = 'Paragraph, block 1';
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+beforeEach(() => useLocalDraftStore.setState({ drafts: [] }));
+
+async function openEditor(
+  article: Article = buildArticle(),
+  user = buildUser('staff'),
+): Promise<App> {
+  const app = await renderApp({
+    url: '/staff/articles/silk',
+    user,
+    routes: {
+      'GET /articles': createPage([]),
+      'POST /articles': article,
+      'GET /articles/silk': article,
+      [PATCH_ROUTE]: article,
+    },
+  });
+  await screen.findByLabelText('Headline');
+  return app;
+}
+
+async function pressButton(name: string): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function saveChanges({ api }: App): Promise<Record<string, unknown>> {
+  await pressButton('Save changes');
+  await waitFor(() => expect(api.getRequests(PATCH_ROUTE)).toHaveLength(1));
+  return api.getRequests(PATCH_ROUTE)[0].body;
+}
+
+test('a save sends only the changed fields', async () => {
+  const app = await openEditor();
+
+  fireEvent.changeText(screen.getByLabelText('Headline'), 'Silk');
+
+  expect(await saveChanges(app)).toEqual({ title: 'Silk' });
+});
+
+test('the toolbar wraps the selection', async () => {
+  await openEditor();
+  const input = screen.getByLabelText(FIRST_BLOCK);
+  fireEvent(input, 'focus');
+  fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 3, end: 8 } } });
+
+  await pressButton('Bold');
+
+  expect(input).toHaveDisplayValue('We **began** before sunrise.');
+});
+
+test('a moved block is saved in its new position', async () => {
+  const paragraph = { type: 'paragraph' as const, spans: [{ text: 'First' }] };
+  const heading = { type: 'heading' as const, spans: [{ text: 'Second' }] };
+  const app = await openEditor(buildArticle({ body: [paragraph, heading] }));
+
+  await pressButton('Move block 2 up');
+
+  expect(await saveChanges(app)).toEqual({ body: [heading, paragraph] });
+});
+
+test('publishing without a cover names what is missing and sends nothing', async () => {
+  const { api } = await openEditor(buildArticle({ published: false, cover: null }));
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText('A published article needs a cover')).toBeOnTheScreen();
+  expect(api.getRequests(PATCH_ROUTE)).toEqual([]);
+});
+
+test('a refused save shows the reason and keeps the writing', async () => {
+  const { api } = await openEditor();
+  api.on(PATCH_ROUTE, createProblem(422, 'This photo is no longer available. Add it again.'));
+  fireEvent.changeText(screen.getByLabelText(FIRST_BLOCK), 'Rewritten');
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(/no longer available/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(FIRST_BLOCK)).toHaveDisplayValue('Rewritten');
+});
+
+test('a failed upload can be retried', async () => {
+  const app = await openEditor();
+  const { requests } = app.device.uploader;
+  await pressButton('Replace cover');
+  await waitFor(() => expect(requests).toHaveLength(1));
+  await act(async () => requests[0].fail());
+
+  await pressButton('Retry');
+  await waitFor(() => expect(requests).toHaveLength(2));
+  await act(async () => requests[1].respond(201, buildArticleImage('new-cover')));
+  await screen.findByText('Unsaved, kept on this phone');
+
+  expect(await saveChanges(app)).toEqual({ coverImageId: 'new-cover' });
+});
+
+describe('unsaved writing', () => {
+  async function writeAndClose(): Promise<void> {
+    const { unmount } = await openEditor();
+    fireEvent.changeText(screen.getByLabelText(FIRST_BLOCK), 'Rewritten');
+    unmount();
+  }
+
+  test('returns when the editor reopens', async () => {
+    await writeAndClose();
+
+    await openEditor();
+
+    expect(screen.getByLabelText(FIRST_BLOCK)).toHaveDisplayValue('Rewritten');
+  });
+
+  test('is hidden from another account', async () => {
+    await writeAndClose();
+
+    await openEditor(buildArticle(), buildUser('admin'));
+
+    expect(screen.getByLabelText(FIRST_BLOCK)).toHaveDisplayValue('We began before sunrise.');
+  });
+
+  test('carries a warning when a colleague has saved since', async () => {
+    await writeAndClose();
+
+    await openEditor(buildArticle({ updatedAt: '2027-02-09T10:00:00+05:30' }));
+
+    expect(await screen.findByText(/A colleague has edited/)).toBeOnTheScreen();
+  });
+
+  test('leaves the phone once it is saved', async () => {
+    const app = await openEditor();
+    fireEvent.changeText(screen.getByLabelText(FIRST_BLOCK), 'Rewritten');
+
+    await saveChanges(app);
+
+    await waitFor(() => expect(useLocalDraftStore.getState().drafts).toEqual([]));
+  });
+});

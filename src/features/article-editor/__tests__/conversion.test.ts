@@ -1,0 +1,51 @@
+import { getContractProperties } from '@test/openapi';
+import type { ArticleBlock } from '@/features/insider/types';
+import { EMPTY_CONTENT, toArticleContent, toFormValues } from '../conversion';
+import { articleFormSchema, createBlock, MAX_BLOCK_COUNT, type BlockValues } from '../form-schema';
+
+function convertBlocks(blocks: BlockValues[]): ArticleBlock[] {
+  return toArticleContent({ ...toFormValues(EMPTY_CONTENT), blocks }).body;
+}
+
+test('every block type survives a round trip', () => {
+  const spans = [{ text: 'Raw ' }, { text: 'silk', bold: true }, { text: ' & <zari>' }];
+  const body: ArticleBlock[] = [
+    { type: 'heading', spans },
+    { type: 'paragraph', spans },
+    { type: 'quote', spans, attribution: 'Meher' },
+    { type: 'list', ordered: true, items: [spans, spans] },
+    { type: 'list', ordered: false, items: [spans] },
+    { type: 'image', imageId: 'photo', caption: 'A *plain* caption' },
+  ];
+
+  expect(toArticleContent(toFormValues({ ...EMPTY_CONTENT, body })).body).toEqual(body);
+});
+
+test('an untouched block keeps spans that Markdown cannot express', () => {
+  const body: ArticleBlock[] = [
+    { type: 'paragraph', spans: [{ text: 'Silk: ', bold: true }, { text: 'raw' }] },
+  ];
+
+  expect(toArticleContent(toFormValues({ ...EMPTY_CONTENT, body }), body).body).toEqual(body);
+});
+
+test('empty blocks are dropped', () => {
+  expect(convertBlocks([createBlock('paragraph', { text: ' \n' }), createBlock('image')])).toEqual(
+    [],
+  );
+});
+
+test('blank lines in a list make no items', () => {
+  expect(convertBlocks([createBlock('bulletList', { text: 'Tee\n\n Jeans \n' })])).toEqual([
+    { type: 'list', ordered: false, items: [[{ text: 'Tee' }], [{ text: 'Jeans' }]] },
+  ]);
+});
+
+test('the form’s limits match the contract', () => {
+  const { title, body } = getContractProperties('ArticleChanges');
+
+  expect([articleFormSchema.shape.title.maxLength, MAX_BLOCK_COUNT]).toEqual([
+    title.maxLength,
+    body.maxItems,
+  ]);
+});

@@ -1,0 +1,48 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { navigateBack, StackHeader } from '@/components/ui/Header';
+import { getAvailableData, QueryView } from '@/components/ui/QueryView';
+import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { useWriteFeedback } from '@/features/offline/use-write-feedback';
+import { useSubmitWrite } from '@/services/offline-queue/hooks';
+import { getChangedFields } from '@/utils/changes';
+import { toClientFormValues, type ClientFormOutput } from './client-form-schema';
+import { ClientForm } from './ClientForm';
+import { useClient, type Client } from './queries';
+
+const TITLE = 'Edit client';
+
+function EditClientForm({ client }: { client: Client }): ReactNode {
+  // A refetch may bring a colleague's edits, which must not count as changes made here.
+  const [initialValues] = useState(() => toClientFormValues(client));
+  const submitWrite = useSubmitWrite();
+  const showWriteFeedback = useWriteFeedback();
+
+  async function updateClient(fields: ClientFormOutput): Promise<void> {
+    const outcome = await submitWrite('patch', '/clients/{id}', {
+      params: { id: client.id },
+      body: getChangedFields({ ...initialValues, gstin: initialValues.gstin || null }, fields),
+      label: `Edit ${client.company}`,
+      recordIds: [client.id],
+      invalidates: ['clients', 'bookings', 'dashboard'],
+    });
+    showWriteFeedback(outcome, 'Client saved');
+    navigateBack();
+  }
+
+  return <ClientForm title={TITLE} initialValues={initialValues} onSubmit={updateClient} />;
+}
+
+export function EditClientScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useClient(id);
+  const client = getAvailableData(query);
+  if (client) return <EditClientForm client={client} />;
+  return (
+    <Screen header={<StackHeader title={TITLE} />}>
+      <ScrollContent>
+        <QueryView query={query}>{() => null}</QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { radii, spacing } from '@/constants/theme';
+import { THUMBNAIL_SIZE } from './ArticleRow';
+import { useCoverSize } from './ArticleView';
+import { useLeadStorySize } from './LeadStory';
+
+export function ArticleListSkeleton({ hasLeadStory }: { hasLeadStory?: boolean }): ReactNode {
+  const leadStorySize = useLeadStorySize();
+  return (
+    <Skeleton style={styles.list}>
+      {hasLeadStory && <SkeletonBlock {...leadStorySize} radius={radii.card} />}
+      {Array.from({ length: 4 }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <View style={styles.rowText}>
+            <SkeletonBlock width="60%" height={12} />
+            <SkeletonBlock height={20} />
+            <SkeletonBlock width="45%" height={20} />
+          </View>
+          <SkeletonBlock {...THUMBNAIL_SIZE} radius={radii.control} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+export function ArticleSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock {...useCoverSize()} radius={0} />
+      <View style={styles.body}>
+        {(['100%', '94%', '98%', '90%', '55%'] as const).map((width) => (
+          <SkeletonBlock key={width} width={width} height={18} />
+        ))}
+      </View>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.xl, paddingTop: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  rowText: { flex: 1, gap: spacing.sm },
+  body: { gap: spacing.md, padding: spacing.gutter },
+});

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Size } from '@/components/ui/image-source';
+import { StaleDataNotice } from '@/components/ui/QueryStates';
+import { useContentBottomPadding } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useQueryRefresh, type RefreshableQuery } from '@/components/ui/use-query-refresh';
+import { spacing } from '@/constants/theme';
+import { joinDetails } from '@/utils/text';
+import { ArticleBody } from './ArticleBody';
+import { TitledCover } from './ArticleCover';
+import { ArticleTopBar } from './ArticleTopBar';
+import { formatDateline, formatHeadline, formatReadingTime } from './labels';
+import type { Article } from './types';
+
+const MAX_DISPLAY_HEADLINE_LENGTH = 48;
+
+export function useCoverSize(): Size {
+  const { width, height } = useWindowDimensions();
+  return { width, height: Math.round(Math.min(width * 1.36, height * 0.68)) };
+}
+
+interface ArticleViewProps {
+  article: Pick<Article, 'title' | 'category' | 'publishedAt' | 'cover' | 'body' | 'images'>;
+  /** Refetched by pull to refresh. */
+  query?: RefreshableQuery;
+  /** Shown in the top bar. */
+  accessory?: ReactNode;
+  /** Follows the body. */
+  children?: ReactNode;
+}
+
+/** The reader, which the editor's preview also shows. It fills a full-bleed `Screen`. */
+export function ArticleView({ article, query, accessory, children }: ArticleViewProps): ReactNode {
+  const coverSize = useCoverSize();
+  const refreshControl = useQueryRefresh(query);
+  const paddingBottom = useContentBottomPadding();
+  const [isCoverVisible, setIsCoverVisible] = useState(true);
+  const headline = formatHeadline(article.title);
+
+  return (
+    <>
+      <ScrollView
+        refreshControl={refreshControl}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsCoverVisible(nativeEvent.contentOffset.y < coverSize.height / 2)
+        }
+        contentContainerStyle={{ paddingBottom }}
+      >
+        <TitledCover cover={article.cover} radius={0} {...coverSize}>
+          <View style={styles.titleBlock}>
+            <Text variant="overline" color="accent">
+              {joinDetails(formatDateline(article), formatReadingTime(article.body))}
+            </Text>
+            <Text
+              role="heading"
+              variant={headline.length > MAX_DISPLAY_HEADLINE_LENGTH ? 'title' : 'display'}
+            >
+              {headline}
+            </Text>
+          </View>
+        </TitledCover>
+        <View style={styles.content}>
+          {query && <StaleDataNotice query={query} />}
+          <ArticleBody body={article.body} images={article.images} />
+          {children}
+        </View>
+      </ScrollView>
+      <ArticleTopBar title={headline} isSolid={!isCoverVisible} accessory={accessory} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleBlock: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
+});
