@@ -1,5 +1,5 @@
-import { formatTime, isInOtherTimeZone } from '@/utils/dates';
-import type { Booking } from './queries';
+import { formatTime, isInOtherTimeZone, parseWallClock } from '@/utils/dates';
+import type { Booking, OverlapSearch } from './queries';
 
 export function wrapsNextDay({ callDate, wrapTime }: Booking): boolean {
   return !wrapTime.startsWith(callDate);
@@ -13,4 +13,17 @@ export function formatTimeSpan(booking: Booking): string {
     wrapsNextDay(booking) && 'next day',
   ];
   return parts.filter(Boolean).join(' ');
+}
+
+function toLocalTime(zonedTime: string): string {
+  return parseWallClock(zonedTime).format('YYYY-MM-DDTHH:mm');
+}
+
+export function toOverlapSearch(booking: Booking): OverlapSearch {
+  return {
+    modelIds: [booking.modelId],
+    days: [{ callTime: toLocalTime(booking.callTime), wrapTime: toLocalTime(booking.wrapTime) }],
+    timeZone: booking.timeZone,
+    excludedBookingId: booking.id,
+  };
 }

@@ -1,12 +1,11 @@
 import { eq } from 'drizzle-orm';
 import ical, { ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
-import { DateTime } from 'luxon';
 import type { Transaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { composeMail } from '../../mail/compose.js';
 import { enqueueMail } from '../../mail/jobs.js';
 import type { Mail } from '../../mail/mailer.js';
-import { getZoneAbbreviation } from '../../time/time-zones.js';
+import { formatDay, formatDayAndTime } from '../../time/format.js';
 import { clients } from '../clients/table.js';
 import { users } from '../users/table.js';
 import type { Notice, NoticeKind } from './notices.js';
@@ -39,17 +38,6 @@ const WORDING: Record<NoticeKind, { subject: string; heading: string; paragraph:
     paragraph: 'You no longer need to hold this date.',
   },
 };
-
-function formatDay(instant: Date, timeZone: string): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).setLocale('en-US').toFormat('ccc d LLL');
-}
-
-function formatDayAndTime(instant: Date, timeZone: string): string {
-  const time = DateTime.fromJSDate(instant, { zone: timeZone })
-    .setLocale('en-US')
-    .toFormat('h:mm a');
-  return `${formatDay(instant, timeZone)}, ${time.toLowerCase()} ${getZoneAbbreviation(instant, timeZone)}`;
-}
 
 function listInstructions(booking: BookingRow): { label: string; value: string }[] {
   return [

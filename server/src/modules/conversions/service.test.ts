@@ -4,6 +4,7 @@ import { SHOOT_DETAILS } from '../../../test/factories/bookings.js';
 import { buildClient, insertClient } from '../../../test/factories/clients.js';
 import { insertEnquiry } from '../../../test/factories/enquiries.js';
 import { insertModel } from '../../../test/factories/models.js';
+import { countStatuses } from '../../../test/support/concurrency.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 import { bookings } from '../bookings/table.js';
 import { clients } from '../clients/table.js';
@@ -109,9 +110,9 @@ test('mails each booking to a model who has an account', async () => {
 });
 
 test('converts once under 50 concurrent requests', async () => {
-  const responses = await Promise.all(Array.from({ length: 50 }, () => convert()));
+  const statusCounts = await countStatuses(50, () => convert());
 
-  expect(responses.map(({ status }) => status).sort()).toEqual([201, ...Array(49).fill(409)]);
+  expect(statusCounts).toEqual({ 201: 1, 409: 49 });
   expect(await server.database.$count(bookings)).toBe(4);
   expect(await server.database.$count(clients)).toBe(1);
 });

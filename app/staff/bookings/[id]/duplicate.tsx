@@ -1,0 +1,1 @@
+export { DuplicateBookingScreen as default } from '@/features/bookings/DuplicateBookingScreen';

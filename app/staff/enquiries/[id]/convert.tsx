@@ -1,0 +1,1 @@
+export { ConvertEnquiryScreen as default } from '@/features/conversion/ConvertEnquiryScreen';

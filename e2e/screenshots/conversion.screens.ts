@@ -1,0 +1,47 @@
+import { fillTimesAndLocation, findEnquiry } from '../support/booking-form';
+import { expect, test } from '../support/fixtures';
+
+async function openConversion(phone, backend, search) {
+  const { id } = await findEnquiry(backend, search);
+  await phone.openAs('staff', `/staff/enquiries/${id}/convert`);
+}
+
+async function captureSection(phone, title, name) {
+  await phone.getText(title, { exact: true }).evaluate((element) => element.scrollIntoView());
+  await phone.captureScreen(`conversion/${name}`);
+}
+
+test('conversion for a known client', async ({ phone, backend }) => {
+  await openConversion(phone, backend, 'Studio Neel');
+  await expect(phone.getInput('Title')).toBeVisible();
+  await phone.captureScreen('conversion/prefilled');
+
+  await phone.pressButton('Create 9 bookings');
+  await phone.captureScreen('conversion/errors');
+
+  await fillTimesAndLocation(phone);
+  await expect(phone.getText('You can still save.')).toBeVisible();
+  await captureSection(phone, 'When', 'overlap');
+  await captureSection(phone, 'Who it’s for', 'matched-client');
+
+  await phone.setOffline(true);
+  await phone.pressButton('Create 9 bookings');
+  await expect(phone.getText('This needs a connection')).toBeVisible();
+  await phone.captureScreen('conversion/offline');
+
+  await phone.setOffline(false);
+  await phone.pressButton('Create 9 bookings');
+  await expect(phone.getText('9 bookings created')).toBeVisible();
+  await phone.captureScreen('conversion/done');
+});
+
+test('conversion for a new client', async ({ phone, backend }) => {
+  await openConversion(phone, backend, 'Sahyadri');
+  await captureSection(phone, 'Who it’s for', 'new-client');
+});
+
+test('converted enquiry', async ({ phone, backend }) => {
+  await openConversion(phone, backend, 'Kora Handloom');
+  await expect(phone.getText('Already converted')).toBeVisible();
+  await phone.captureScreen('conversion/already-converted');
+});

@@ -1,0 +1,106 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { TabHeader } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryList, usePagedItems } from '@/components/ui/QueryList';
+import { Screen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { PendingChangesNotice } from '@/features/offline/PendingChangesNotice';
+import { formatDay, getToday } from '@/utils/dates';
+import { formatDayHeading, parseDateParam, toAgendaRows, type AgendaRow } from './agenda';
+import { AgendaFilterChips, type AgendaFilters } from './AgendaFilterChips';
+import { BookingRow } from './BookingRow';
+import { useBookings, type BookingStatus } from './queries';
+import { WeekStrip } from './WeekStrip';
+
+const DEFAULT_STATUSES: BookingStatus[] = ['option', 'confirmed', 'completed'];
+
+function renderRow({ item: row }: { item: AgendaRow }): ReactElement {
+  if (row.kind === 'booking') return <BookingRow booking={row.booking} />;
+  return (
+    <View style={styles.dayHeading}>
+      <SectionLabel title={formatDayHeading(row.date, getToday())} />
+      {row.isEmpty && <Text color="textSecondary">No bookings on this day.</Text>}
+    </View>
+  );
+}
+
+export function AgendaScreen(): ReactNode {
+  const date = parseDateParam(useLocalSearchParams<{ date?: string }>().date) ?? getToday();
+  const [filters, setFilters] = useState<AgendaFilters>({});
+  const queryFilters = {
+    modelId: filters.model?.id,
+    clientId: filters.client?.id,
+    status: filters.status ? [filters.status] : DEFAULT_STATUSES,
+  };
+  const query = useBookings({ ...queryFilters, from: date });
+  const bookings = usePagedItems(query);
+  const rows = useMemo(() => toAgendaRows(bookings, date), [bookings, date]);
+
+  function openNewBooking(): void {
+    const { modelId, clientId } = queryFilters;
+    router.push({ pathname: '/staff/bookings/new', params: { date, modelId, clientId } });
+  }
+
+  const emptyState = Object.values(filters).some(Boolean) ? (
+    <EmptyState
+      icon={SearchX}
+      title="No bookings match"
+      message={`Nothing from ${formatDay(date)} onwards fits these filters.`}
+      action={{ label: 'Clear filters', onPress: () => setFilters({}) }}
+    />
+  ) : (
+    <EmptyState
+      icon={CalendarDays}
+      title="Nothing booked yet"
+      message={`There are no bookings from ${formatDay(date)} onwards. Add one, or convert an enquiry.`}
+      action={{ label: 'Add a booking', onPress: openNewBooking }}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          overline="Agenda"
+          title="Bookings"
+          accessory={<IconButton icon={Plus} label="New booking" onPress={openNewBooking} />}
+        />
+      }
+    >
+      <QueryList
+        query={query}
+        rows={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        skeleton={<RowsSkeleton hasThumbnails />}
+        emptyState={emptyState}
+        header={
+          <View style={styles.header}>
+            <PendingChangesNotice />
+            <WeekStrip
+              selectedDate={date}
+              filters={queryFilters}
+              onSelectDate={(selectedDate) => router.setParams({ date: selectedDate })}
+            />
+            <AgendaFilterChips filters={filters} onChange={setFilters} />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  dayHeading: { gap: spacing.md, paddingTop: spacing.gutter, paddingBottom: spacing.xs },
+});

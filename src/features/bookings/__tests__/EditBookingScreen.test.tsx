@@ -1,0 +1,86 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildBooking } from '@test/factories/bookings';
+import { buildUser } from '@test/factories/users';
+import { throwNetworkError } from '@test/fakes/api';
+import { renderApp } from '@test/render-app';
+
+const booking = buildBooking({ id: 'festive' });
+
+async function renderForm(routes = {}) {
+  const app = await renderApp({
+    url: '/staff/bookings/festive/edit',
+    user: buildUser('staff'),
+    routes: {
+      'GET /bookings/festive': booking,
+      'PATCH /bookings/festive': booking,
+      'POST /bookings/overlap-search': { items: [] },
+      ...routes,
+    },
+  });
+  await screen.findByLabelText('Title');
+  return app;
+}
+
+async function saveAndGetChanges(api) {
+  fireEvent.press(screen.getByRole('button', { name: 'Save booking' }));
+  await waitFor(() => expect(api.getRequests('PATCH /bookings/festive')).toHaveLength(1));
+  return api.getRequests('PATCH /bookings/festive')[0].body;
+}
+
+test('sends only the changed field', async () => {
+  const { api } = await renderForm();
+
+  fireEvent.changeText(screen.getByLabelText('Rate'), '1,50,000');
+
+  expect(await saveAndGetChanges(api)).toEqual({ rate: '1,50,000' });
+});
+
+test('does not revert what another booker changed meanwhile', async () => {
+  const { api, services } = await renderForm();
+  api.on('GET /bookings/festive', { ...booking, notes: 'Bring a coat' });
+  await act(() => services.queryClient.invalidateQueries());
+
+  fireEvent.changeText(screen.getByLabelText('Wardrobe'), 'Flat sandals');
+
+  expect(await saveAndGetChanges(api)).toEqual({ wardrobe: 'Flat sandals' });
+});
+
+test('names an overlapping booking', async () => {
+  await renderForm({ 'POST /bookings/overlap-search': { items: [buildBooking({ title: 'Cover fitting' })] } });
+
+  expect(await screen.findByText('Meher Sethi: Cover fitting for Studio Neel')).toBeOnTheScreen();
+});
+
+test('says so when overlaps cannot be checked', async () => {
+  await renderForm({ 'POST /bookings/overlap-search': throwNetworkError });
+
+  expect(await screen.findByText(/Couldn’t check for overlaps/)).toBeOnTheScreen();
+});
+
+test('takes the coordinates from the phone’s position', async () => {
+  const { device } = await renderForm();
+  device.location.readings = [{ lat: 18.99491234, lng: 72.8258 }];
+
+  fireEvent.press(screen.getByRole('button', { name: 'Use this phone’s position' }));
+
+  expect(await screen.findByDisplayValue('18.994912, 72.8258')).toBeOnTheScreen();
+});
+
+test('explains a denied location permission', async () => {
+  const { device } = await renderForm();
+  device.location.access = 'denied';
+
+  fireEvent.press(screen.getByRole('button', { name: 'Use this phone’s position' }));
+
+  expect(await screen.findByText(/isn’t allowed to use this phone’s location/)).toBeOnTheScreen();
+});
+
+test('a location used before brings its coordinates and time zone', async () => {
+  const location = { locationName: 'Daylight loft', address: 'West 26th Street', lat: 40.7503, lng: -74.0047, timeZone: 'America/New_York' };
+  const { api } = await renderForm({ 'GET /booking-locations': { items: [location] } });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Used before' }));
+  fireEvent.press(await screen.findByText('Daylight loft'));
+
+  expect(await saveAndGetChanges(api)).toEqual(location);
+});

@@ -1,0 +1,46 @@
+import { coordinatesSchema, parseCoordinates } from '../coordinates';
+
+const JAIPUR = { lat: 26.9124, lng: 75.7873 };
+
+test.each([
+  '26.9124, 75.7873',
+  ' 26.9124 75.7873\n',
+  '(26.9124,75.7873)',
+  '26.9124° N, 75.7873° E',
+  `26°54'44.64"N 75°47'14.28"E`,
+  'geo:26.9124,75.7873?z=17',
+  'https://www.google.com/maps/@26.9124,75.7873,17z',
+  'https://www.google.com/maps/search/?api=1&query=26.9124%2C75.7873',
+  'https://www.google.com/maps/search/26.9124,+75.7873?entry=tts',
+  'Our studio https://maps.google.com/?q=26.9124,75.7873',
+  'https://maps.apple.com/?ll=26.9124,75.7873&q=Haveli',
+  'https://maps.apple.com/place?coordinate=26.9124,75.7873&name=Haveli',
+  'https://www.openstreetmap.org/#map=17/26.9124/75.7873',
+])('reads %j', (text) => {
+  expect(parseCoordinates(text)).toEqual(JAIPUR);
+});
+
+test.each([
+  'https://www.google.com/maps/place/Haveli/@26.8,75.6,12z/data=!4m6!3m5!8m2!3d26.9124!4d75.7873',
+  'https://www.openstreetmap.org/?mlat=26.9124&mlon=75.7873#map=12/26.8/75.6',
+])('prefers the pin to the centre of the view in %j', (link) => {
+  expect(parseCoordinates(link)).toEqual(JAIPUR);
+});
+
+test.each(['40.7503, -74.0047', '40.7503, −74.0047', '40.7503° N, 74.0047° W'])(
+  'reads the western longitude in %j',
+  (text) => {
+    expect(parseCoordinates(text)).toEqual({ lat: 40.7503, lng: -74.0047 });
+  },
+);
+
+test.each([
+  ['', 'Paste coordinates like'],
+  ['26.9124', 'Paste coordinates like'],
+  ['126.9124, 75.7873', 'Paste coordinates like'],
+  ['12, 3rd Cross, Jaipur', 'Paste coordinates like'],
+  ['https://maps.app.goo.gl/x7Kq2', 'A short link has no coordinates'],
+  ['https://www.google.com/maps/place/Haveli', 'This link has no coordinates'],
+])('refuses %j and names the cause', (text, expectedMessage) => {
+  expect(coordinatesSchema.safeParse(text).error.issues[0].message).toContain(expectedMessage);
+});

@@ -1,0 +1,73 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Field } from '@/components/forms/Field';
+import { Button } from '@/components/ui/Button';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, spacing } from '@/constants/theme';
+import { BOOKING_STATUS_BADGES } from '@/features/bookings/BookingStatusBadge';
+import type { EnquiryDetail } from '@/features/inbox/queries';
+import { DIVISION_LABELS } from '@/features/models/divisions';
+import { ModelPickerSheet } from '@/features/models/ModelPickerSheet';
+import { ModelRow } from '@/features/models/ModelRow';
+import type { ModelSummary } from '@/features/models/queries';
+import { formatDay } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+import type { ConversionFormValues } from './conversion-form-schema';
+
+/** The enquiry's models as checkboxes, and any others that staff add. */
+export function ModelsField({ enquiry }: { enquiry: EnquiryDetail }): ReactNode {
+  const {
+    field: { ref, value: selectedIds, onChange },
+    fieldState: { error },
+  } = useController<ConversionFormValues, 'modelIds'>({ name: 'modelIds' });
+  const dates = useWatch<ConversionFormValues, 'dates'>({ name: 'dates' });
+  const [models, setModels] = useState(enquiry.models);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function toggleModel({ id }: ModelSummary): void {
+    onChange(selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id]);
+  }
+
+  function addModel(model: ModelSummary): void {
+    if (!models.some(({ id }) => id === model.id)) setModels([...models, model]);
+    if (!selectedIds.includes(model.id)) toggleModel(model);
+    setIsPickerOpen(false);
+  }
+
+  function describeModel(model: ModelSummary): string {
+    const commitments = enquiry.otherBookings
+      .filter(({ modelId, callDate }) => modelId === model.id && dates.includes(callDate))
+      .map(({ status, callDate }) => `${BOOKING_STATUS_BADGES[status].label} on ${formatDay(callDate)}`);
+    return joinDetails(...commitments) || joinDetails(DIVISION_LABELS[model.division], model.city);
+  }
+
+  return (
+    <Field label="Models" error={error?.message} focusRef={ref}>
+      <View>
+        {models.map((model) => {
+          const isSelected = selectedIds.includes(model.id);
+          const Icon = isSelected ? CircleCheck : Circle;
+          return (
+            <Touchable key={model.id} role="checkbox" aria-checked={isSelected} onPress={() => toggleModel(model)}>
+              <ModelRow
+                model={model}
+                subtitle={describeModel(model)}
+                accessory={<Icon size={24} color={isSelected ? colors.accent : colors.textMuted} />}
+              />
+            </Touchable>
+          );
+        })}
+        <Button label="Add another model" icon={Plus} variant="link" isCompact onPress={() => setIsPickerOpen(true)} style={styles.addButton} />
+      </View>
+      {isPickerOpen && (
+        <ModelPickerSheet title="Add a model" selectedIds={selectedIds} onPressModel={addModel} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ addButton: { alignSelf: 'flex-start', marginTop: spacing.xs } });

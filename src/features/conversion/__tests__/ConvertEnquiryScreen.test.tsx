@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildUser } from '@test/factories/users';
+import { createPage } from '@test/fakes/api';
+import { renderApp } from '@test/render-app';
+import { ENQUIRY } from './enquiry';
+
+function renderConversion({ enquiry = ENQUIRY, clients = [] } = {}) {
+  return renderApp({
+    url: '/staff/enquiries/festive/convert',
+    user: buildUser('staff'),
+    routes: { 'GET /enquiries/festive': enquiry, 'GET /clients': createPage(clients) },
+  });
+}
+
+test('the button counts the chosen models and days', async () => {
+  await renderConversion();
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Tara Pillai/ }));
+
+  expect(screen.getByRole('button', { name: 'Create 3 bookings' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['email', { company: 'Neel Creative', email: 'ananya@studioneel.test' }],
+  ['company', { company: 'STUDIO NEEL', email: 'accounts@studioneel.test' }],
+])('matches a client by %s', async (_field, client) => {
+  await renderConversion({ clients: [{ id: 'neel', ...client }] });
+
+  expect(await screen.findByLabelText(`Client: ${client.company}`)).toBeOnTheScreen();
+});
+
+test('does not match a client whose name only contains the company', async () => {
+  await renderConversion({ clients: [{ id: 'other', company: 'Studio Neelam', email: 'hello@neelam.test' }] });
+
+  expect(await screen.findByRole('radio', { name: 'New client' })).toBeChecked();
+});
+
+test('a converted enquiry has no form', async () => {
+  await renderConversion({ enquiry: { ...ENQUIRY, status: 'converted' } });
+
+  expect(await screen.findByText('Already converted')).toBeOnTheScreen();
+});
