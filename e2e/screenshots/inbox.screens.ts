@@ -43,7 +43,7 @@ test.describe('without enquiries', () => {
     await expect(phone.getText('You’re all caught up')).toBeVisible();
     await phone.captureScreen('inbox/empty');
 
-    await phone.failRequests('/enquiries?*');
+    await phone.failRequests('/enquiries*');
     await phone.selectOption('All');
     await expect(phone.getText('We couldn’t load this')).toBeVisible();
     await phone.captureScreen('inbox/error');

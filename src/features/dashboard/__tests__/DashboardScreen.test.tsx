@@ -1,0 +1,45 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { buildBooking } from '@test/factories/bookings';
+import { buildUser } from '@test/factories/users';
+import { renderApp } from '@test/render-app';
+
+function renderDashboard(onSetBookings = []) {
+  const dashboard = {
+    today: '2027-02-12',
+    newEnquiryCount: 4,
+    todayBookingCount: 6,
+    pendingCheckInCount: 1,
+    pendingMediaCount: 9,
+    onSetBookings,
+  };
+  return renderApp({ url: '/staff', user: buildUser('staff'), routes: { 'GET /dashboard': dashboard } });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ['New enquiries: 4', '/staff/enquiries?status=new'],
+  ['Bookings today: 6', '/staff/bookings?date=2027-02-12'],
+  ['Check-in to review: 1', '/staff/check-ins'],
+  ['Media to approve: 9', '/staff/media-approvals'],
+])('"%s" opens %s', async (name, expectedPath) => {
+  await renderDashboard();
+  const navigate = jest.spyOn(router, 'navigate').mockReturnValue();
+
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+  expect(navigate).toHaveBeenCalledWith(expectedPath);
+});
+
+test('lists who is on set with their check-in', async () => {
+  await renderDashboard([buildBooking({ checkIn: { reviewStatus: 'accepted' } })]);
+
+  expect(await screen.findByRole('button', { name: /Meher Sethi/ })).toHaveTextContent(/6:30 am.*Studio Neel.*Checked in/);
+});
+
+test('says when nobody is on set', async () => {
+  await renderDashboard();
+
+  expect(await screen.findByText('Nobody is on set today')).toBeOnTheScreen();
+});
