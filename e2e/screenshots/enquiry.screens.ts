@@ -76,7 +76,10 @@ test('your enquiries', async ({ page, phone, backend }) => {
   await expect(phone.getText('Waiting to send')).toBeVisible();
   await phone.captureScreen('enquiry/confirmation-waiting');
 
-  await page.goto('/enquiries');
+  await phone.pressButton('Back to the roster');
+  await phone.selectTab('Shortlist');
+  await phone.captureScreen('enquiry/shortlist-link');
+  await phone.pressButton(/^Your enquiries/);
   await expect(phone.getText('Anaya and Arjun')).toBeVisible();
   await phone.captureScreen('enquiry/list');
 

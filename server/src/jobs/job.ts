@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../db/database.js';
 import type { Dependencies } from '../dependencies.js';
 
@@ -10,13 +10,16 @@ export interface Job<Payload = unknown> {
   run(dependencies: Dependencies, payload: Payload): Promise<void>;
 }
 
+/** An SQL expression that enqueues the job each time it is evaluated, and yields the job's id. */
+export function buildEnqueueExpression<Payload>(job: Job<Payload>, payload: Payload): SQL {
+  return sql`(graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)).id`;
+}
+
 /** Inside a transaction, the job exists only if that transaction commits. */
 export async function enqueueJob<Payload>(
   executor: Executor,
   job: Job<Payload>,
   payload: Payload,
 ): Promise<void> {
-  await executor.execute(
-    sql`select 1 from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`,
-  );
+  await executor.execute(sql`select ${buildEnqueueExpression(job, payload)}`);
 }

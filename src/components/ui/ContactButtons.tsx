@@ -1,10 +1,9 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
-import { useDevice } from '@/services/context';
 import { Button } from './Button';
 import { EqualColumns } from './Row';
+import { useOpenLink } from './use-open-link';
 
 interface ContactButtonsProps {
   /** E.164. */
@@ -14,23 +13,12 @@ interface ContactButtonsProps {
 }
 
 export function ContactButtons({ phone, email, subject }: ContactButtonsProps): ReactNode {
-  const { toast } = useDevice();
-
-  function startCall(): void {
-    Linking.openURL(`tel:${phone}`).catch(() => toast.show('This device can’t make calls.'));
-  }
-
-  function composeEmail(): void {
-    const query = subject ? `?subject=${encodeURIComponent(subject)}` : '';
-    Linking.openURL(`mailto:${email}${query}`).catch(() =>
-      toast.show('This device has no email app.'),
-    );
-  }
-
+  const openLink = useOpenLink();
+  const mailQuery = subject ? `?subject=${encodeURIComponent(subject)}` : '';
   return (
     <EqualColumns>
-      <Button label="Call" variant="secondary" icon={Phone} isCompact onPress={startCall} />
-      <Button label="Email" variant="secondary" icon={Mail} isCompact onPress={composeEmail} />
+      <Button label="Call" variant="secondary" icon={Phone} isCompact onPress={() => openLink(`tel:${phone}`)} />
+      <Button label="Email" variant="secondary" icon={Mail} isCompact onPress={() => openLink(`mailto:${email}${mailQuery}`)} />
     </EqualColumns>
   );
 }

@@ -7,17 +7,11 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
-import type { Booking } from '@/features/bookings/queries';
+import { formatShootTime } from '@/features/calendar/schedule';
 import { ModelRow } from '@/features/models/ModelRow';
-import { formatTime, isInOtherTimeZone } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { getAttendanceBadge } from './attendance';
 import type { Dashboard } from './queries';
-
-function formatCallTime({ callTime, timeZoneAbbreviation }: Booking): string {
-  const time = formatTime(callTime);
-  return isInOtherTimeZone(callTime) ? `${time} ${timeZoneAbbreviation}` : time;
-}
 
 interface OnSetSectionProps {
   dashboard: Dashboard;
@@ -42,7 +36,7 @@ export function OnSetSection({ dashboard, fetchedAt }: OnSetSectionProps): React
           key={booking.id}
           model={booking.model}
           overline={booking.callDate < today ? 'Since last night' : undefined}
-          subtitle={joinDetails(formatCallTime(booking), booking.client.company)}
+          subtitle={joinDetails(formatShootTime(booking.callTime, booking.timeZoneAbbreviation), booking.client.company)}
           accessory={<Badge {...getAttendanceBadge(booking, fetchedAt)} />}
           onPress={() => router.push(`/staff/bookings/${booking.id}`)}
         />

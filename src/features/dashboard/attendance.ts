@@ -1,9 +1,6 @@
 import type { BadgeProps } from '@/components/ui/Badge';
 import type { Booking } from '@/features/bookings/queries';
-
-function formatDistance(distanceM: number): string {
-  return distanceM < 1000 ? `${distanceM} m` : `${(distanceM / 1000).toFixed(1)} km`;
-}
+import { formatDistance } from '@/features/check-in/distance';
 
 export function getAttendanceBadge(
   { checkIn, callTime }: Pick<Booking, 'checkIn' | 'callTime'>,

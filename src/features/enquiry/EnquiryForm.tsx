@@ -30,7 +30,7 @@ function ShootSection(): ReactNode {
     <Section title="The shoot">
       <EqualColumns>
         <DateRangeField name="dates" label="Dates" minDate={getToday()} />
-        <TextField name="city" label="City" placeholder="Where it is" autoCapitalize="words" />
+        <TextField name="city" label="City" placeholder="Shoot city" autoCapitalize="words" />
       </EqualColumns>
       <ChoiceField name="usage" label="Usage" options={USAGE_OPTIONS} />
       <TextField name="message" label="Message" placeholder="The brief, the brand and where the pictures will run" multiline />

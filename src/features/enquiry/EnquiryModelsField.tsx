@@ -6,13 +6,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Field } from '@/components/forms/Field';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, PORTRAIT_ASPECT_RATIO, radii, spacing } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 import { ModelThumbnail } from '@/features/models/ModelRow';
 import { AddModelsSheet } from './AddModelsSheet';
 import { toEnquiryModel, type EnquiryFormValues, type EnquiryModel } from './form-schema';
+import { TILE_SIZE } from './model-tile';
 import { formatModelNames } from './wording';
-
-const TILE_WIDTH = 62;
 
 /** Edits the form's `models`. */
 export function EnquiryModelsField(): ReactNode {
@@ -37,7 +36,7 @@ export function EnquiryModelsField(): ReactNode {
       <View style={styles.tiles}>
         {models.map((model) => (
           <Touchable key={model.id} aria-label={`Remove ${model.displayName}`} onPress={() => toggleModel(model)}>
-            <ModelThumbnail model={model} width={TILE_WIDTH} />
+            <ModelThumbnail model={model} width={TILE_SIZE.width} />
             <View style={styles.removeDisc}>
               <X size={14} color={colors.textPrimary} />
             </View>
@@ -74,8 +73,8 @@ const styles = StyleSheet.create({
   addTile: {
     ...centered,
     gap: spacing.xs,
-    width: TILE_WIDTH,
-    height: TILE_WIDTH / PORTRAIT_ASPECT_RATIO,
+    width: TILE_SIZE.width,
+    height: TILE_SIZE.height,
     borderRadius: radii.control,
     borderWidth: 1,
     borderStyle: 'dashed',

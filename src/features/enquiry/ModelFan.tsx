@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { colors, PORTRAIT_ASPECT_RATIO } from '@/constants/theme';
 import type { EnquiryModel } from './form-schema';
+import { getTileUrl } from './model-tile';
 
 /** Offsets are fractions of the front picture's width. */
 const LAYOUTS = [
@@ -24,13 +25,14 @@ interface ModelFanProps {
   pictureWidth: number;
 }
 
-/** The first three models' covers, spread like a hand of comp cards. */
+/** The first three models' covers, overlapping and rotated. */
 export function ModelFan({ models, pictureWidth }: ModelFanProps): ReactNode {
   const height = pictureWidth / PORTRAIT_ASPECT_RATIO;
   const layout = LAYOUTS[Math.min(models.length, LAYOUTS.length) - 1] ?? [];
   return (
     <View aria-hidden style={[styles.fan, { width: pictureWidth * 2, height }]}>
       {layout.map(({ offset, angle, scale }, index) => {
+        const cover = models[index]?.cover ?? null;
         const transform = [
           { translateX: offset * pictureWidth },
           { translateY: ((1 - scale) * height) / 3 },
@@ -39,7 +41,7 @@ export function ModelFan({ models, pictureWidth }: ModelFanProps): ReactNode {
         ];
         return (
           <View key={index} style={[styles.picture, { zIndex: layout.length - index, transform }]}>
-            <RemoteImage image={models[index]?.cover ?? null} width={pictureWidth} height={height} radius={pictureWidth / 10 + 3} style={styles.outline} />
+            <RemoteImage image={cover} previewUrl={getTileUrl(cover)} width={pictureWidth} height={height} radius={pictureWidth / 10 + 3} style={styles.outline} />
           </View>
         );
       })}

@@ -20,7 +20,7 @@ function BookingLink({ booking }: { booking: Booking }): ReactNode {
       <Text variant="caption" color="textSecondary">
         {`${BOOKING_STATUS_BADGES[booking.status].label} on ${formatDay(booking.callDate)}`}
       </Text>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" numberOfLines={1}>
         {joinDetails(formatTimeSpan(booking), booking.client.company)}
       </Text>
     </Touchable>

@@ -3,7 +3,8 @@ import { eq, sql } from 'drizzle-orm';
 import { getOnlyRow, type Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createFieldError, createRateLimitError } from '../../http/errors.js';
-import { consumeRateLimit } from '../../http/rate-limit.js';
+import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../http/rate-limit.js';
+import { buildEnqueueExpression } from '../../jobs/job.js';
 import { models } from '../models/table.js';
 import { mailEnquiryJob } from './jobs.js';
 import { toEnquiry, toSearchText } from './mapping.js';
@@ -67,14 +68,13 @@ function assertAcceptable(state: SubmissionState, modelIds: string[]): void {
   }
 }
 
-function consumeIpRateLimit({ database, config }: Dependencies, ipAddress: string): Promise<void> {
-  const rateLimit = {
+function getIpRateLimit({ config }: Dependencies): RateLimit {
+  return {
     name: 'enquiry',
     maxRequests: config.enquiriesPerIpPerHour,
     windowSeconds: RATE_LIMIT_WINDOW_SECONDS,
     reason: 'We’ve had a lot of enquiries from your network.',
   };
-  return consumeRateLimit(database, rateLimit, ipAddress);
 }
 
 function buildRow(
@@ -102,14 +102,11 @@ function buildRow(
 
 /** Inserts `row` and its mail job in one atomic statement. Returns false on a unique conflict. */
 async function insertWithMailJob(database: Database, row: EnquiryRow): Promise<boolean> {
-  const payload = JSON.stringify({ enquiryId: row.id });
   const insertedRows = await database
     .insert(enquiries)
     .values(row)
     .onConflictDoNothing()
-    .returning({
-      jobId: sql`(graphile_worker.add_job(${mailEnquiryJob.name}, ${payload}::json)).id`,
-    });
+    .returning({ jobId: buildEnqueueExpression(mailEnquiryJob, { enquiryId: row.id }) });
   return insertedRows.length > 0;
 }
 
@@ -127,16 +124,18 @@ export async function submitEnquiry(
   input: EnquiryInput,
 ): Promise<Enquiry> {
   const { database, clock, eventPublisher } = dependencies;
-  for (let attempt = 1; ; attempt += 1) {
+  const ipRateLimit = getIpRateLimit(dependencies);
+  while (true) {
     const state = await loadSubmissionState(dependencies, origin, input.modelIds);
     if (state.replayedId) return loadEnquiry(database, state.replayedId);
     assertAcceptable(state, input.modelIds);
-    if (attempt === 1) await consumeIpRateLimit(dependencies, origin.ipAddress);
+    await consumeRateLimit(database, ipRateLimit, origin.ipAddress);
 
     const row = buildRow(input, origin, state.lastSequence + 1, clock.now());
     if (await insertWithMailJob(database, row)) {
       eventPublisher.publish({ name: 'enquiry:new', enquiryId: row.id });
       return toEnquiry(row);
     }
+    await refundRateLimit(database, ipRateLimit, origin.ipAddress);
   }
 }

@@ -28,7 +28,8 @@ function renderFilledForm(values = {}) {
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // A handler that awaits a confirmation stays pending, so its promise is not returned to `act`.
+  await act(async () => void fireEvent.press(button));
 }
 
 async function queueEnquiry() {
@@ -93,7 +94,8 @@ describe('the form', () => {
 
     await renderForm('/enquiries/new?modelIds=meher,kabir');
 
-    expect(screen.getAllByLabelText(/^Remove/)).toEqual([screen.getByLabelText('Remove Meher Sethi')]);
+    expect(screen.getByLabelText('Remove Meher Sethi')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Remove Kabir Rao')).toBeNull();
   });
 
   test('shows the rate limit inline and keeps the draft', async () => {
