@@ -14,8 +14,12 @@ const { message } = buildEnquiryFormValues();
 
 beforeEach(() => useDraftStore.setState(useDraftStore.getInitialState()));
 
+function listModels({ query }) {
+  return createPage([meher, kabir].filter(({ id }) => query.ids?.includes(id) ?? true));
+}
+
 async function renderForm(url = FORM_URL) {
-  const routes = { 'GET /models': createPage([meher, kabir]), 'POST /enquiries': buildEnquiry() };
+  const routes = { 'GET /models': listModels, 'POST /enquiries': buildEnquiry() };
   const app = await renderApp({ url, routes });
   await screen.findByLabelText('City');
   return app;
