@@ -6,7 +6,10 @@ async function openNewBooking(phone, dayOffset = 20) {
   await phone.pressButton('New booking');
 }
 
-test('acceptance check 11: a wrap before call blocks saving with an error', async ({ phone, backend }) => {
+test('acceptance check 11: a wrap before call blocks saving with an error', async ({
+  phone,
+  backend,
+}) => {
   await openNewBooking(phone);
   await fillBookingForm(phone, { call: '9:00 am', wrap: '8:00 am' });
 
@@ -16,7 +19,11 @@ test('acceptance check 11: a wrap before call blocks saving with an error', asyn
   expect(await findBooking(backend, 'Stepwell story')).toBeUndefined();
 });
 
-test('a night shoot is saved with its pasted map link and typed rate', async ({ page, phone, backend }) => {
+test('a night shoot is saved with its pasted map link and typed rate', async ({
+  page,
+  phone,
+  backend,
+}) => {
   await openNewBooking(phone);
   await fillBookingForm(phone, { call: '8:00 pm', wrap: '5:00 am' });
   await page.getByRole('switch', { name: 'Wraps the next day' }).click();
@@ -36,14 +43,19 @@ test('a night shoot is saved with its pasted map link and typed rate', async ({ 
 test('an overlap is named, and the booking can still be saved', async ({ phone }) => {
   await openNewBooking(phone, 3);
   await fillBookingForm(phone, { modelName: 'Kabir Rao' });
-  await expect(phone.getText('Kabir Rao: Watch commercial for Bandra Picture Company')).toBeVisible();
+  await expect(
+    phone.getText('Kabir Rao: Watch commercial for Bandra Picture Company'),
+  ).toBeVisible();
 
   await phone.pressButton('Save booking');
 
   await expect(phone.getText('Overlaps Watch commercial')).toBeVisible();
 });
 
-test('an overlap saved offline is marked on the agenda once it is sent', async ({ page, phone }) => {
+test('an overlap saved offline is marked on the agenda once it is sent', async ({
+  page,
+  phone,
+}) => {
   await openNewBooking(phone, 3);
   await fillBookingForm(phone, { modelName: 'Kabir Rao' });
   await phone.setOffline(true);
@@ -52,10 +64,16 @@ test('an overlap saved offline is marked on the agenda once it is sent', async (
 
   await phone.setOffline(false);
 
-  await expect(page.getByRole('button', { name: /Kabir Rao.*Ambar Jewels/ })).toContainText('Overlap');
+  await expect(page.getByRole('button', { name: /Kabir Rao.*Ambar Jewels/ })).toContainText(
+    'Overlap',
+  );
 });
 
-test('a cancellation reaches another booker’s open screen', async ({ phone, secondPhone, backend }) => {
+test('a cancellation reaches another booker’s open screen', async ({
+  phone,
+  secondPhone,
+  backend,
+}) => {
   const { id } = await findBooking(backend, 'Watch commercial');
   await secondPhone.openAs('admin', `/staff/bookings/${id}`);
   await expect(secondPhone.getText('Confirmed', { exact: true })).toBeVisible();
@@ -78,7 +96,10 @@ test('two bookers’ edits to different fields both stay', async ({ phone, backe
   await phone.pressButton('Save booking');
 
   await expect(phone.getInput('Wardrobe')).toBeHidden();
-  expect(await findBooking(backend, 'Watch commercial')).toMatchObject({ wardrobe: 'Dark suit', notes: 'Bring a coat' });
+  expect(await findBooking(backend, 'Watch commercial')).toMatchObject({
+    wardrobe: 'Dark suit',
+    notes: 'Bring a coat',
+  });
 });
 
 test('a new booking starts with the linked model and client', async ({ page, phone, backend }) => {

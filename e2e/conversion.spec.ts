@@ -14,7 +14,11 @@ async function listBookings(backend, enquiryId) {
   return (await backend.callApi('staff', 'GET', '/bookings', { params: { enquiryId } })).items;
 }
 
-test('acceptance check 6: a converted enquiry is a confirmed booking with a dot on the talent’s calendar', async ({ phone, secondPhone, backend }) => {
+test('acceptance check 6: a converted enquiry is a confirmed booking with a dot on the talent’s calendar', async ({
+  phone,
+  secondPhone,
+  backend,
+}) => {
   await openEnquiryForm(phone, backend, ['Meher Sethi', 'Tara Pillai']);
   await fillEnquiryForm(phone);
   await phone.pressButton('Send enquiry');
@@ -27,7 +31,9 @@ test('acceptance check 6: a converted enquiry is a confirmed booking with a dot 
 
   await expect(phone.getText('Converted', { exact: true })).toBeVisible();
   await secondPhone.pressButton(/^\w+ 12 .*\d confirmed/);
-  await expect(secondPhone.page.getByRole('button', { name: 'Gulmohar Studio' })).toContainText('Confirmed');
+  await expect(secondPhone.page.getByRole('button', { name: 'Gulmohar Studio' })).toContainText(
+    'Confirmed',
+  );
 });
 
 test('an enquiry from a known client is booked for that client', async ({ phone, backend }) => {
@@ -37,13 +43,19 @@ test('an enquiry from a known client is booked for that client', async ({ phone,
   await phone.pressButton('Create 2 options');
 
   await expect(phone.getText('Converted', { exact: true })).toBeVisible();
-  const { items: clients } = await backend.callApi('staff', 'GET', '/clients', { params: { search: 'Loom Denim' } });
+  const { items: clients } = await backend.callApi('staff', 'GET', '/clients', {
+    params: { search: 'Loom Denim' },
+  });
   const expectedBooking = { clientId: clients[0].id, status: 'option' };
   expect(clients).toHaveLength(1);
   expect(await listBookings(backend, enquiry.id)).toMatchObject([expectedBooking, expectedBooking]);
 });
 
-test('a second booker is told that the enquiry is already converted', async ({ phone, secondPhone, backend }) => {
+test('a second booker is told that the enquiry is already converted', async ({
+  phone,
+  secondPhone,
+  backend,
+}) => {
   const enquiry = await openFilledConversion(phone, backend, 'Loom Denim');
   await openFilledConversion(secondPhone, backend, 'Loom Denim', 'admin');
   await phone.pressButton('Create 2 bookings');
@@ -55,7 +67,10 @@ test('a second booker is told that the enquiry is already converted', async ({ p
   expect(await listBookings(backend, enquiry.id)).toHaveLength(2);
 });
 
-test('offline, converting says that it needs a connection and keeps the input', async ({ phone, backend }) => {
+test('offline, converting says that it needs a connection and keeps the input', async ({
+  phone,
+  backend,
+}) => {
   await openFilledConversion(phone, backend, 'Loom Denim');
   await phone.setOffline(true);
 

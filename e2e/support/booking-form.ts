@@ -31,7 +31,9 @@ export async function fillTimesAndLocation(phone, { call = '6:30 am', wrap = '5:
   await chooseTime(phone, 'Wrap time', wrap);
   await phone.getInput('Location name').fill('Panna Meena stepwell');
   await phone.getInput('Address').fill('Amer, Jaipur 302028');
-  await phone.getInput('Coordinates or map link').fill('https://www.google.com/maps/@26.9911,75.8512,17z');
+  await phone
+    .getInput('Coordinates or map link')
+    .fill('https://www.google.com/maps/@26.9911,75.8512,17z');
 }
 
 /** Fills a new booking form that was opened with a day. */

@@ -60,7 +60,11 @@ export function AgendaFilterChips({ filters, onChange }: AgendaFilterChipsProps)
   return (
     <>
       <ChipWrap>
-        {renderChip('status', 'Status', filters.status && BOOKING_STATUS_BADGES[filters.status].label)}
+        {renderChip(
+          'status',
+          'Status',
+          filters.status && BOOKING_STATUS_BADGES[filters.status].label,
+        )}
         {renderChip('model', 'Model', filters.model?.displayName)}
         {renderChip('client', 'Client', filters.client?.company)}
       </ChipWrap>

@@ -22,7 +22,10 @@ import { useUpdateBooking } from './writes';
 export function BookingActions({ booking }: { booking: Booking }): ReactNode {
   const askConfirmation = useConfirmation();
   const updateBooking = useUpdateBooking(booking);
-  const statusUpdate = useMutation({ mutationFn: updateBooking, onError: () => playHaptic('error') });
+  const statusUpdate = useMutation({
+    mutationFn: updateBooking,
+    onError: () => playHaptic('error'),
+  });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   async function changeStatus(status: TargetStatus): Promise<void> {
@@ -41,8 +44,15 @@ export function BookingActions({ booking }: { booking: Booking }): ReactNode {
     icon: Copy,
     onPress: () => router.push(`/staff/bookings/${booking.id}/duplicate`),
   };
-  const confirm: SheetOption = { label: 'Confirm booking', onPress: () => changeStatus('confirmed') };
-  const complete: SheetOption = { label: 'Mark completed', icon: CircleCheck, onPress: () => changeStatus('completed') };
+  const confirm: SheetOption = {
+    label: 'Confirm booking',
+    onPress: () => changeStatus('confirmed'),
+  };
+  const complete: SheetOption = {
+    label: 'Mark completed',
+    icon: CircleCheck,
+    onPress: () => changeStatus('completed'),
+  };
   const cancel: SheetOption = {
     label: booking.status === 'option' ? 'Release option' : 'Cancel booking',
     icon: CircleX,
@@ -71,9 +81,18 @@ export function BookingActions({ booking }: { booking: Booking }): ReactNode {
           />
         }
       >
-        <Button label={mainAction.label} isLoading={statusUpdate.isPending} onPress={mainAction.onPress} />
+        <Button
+          label={mainAction.label}
+          isLoading={statusUpdate.isPending}
+          onPress={mainAction.onPress}
+        />
       </ActionRow>
-      <OptionSheet title={booking.title} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} options={otherActions} />
+      <OptionSheet
+        title={booking.title}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        options={otherActions}
+      />
     </>
   );
 }

@@ -43,7 +43,10 @@ export function BookingDetails({ booking }: { booking: Booking }): ReactNode {
   const { model, client, rate, enquiryId } = booking;
   return (
     <>
-      <TitleBlock overline={joinDetails(client.company, formatDay(booking.callDate))} title={booking.title} />
+      <TitleBlock
+        overline={joinDetails(client.company, formatDay(booking.callDate))}
+        title={booking.title}
+      />
       <PendingMark recordId={booking.id} />
       {booking.hasOverlap && <OverlapNotices booking={booking} />}
       <BookingTimesCard booking={booking} />
@@ -75,7 +78,11 @@ export function BookingDetails({ booking }: { booking: Booking }): ReactNode {
             onPress={() => router.push(`/staff/clients/${client.id}`)}
           />
           {enquiryId && (
-            <MenuRow icon={Inbox} title="Original enquiry" onPress={() => router.push(`/staff/enquiries/${enquiryId}`)} />
+            <MenuRow
+              icon={Inbox}
+              title="Original enquiry"
+              onPress={() => router.push(`/staff/enquiries/${enquiryId}`)}
+            />
           )}
         </MenuGroup>
       </Section>

@@ -29,7 +29,12 @@ interface BookingFormProps {
   onSubmit: (output: BookingFormOutput) => Promise<void>;
 }
 
-export function BookingForm({ title, initialValues, bookingId, onSubmit }: BookingFormProps): ReactNode {
+export function BookingForm({
+  title,
+  initialValues,
+  bookingId,
+  onSubmit,
+}: BookingFormProps): ReactNode {
   const form = useForm({
     resolver: zodResolver(bookingFormSchema),
     defaultValues: initialValues,
@@ -39,7 +44,13 @@ export function BookingForm({ title, initialValues, bookingId, onSubmit }: Booki
   const [model, date] = useWatch({ control: form.control, name: ['model', 'date'] });
 
   return (
-    <FormScreen form={form} title={title} submitLabel="Save booking" fieldNames={FIELD_NAMES} onSubmit={onSubmit}>
+    <FormScreen
+      form={form}
+      title={title}
+      submitLabel="Save booking"
+      fieldNames={FIELD_NAMES}
+      onSubmit={onSubmit}
+    >
       <TextField name="title" label="Title" placeholder="Campaign, lookbook or fitting" />
       <ModelField name="model" label="Model" />
       <ClientField name="client" onAddClient={() => router.push('/staff/clients/new')} />

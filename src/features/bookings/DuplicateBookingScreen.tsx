@@ -12,7 +12,11 @@ export function DuplicateBookingScreen(): ReactNode {
   return (
     <BookingLoader title={TITLE}>
       {(booking) => (
-        <BookingForm title={TITLE} initialValues={toBookingFormValues(booking)} onSubmit={createBooking} />
+        <BookingForm
+          title={TITLE}
+          initialValues={toBookingFormValues(booking)}
+          onSubmit={createBooking}
+        />
       )}
     </BookingLoader>
   );

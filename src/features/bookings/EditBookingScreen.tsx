@@ -28,9 +28,20 @@ function EditBookingForm({ booking }: { booking: Booking }): ReactNode {
     navigateBack();
   }
 
-  return <BookingForm title={TITLE} bookingId={booking.id} initialValues={initialValues} onSubmit={saveChanges} />;
+  return (
+    <BookingForm
+      title={TITLE}
+      bookingId={booking.id}
+      initialValues={initialValues}
+      onSubmit={saveChanges}
+    />
+  );
 }
 
 export function EditBookingScreen(): ReactNode {
-  return <BookingLoader title={TITLE}>{(booking) => <EditBookingForm booking={booking} />}</BookingLoader>;
+  return (
+    <BookingLoader title={TITLE}>
+      {(booking) => <EditBookingForm booking={booking} />}
+    </BookingLoader>
+  );
 }

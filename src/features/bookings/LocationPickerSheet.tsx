@@ -24,7 +24,11 @@ export function LocationPickerSheet({ onSelect, onClose }: LocationPickerSheetPr
 
   return (
     <Sheet title="Used before" isOpen isFullHeight onClose={onClose}>
-      <SearchBox value={searchText} onChange={setSearchText} placeholder="Search by name or address" />
+      <SearchBox
+        value={searchText}
+        onChange={setSearchText}
+        placeholder="Search by name or address"
+      />
       <View style={styles.list}>
         <QueryView query={query} skeleton={<RowsSkeleton />}>
           {({ items }) => (

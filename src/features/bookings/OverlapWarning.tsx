@@ -46,7 +46,11 @@ function OverlapList({ bookings }: { bookings: Booking[] }): ReactNode {
 }
 
 /** Names the confirmed bookings that the enclosing form's times would overlap. */
-export function OverlapWarning({ modelIds, dates, excludedBookingId }: OverlapWarningProps): ReactNode {
+export function OverlapWarning({
+  modelIds,
+  dates,
+  excludedBookingId,
+}: OverlapWarningProps): ReactNode {
   const [callTime, wrapTime, wrapsNextDay, timeZone] = useWatch<
     ShootFormValues,
     ['callTime', 'wrapTime', 'wrapsNextDay', 'timeZone']
@@ -56,7 +60,12 @@ export function OverlapWarning({ modelIds, dates, excludedBookingId }: OverlapWa
     modelIds.length > 0 && dates.length > 0 && callTime && wrapTime && isWrapAfterCall(times);
   const { data, error, refetch } = useOverlaps(
     isSearchable
-      ? { modelIds, days: dates.map((date) => toLocalPeriod(date, times)), timeZone, excludedBookingId }
+      ? {
+          modelIds,
+          days: dates.map((date) => toLocalPeriod(date, times)),
+          timeZone,
+          excludedBookingId,
+        }
       : null,
   );
 

@@ -32,7 +32,9 @@ export function ShootLocationSection(): ReactNode {
   return (
     <Section
       title="Where"
-      accessory={<Button label="Used before" icon={History} variant="link" isCompact onPress={openPicker} />}
+      accessory={
+        <Button label="Used before" icon={History} variant="link" isCompact onPress={openPicker} />
+      }
     >
       <TextField name="locationName" label="Location name" placeholder="Studio or venue" />
       <TextField name="address" label="Address" autoComplete="off" autoCapitalize="words" />

@@ -59,7 +59,12 @@ export function TermsSection({
 export function TalentInstructionsSection(): ReactNode {
   return (
     <Section title="What talent see">
-      <TextField name="contactRole" label="Ask for" isOptional placeholder="A role, like line producer" />
+      <TextField
+        name="contactRole"
+        label="Ask for"
+        isOptional
+        placeholder="A role, like line producer"
+      />
       <TextField name="wardrobe" label="Wardrobe" isOptional multiline />
       <TextField name="notes" label="Notes" isOptional multiline />
     </Section>

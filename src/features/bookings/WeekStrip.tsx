@@ -62,7 +62,8 @@ interface WeekStripProps {
 export function WeekStrip({ selectedDate, filters, onSelectDate }: WeekStripProps): ReactNode {
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const from = getWeekStart(selectedDate);
-  const days = useBookingDays({ ...filters, from, to: addDays(from, DAYS_PER_WEEK - 1) }).data?.items;
+  const days = useBookingDays({ ...filters, from, to: addDays(from, DAYS_PER_WEEK - 1) }).data
+    ?.items;
   const weekDates = Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDays(from, index));
   const monthLabel = parseWallClock(selectedDate).format('MMMM YYYY');
 
@@ -123,12 +124,23 @@ export function WeekStrip({ selectedDate, filters, onSelectDate }: WeekStripProp
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center' },
-  month: { flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  month: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   monthLabel: { flexShrink: 1 },
   week: { flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radii.photo },
   selectedDay: { backgroundColor: colors.textPrimary },
   dots: { height: DOT_SIZE, flexDirection: 'row', gap: 3, marginTop: 2 },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.round, backgroundColor: colors.textSecondary },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.round,
+    backgroundColor: colors.textSecondary,
+  },
   selectedDot: { backgroundColor: colors.canvas },
 });

@@ -21,7 +21,11 @@ export function getWeekStart(date: string): string {
 }
 
 export function formatDayHeading(date: string, today: string): string {
-  return joinDetails(date === today && 'Today', date === addDays(today, 1) && 'Tomorrow', formatLongDay(date));
+  return joinDetails(
+    date === today && 'Today',
+    date === addDays(today, 1) && 'Tomorrow',
+    formatLongDay(date),
+  );
 }
 
 /** Puts a heading above each day. `firstDate` gets one even when it is free and later days are not. */

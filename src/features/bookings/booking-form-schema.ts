@@ -14,12 +14,11 @@ import {
   type ClientChoice,
 } from './shoot-form-schema';
 
-export const bookingFormSchema = shootFormSchema
-  .safeExtend({
-    model: createChoiceSchema<ModelSummary>('Choose a model'),
-    client: createChoiceSchema<ClientChoice>('Choose a client'),
-    date: z.string().min(1, 'Choose the day'),
-  });
+export const bookingFormSchema = shootFormSchema.safeExtend({
+  model: createChoiceSchema<ModelSummary>('Choose a model'),
+  client: createChoiceSchema<ClientChoice>('Choose a client'),
+  date: z.string().min(1, 'Choose the day'),
+});
 
 export type BookingFormValues = z.input<typeof bookingFormSchema>;
 export type BookingFormOutput = z.output<typeof bookingFormSchema>;

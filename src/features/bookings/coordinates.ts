@@ -57,7 +57,8 @@ export function parseCoordinates(text: string): Coordinates | null {
     .replace(/−/g, '-')
     .trim();
   const coordinates = findCoordinates(decodedText);
-  if (!coordinates || Math.abs(coordinates.lat) > 90 || Math.abs(coordinates.lng) > 180) return null;
+  if (!coordinates || Math.abs(coordinates.lat) > 90 || Math.abs(coordinates.lng) > 180)
+    return null;
   return { lat: roundDegrees(coordinates.lat), lng: roundDegrees(coordinates.lng) };
 }
 

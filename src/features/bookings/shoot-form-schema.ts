@@ -81,6 +81,18 @@ export function createShootFormValues(timeZone: string): ShootFormValues {
 }
 
 export function toShootDetails(output: ShootFormOutput): ShootDetails {
-  const { title, status, timeZone, locationName, address, rate, contactRole, wardrobe, notes } = output;
-  return { title, status, timeZone, locationName, address, ...output.coordinates, rate, contactRole, wardrobe, notes };
+  const { title, status, timeZone, locationName, address, rate, contactRole, wardrobe, notes } =
+    output;
+  return {
+    title,
+    status,
+    timeZone,
+    locationName,
+    address,
+    ...output.coordinates,
+    rate,
+    contactRole,
+    wardrobe,
+    notes,
+  };
 }

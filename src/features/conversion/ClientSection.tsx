@@ -11,11 +11,17 @@ const CLIENT_KIND_OPTIONS = [
   { value: 'new', label: 'New client' },
 ];
 
-export function ClientSection({ matchedClientId }: { matchedClientId: string | undefined }): ReactNode {
+export function ClientSection({
+  matchedClientId,
+}: {
+  matchedClientId: string | undefined;
+}): ReactNode {
   const {
     field: { value: clientKind, onChange: setClientKind },
   } = useController<ConversionFormValues, 'clientKind'>({ name: 'clientKind' });
-  const existingClient = useWatch<ConversionFormValues, 'existingClient'>({ name: 'existingClient' });
+  const existingClient = useWatch<ConversionFormValues, 'existingClient'>({
+    name: 'existingClient',
+  });
   const isMatch = existingClient && existingClient.id === matchedClientId;
 
   return (

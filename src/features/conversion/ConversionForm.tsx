@@ -41,14 +41,21 @@ interface ConversionFormProps {
   timeZone: string;
 }
 
-export function ConversionForm({ enquiry, matchedClient, timeZone }: ConversionFormProps): ReactNode {
+export function ConversionForm({
+  enquiry,
+  matchedClient,
+  timeZone,
+}: ConversionFormProps): ReactNode {
   const { toast } = useDevice();
   const convertEnquiry = useConvertEnquiry(enquiry.id);
   const form = useForm<ConversionFormValues, unknown, ConversionFormOutput>({
     resolver: zodResolver(conversionFormSchema),
     defaultValues: toConversionFormValues(enquiry, matchedClient, timeZone),
   });
-  const [modelIds, dates, status] = useWatch({ control: form.control, name: ['modelIds', 'dates', 'status'] });
+  const [modelIds, dates, status] = useWatch({
+    control: form.control,
+    name: ['modelIds', 'dates', 'status'],
+  });
   const recordName = status === 'option' ? 'option' : 'booking';
   const bookingCount = modelIds.length * dates.length;
 
@@ -63,11 +70,17 @@ export function ConversionForm({ enquiry, matchedClient, timeZone }: ConversionF
     <FormScreen
       form={form}
       title={CONVERSION_TITLE}
-      submitLabel={bookingCount > 0 ? `Create ${formatCount(bookingCount, recordName)}` : 'Create bookings'}
+      submitLabel={
+        bookingCount > 0 ? `Create ${formatCount(bookingCount, recordName)}` : 'Create bookings'
+      }
       fieldNames={FIELD_NAMES}
       onSubmit={submitConversion}
     >
-      <TitleBlock overline={enquiry.refCode} title={enquiry.company ?? enquiry.name} subtitle={formatShoot(enquiry)} />
+      <TitleBlock
+        overline={enquiry.refCode}
+        title={enquiry.company ?? enquiry.name}
+        subtitle={formatShoot(enquiry)}
+      />
       <TextField name="title" label="Title" />
       <ModelsField enquiry={enquiry} />
       <Section title="When">

@@ -42,7 +42,10 @@ export function ConvertEnquiryScreen(): ReactNode {
                 icon={CalendarCheck}
                 title="Already converted"
                 message="This enquiry’s bookings are on the agenda."
-                action={{ label: 'See the enquiry', onPress: () => router.dismissTo(`/staff/enquiries/${id}`) }}
+                action={{
+                  label: 'See the enquiry',
+                  onPress: () => router.dismissTo(`/staff/enquiries/${id}`),
+                }}
               />
             ) : (
               <DetailSkeleton />

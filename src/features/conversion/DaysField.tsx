@@ -21,7 +21,11 @@ export function DaysField({ requestedDates }: { requestedDates: string[] }): Rea
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 
   function toggleDate(date: string): void {
-    onChange(selectedDates.includes(date) ? selectedDates.filter((other) => other !== date) : insertDate(selectedDates, date));
+    onChange(
+      selectedDates.includes(date)
+        ? selectedDates.filter((other) => other !== date)
+        : insertDate(selectedDates, date),
+    );
   }
 
   function addDate(date: string): void {
@@ -33,18 +37,33 @@ export function DaysField({ requestedDates }: { requestedDates: string[] }): Rea
   return (
     <Field
       label="Days"
-      hint={selectedDates.length > 1 ? 'Every day gets these times. You can edit a day afterwards.' : undefined}
+      hint={
+        selectedDates.length > 1
+          ? 'Every day gets these times. You can edit a day afterwards.'
+          : undefined
+      }
       error={error?.message}
       focusRef={ref}
     >
       <ChipWrap>
         {dates.map((date) => (
-          <Chip key={date} role="checkbox" label={formatDay(date)} isSelected={selectedDates.includes(date)} onPress={() => toggleDate(date)} />
+          <Chip
+            key={date}
+            role="checkbox"
+            label={formatDay(date)}
+            isSelected={selectedDates.includes(date)}
+            onPress={() => toggleDate(date)}
+          />
         ))}
         <Chip role="button" label="Add a day" icon={Plus} onPress={() => setIsCalendarOpen(true)} />
       </ChipWrap>
       {isCalendarOpen && (
-        <DateSheet title="Add a day" value={dates.at(-1) ?? ''} onSelect={addDate} onClose={() => setIsCalendarOpen(false)} />
+        <DateSheet
+          title="Add a day"
+          value={dates.at(-1) ?? ''}
+          onSelect={addDate}
+          onClose={() => setIsCalendarOpen(false)}
+        />
       )}
     </Field>
   );

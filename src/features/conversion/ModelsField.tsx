@@ -29,7 +29,9 @@ export function ModelsField({ enquiry }: { enquiry: EnquiryDetail }): ReactNode 
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function toggleModel({ id }: ModelSummary): void {
-    onChange(selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id]);
+    onChange(
+      selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
+    );
   }
 
   function addModel(model: ModelSummary): void {
@@ -41,7 +43,10 @@ export function ModelsField({ enquiry }: { enquiry: EnquiryDetail }): ReactNode 
   function describeModel(model: ModelSummary): string {
     const commitments = enquiry.otherBookings
       .filter(({ modelId, callDate }) => modelId === model.id && dates.includes(callDate))
-      .map(({ status, callDate }) => `${BOOKING_STATUS_BADGES[status].label} on ${formatDay(callDate)}`);
+      .map(
+        ({ status, callDate }) =>
+          `${BOOKING_STATUS_BADGES[status].label} on ${formatDay(callDate)}`,
+      );
     return joinDetails(...commitments) || joinDetails(DIVISION_LABELS[model.division], model.city);
   }
 
@@ -52,7 +57,12 @@ export function ModelsField({ enquiry }: { enquiry: EnquiryDetail }): ReactNode 
           const isSelected = selectedIds.includes(model.id);
           const Icon = isSelected ? CircleCheck : Circle;
           return (
-            <Touchable key={model.id} role="checkbox" aria-checked={isSelected} onPress={() => toggleModel(model)}>
+            <Touchable
+              key={model.id}
+              role="checkbox"
+              aria-checked={isSelected}
+              onPress={() => toggleModel(model)}
+            >
               <ModelRow
                 model={model}
                 subtitle={describeModel(model)}
@@ -61,10 +71,22 @@ export function ModelsField({ enquiry }: { enquiry: EnquiryDetail }): ReactNode 
             </Touchable>
           );
         })}
-        <Button label="Add another model" icon={Plus} variant="link" isCompact onPress={() => setIsPickerOpen(true)} style={styles.addButton} />
+        <Button
+          label="Add another model"
+          icon={Plus}
+          variant="link"
+          isCompact
+          onPress={() => setIsPickerOpen(true)}
+          style={styles.addButton}
+        />
       </View>
       {isPickerOpen && (
-        <ModelPickerSheet title="Add a model" selectedIds={selectedIds} onPressModel={addModel} onClose={() => setIsPickerOpen(false)} />
+        <ModelPickerSheet
+          title="Add a model"
+          selectedIds={selectedIds}
+          onPressModel={addModel}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </Field>
   );

@@ -62,7 +62,9 @@ export type ConversionFormOutput = z.output<typeof conversionFormSchema>;
 /** The days that the enquiry asks for, up to `MAX_DAY_COUNT`. */
 export function listRequestedDates({ dateFrom, dateTo }: EnquiryDetail): string[] {
   const dayCount = parseWallClock(dateTo).diff(parseWallClock(dateFrom), 'day') + 1;
-  return Array.from({ length: Math.min(dayCount, MAX_DAY_COUNT) }, (_, index) => addDays(dateFrom, index));
+  return Array.from({ length: Math.min(dayCount, MAX_DAY_COUNT) }, (_, index) =>
+    addDays(dateFrom, index),
+  );
 }
 
 export function toConversionFormValues(
@@ -94,6 +96,8 @@ export function toConversion(output: ConversionFormOutput): Schemas['Conversion'
     ...toShootDetails(output),
     modelIds: output.modelIds,
     days: output.dates.map((date) => toLocalPeriod(date, output)),
-    ...(output.clientKind === 'new' ? { client: output.client } : { clientId: output.existingClient.id }),
+    ...(output.clientKind === 'new'
+      ? { client: output.client }
+      : { clientId: output.existingClient.id }),
   };
 }

@@ -21,7 +21,9 @@ async function findClient(
 }
 
 /** The client with the enquiry's email or, failing that, its company's name; otherwise `null`. */
-export function useMatchingClient(enquiry: EnquiryDetail | undefined): UseQueryResult<ClientChoice | null> {
+export function useMatchingClient(
+  enquiry: EnquiryDetail | undefined,
+): UseQueryResult<ClientChoice | null> {
   const api = useApi();
   return useQuery({
     queryKey: ['clients', 'match', enquiry?.id],

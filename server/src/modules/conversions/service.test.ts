@@ -45,7 +45,9 @@ test('creates a confirmed booking for each model on each day', async () => {
   await convert().expect(201);
 
   const { body } = await staff.get('/bookings').query({ enquiryId: enquiry.id });
-  const descriptions = body.items.map((item) => `${item.callDate} ${item.model.displayName} ${item.status}`);
+  const descriptions = body.items.map(
+    (item) => `${item.callDate} ${item.model.displayName} ${item.status}`,
+  );
   expect(descriptions.sort()).toEqual([
     '2027-02-12 Meher Sethi confirmed',
     '2027-02-12 Tara Pillai confirmed',
@@ -106,7 +108,9 @@ test('mails each booking to a model who has an account', async () => {
   await convert();
   await server.runJobs();
 
-  expect(server.mailer.sentMails.map((mail) => mail.to)).toEqual(Array(2).fill('meher@example.com'));
+  expect(server.mailer.sentMails.map((mail) => mail.to)).toEqual(
+    Array(2).fill('meher@example.com'),
+  );
 });
 
 test('converts once under 50 concurrent requests', async () => {

@@ -7,7 +7,11 @@ import { renderApp } from '@test/render-app';
 
 const bookings = [
   buildBooking({ hasOverlap: true }),
-  buildBooking({ callDate: '2027-02-13', status: 'option', model: buildModel({ id: 'kabir', displayName: 'Kabir Rao' }) }),
+  buildBooking({
+    callDate: '2027-02-13',
+    status: 'option',
+    model: buildModel({ id: 'kabir', displayName: 'Kabir Rao' }),
+  }),
 ];
 
 function renderAgenda() {
@@ -16,7 +20,11 @@ function renderAgenda() {
     user: buildUser('staff'),
     routes: {
       'GET /bookings': ({ query }) =>
-        createPage(bookings.filter(({ callDate, status }) => callDate >= query.from && query.status.includes(status))),
+        createPage(
+          bookings.filter(
+            ({ callDate, status }) => callDate >= query.from && query.status.includes(status),
+          ),
+        ),
       'GET /booking-days': { items: [{ date: '2027-02-13', bookingCount: 1 }] },
     },
   });

@@ -31,11 +31,16 @@ test('confirming an option sends only the status', async () => {
   await pressButton('Confirm booking');
   await pressButton('Confirm');
 
-  await waitFor(() => expect(api.getRequests(PATCH_ROUTE)[0]?.body).toEqual({ status: 'confirmed' }));
+  await waitFor(() =>
+    expect(api.getRequests(PATCH_ROUTE)[0]?.body).toEqual({ status: 'confirmed' }),
+  );
 });
 
 test('shows a refused status change', async () => {
-  await renderBooking({ status: 'option' }, createProblem(409, 'This booking is already cancelled.'));
+  await renderBooking(
+    { status: 'option' },
+    createProblem(409, 'This booking is already cancelled.'),
+  );
 
   await pressButton('Confirm booking');
   await pressButton('Confirm');

@@ -46,7 +46,9 @@ test('does not revert what another booker changed meanwhile', async () => {
 });
 
 test('names an overlapping booking', async () => {
-  await renderForm({ 'POST /bookings/overlap-search': { items: [buildBooking({ title: 'Cover fitting' })] } });
+  await renderForm({
+    'POST /bookings/overlap-search': { items: [buildBooking({ title: 'Cover fitting' })] },
+  });
 
   expect(await screen.findByText('Meher Sethi: Cover fitting for Studio Neel')).toBeOnTheScreen();
 });
@@ -76,7 +78,13 @@ test('explains a denied location permission', async () => {
 });
 
 test('a location used before brings its coordinates and time zone', async () => {
-  const location = { locationName: 'Daylight loft', address: 'West 26th Street', lat: 40.7503, lng: -74.0047, timeZone: 'America/New_York' };
+  const location = {
+    locationName: 'Daylight loft',
+    address: 'West 26th Street',
+    lat: 40.7503,
+    lng: -74.0047,
+    timeZone: 'America/New_York',
+  };
   const { api } = await renderForm({ 'GET /booking-locations': { items: [location] } });
 
   fireEvent.press(screen.getByRole('button', { name: 'Used before' }));

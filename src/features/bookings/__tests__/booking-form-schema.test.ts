@@ -14,11 +14,21 @@ test.each(['06:00', '06:30'])('refuses a wrap at %s after a 6:30 call', (wrapTim
 });
 
 test('reports an early wrap together with other errors', () => {
-  expect(getInvalidFields({ wrapTime: '06:00', model: null, coordinates: '' }).sort()).toEqual(['coordinates', 'model', 'wrapTime']);
+  expect(getInvalidFields({ wrapTime: '06:00', model: null, coordinates: '' }).sort()).toEqual([
+    'coordinates',
+    'model',
+    'wrapTime',
+  ]);
 });
 
 test('a night shoot wraps on the next date', () => {
-  const values = { ...validValues, date: '2027-02-28', callTime: '20:00', wrapTime: '05:00', wrapsNextDay: true };
+  const values = {
+    ...validValues,
+    date: '2027-02-28',
+    callTime: '20:00',
+    wrapTime: '05:00',
+    wrapsNextDay: true,
+  };
 
   expect(toBookingInput(bookingFormSchema.parse(values))).toMatchObject({
     callTime: '2027-02-28T20:00',
@@ -27,7 +37,10 @@ test('a night shoot wraps on the next date', () => {
 });
 
 test('a New York shoot across a clock change keeps its local times', () => {
-  const booking = buildBooking({ callTime: '2027-03-13T22:00:00-05:00', wrapTime: '2027-03-14T06:00:00-04:00' });
+  const booking = buildBooking({
+    callTime: '2027-03-13T22:00:00-05:00',
+    wrapTime: '2027-03-14T06:00:00-04:00',
+  });
 
   expect(toBookingInput(bookingFormSchema.parse(toBookingFormValues(booking)))).toMatchObject({
     callTime: '2027-03-13T22:00',
@@ -38,6 +51,8 @@ test('a New York shoot across a clock change keeps its local times', () => {
 test.each(['title', 'locationName', 'address', 'contactRole', 'wardrobe', 'notes'])(
   'the limit of %s matches the contract',
   (field) => {
-    expect(bookingFormSchema.shape[field].maxLength).toBe(getContractProperties('NewBooking')[field].maxLength);
+    expect(bookingFormSchema.shape[field].maxLength).toBe(
+      getContractProperties('NewBooking')[field].maxLength,
+    );
   },
 );

@@ -30,7 +30,9 @@ test.each([
 });
 
 test('does not match a client whose name only contains the company', async () => {
-  await renderConversion({ clients: [{ id: 'other', company: 'Studio Neelam', email: 'hello@neelam.test' }] });
+  await renderConversion({
+    clients: [{ id: 'other', company: 'Studio Neelam', email: 'hello@neelam.test' }],
+  });
 
   expect(await screen.findByRole('radio', { name: 'New client' })).toBeChecked();
 });

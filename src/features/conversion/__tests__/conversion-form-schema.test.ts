@@ -1,5 +1,11 @@
 import { getContractProperties } from '@test/openapi';
-import { conversionFormSchema, MAX_DAY_COUNT, MAX_MODEL_COUNT, toConversion, toConversionFormValues } from '../conversion-form-schema';
+import {
+  conversionFormSchema,
+  MAX_DAY_COUNT,
+  MAX_MODEL_COUNT,
+  toConversion,
+  toConversionFormValues,
+} from '../conversion-form-schema';
 import { ENQUIRY } from './enquiry';
 
 const studioNeel = { id: 'neel', company: 'Studio Neel' };
@@ -19,7 +25,10 @@ test('books every requested model on every requested day, confirmed', () => {
   expect(toConversion(conversionFormSchema.parse(buildValues(studioNeel)))).toMatchObject({
     status: 'confirmed',
     modelIds: ['meher', 'tara'],
-    days: [12, 13, 14].map((day) => ({ callTime: `2027-02-${day}T06:30`, wrapTime: `2027-02-${day}T17:00` })),
+    days: [12, 13, 14].map((day) => ({
+      callTime: `2027-02-${day}T06:30`,
+      wrapTime: `2027-02-${day}T17:00`,
+    })),
   });
 });
 
