@@ -8,6 +8,9 @@ test('talent portfolio', async ({ page, phone }) => {
 
   await phone.pressButton(/^Video/);
   await phone.captureScreen('portfolio/video-sheet');
+  await phone.pressButton('Play video');
+  await phone.captureScreen('portfolio/video-playing');
+  await page.getByRole('button', { name: 'Close' }).last().click();
   await phone.pressButton('Delete');
   await phone.captureScreen('portfolio/delete-confirmation');
   await phone.pressButton('Cancel');
@@ -20,6 +23,7 @@ test('talent portfolio', async ({ page, phone }) => {
   await phone.pressButton(/^Photo 2 of/);
   await phone.pressButton('Set as cover');
   await expect(page.getByRole('button', { name: /Waiting to send/ })).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
   await phone.captureScreen('portfolio/offline-change');
 });
 
@@ -31,11 +35,12 @@ test('portfolio uploads', async ({ page, phone }) => {
     createTextFile('notes.mp4', 'video/mp4'),
   );
   await expect(phone.getText('See why')).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
   await phone.captureScreen('portfolio/upload-refused');
 
   await phone.setOffline(true);
   await addToPortfolio(phone, await createPhotoFile(page));
-  await phone.pressButton('Photo, upload failed');
+  await phone.pressButton('Draft photo, upload failed');
   await phone.captureScreen('portfolio/draft-sheet');
   await phone.pressButton('Close');
 
@@ -84,6 +89,7 @@ test('media approvals', async ({ page, phone }) => {
   await phone.setOffline(true);
   await phone.pressButton('Approve all for Meher Sethi');
   await expect(phone.getText('Waiting to send').first()).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
   await phone.captureScreen('media-approvals/offline-change');
 
   await phone.setOffline(false);
@@ -91,10 +97,13 @@ test('media approvals', async ({ page, phone }) => {
   await phone.pressButton('Approve Kabir Rao’s photo');
   await phone.pressButton('Reject Saanvi Reddy’s photo');
   await expect(phone.getText('Nothing to approve')).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
   await phone.captureScreen('media-approvals/empty');
+});
 
+test('media approvals loading', async ({ page, phone }) => {
   await phone.stallRequests('/media/pending*');
-  await page.reload();
+  await phone.openAs('staff', '/staff/media-approvals');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await phone.captureScreen('media-approvals/loading');
 });

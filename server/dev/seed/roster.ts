@@ -27,7 +27,7 @@ export const SEED_MODELS: SeedModel[] = [
     additionalPhotos: [
       { directoryName: 'editorial', index: 0, status: 'approved', ageHours: 240 },
       { index: 1, status: 'pending', ageHours: 5 },
-      { directoryName: 'editorial', index: 2, status: 'pending', ageHours: 4 },
+      { index: 4, status: 'pending', ageHours: 4 },
       { index: 3, status: 'rejected', ageHours: 72 },
     ],
     profile: {

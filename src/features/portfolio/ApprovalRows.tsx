@@ -14,7 +14,6 @@ import { ModelThumbnail } from '@/features/models/ModelRow';
 import type { ModelSummary } from '@/features/models/queries';
 import { formatTimeAgo } from '@/utils/dates';
 import { formatCount, joinDetails } from '@/utils/text';
-import { KIND_LABELS } from './media-labels';
 import { MediaPreview } from './MediaPreview';
 import type { Media, PendingMediaGroup } from './queries';
 import { useHasUnsentWrite } from './use-has-unsent-write';
@@ -58,11 +57,9 @@ export function ApprovalGroupHeader({ model, media }: PendingMediaGroup): ReactN
 interface ApprovalCardProps {
   model: ModelSummary;
   item: Media;
-  isPlaying: boolean;
-  onPlay: () => void;
 }
 
-export function ApprovalCard({ model, item, ...playback }: ApprovalCardProps): ReactNode {
+export function ApprovalCard({ model, item }: ApprovalCardProps): ReactNode {
   const writes = useMediaWrites(model);
   const hasUnsentWrite = useHasUnsentWrite(item.id);
   const buttonProps = { isCompact: true, isDisabled: writes.isSaving || hasUnsentWrite };
@@ -70,10 +67,10 @@ export function ApprovalCard({ model, item, ...playback }: ApprovalCardProps): R
 
   return (
     <View style={styles.card}>
-      <MediaPreview item={item} maxHeightRatio={0.58} {...playback} />
+      <MediaPreview item={item} maxHeightRatio={0.58} />
       <View style={styles.row}>
         <Text variant="overline" color="textMuted" style={styles.fill}>
-          {joinDetails(KIND_LABELS[item.kind], formatTimeAgo(item.createdAt))}
+          {joinDetails(item.kind, formatTimeAgo(item.createdAt))}
         </Text>
         {hasUnsentWrite && <Badge label="Waiting to send" tone="info" />}
       </View>

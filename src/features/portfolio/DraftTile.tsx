@@ -9,7 +9,6 @@ import { Text } from '@/components/ui/Text';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Draft } from '@/features/uploads/drafts';
 import { useDraftImageUri, useUploadPercentage } from '@/features/uploads/hooks';
-import { KIND_LABELS } from './media-labels';
 import { TileButton } from './TileButton';
 
 const IDLE_STATES = {
@@ -36,7 +35,7 @@ export function DraftTile({ draft, size, onPress }: DraftTileProps): ReactNode {
   const stateLabel = percentage === null ? label : `uploading, ${percentage}%`;
 
   return (
-    <TileButton label={`${KIND_LABELS[draft.kind]}, ${stateLabel}`} onPress={onPress}>
+    <TileButton label={`Draft ${draft.kind}, ${stateLabel}`} onPress={onPress}>
       <View style={[styles.tile, size]}>
         {imageUri && <Image source={imageUri} cachePolicy="none" style={StyleSheet.absoluteFill} />}
         <View style={styles.veil}>

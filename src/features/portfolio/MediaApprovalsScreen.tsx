@@ -1,6 +1,5 @@
-import { useFocusEffect } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
@@ -25,6 +24,12 @@ function toRows(group: PendingMediaGroup): Row[] {
   ];
 }
 
+// The keys keep a recycled row from inheriting another row's saving state.
+function renderRow({ item: row }: { item: Row }): ReactElement {
+  if (!row.item) return <ApprovalGroupHeader key={row.id} {...row.group} />;
+  return <ApprovalCard key={row.id} model={row.group.model} item={row.item} />;
+}
+
 function ApprovalsSkeleton(): ReactNode {
   return (
     <Skeleton style={styles.skeleton}>
@@ -39,32 +44,15 @@ function ApprovalsSkeleton(): ReactNode {
 export function MediaApprovalsScreen(): ReactNode {
   const query = usePendingMedia();
   const rows = usePagedItems(query).flatMap(toRows);
-  const [playingId, setPlayingId] = useState<string | null>(null);
-  useFocusEffect(useCallback(() => () => setPlayingId(null), []));
-
-  // The keys keep a recycled row from inheriting another row's saving state.
-  function renderRow({ id, group, item }: Row): ReactElement {
-    if (!item) return <ApprovalGroupHeader key={id} {...group} />;
-    return (
-      <ApprovalCard
-        key={id}
-        model={group.model}
-        item={item}
-        isPlaying={playingId === id}
-        onPlay={() => setPlayingId(id)}
-      />
-    );
-  }
 
   return (
     <Screen header={<StackHeader title="Media approvals" />}>
       <QueryList
         query={query}
         rows={rows}
-        extraData={playingId}
         keyExtractor={(row) => row.id}
         getItemType={(row) => (row.item ? 'card' : 'header')}
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={renderRow}
         skeleton={<ApprovalsSkeleton />}
         emptyState={
           <EmptyState

@@ -1,73 +1,46 @@
-import { useVideoPlayer, VideoView } from 'expo-video';
-import Play from 'lucide-react-native/icons/play';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { fitContainer } from 'react-native-zoom-toolkit';
 import { RemoteImage } from '@/components/ui/RemoteImage';
-import { colors, radii, spacing } from '@/constants/theme';
-import { useServices } from '@/services/context';
-import { formatDuration } from '@/utils/dates';
-import { KIND_LABELS } from './media-labels';
+import { Touchable } from '@/components/ui/Touchable';
+import { sizes, spacing } from '@/constants/theme';
+import { DurationBadge } from '@/features/media-viewer/DurationBadge';
+import { MediaViewer } from '@/features/media-viewer/MediaViewer';
 import type { Media } from './queries';
-
-const MIN_HEIGHT = 120;
-
-function PreviewPlayer({ url }: { url: string }): ReactNode {
-  const player = useVideoPlayer(useServices().apiUrl + url, (newPlayer) => newPlayer.play());
-  return <VideoView player={player} nativeControls contentFit="contain" style={styles.player} />;
-}
 
 interface MediaPreviewProps {
   item: Media;
   /** The largest share of the window's height to take. */
   maxHeightRatio: number;
-  isPlaying: boolean;
-  onPlay: () => void;
 }
 
-/** An uncropped photo or playable video, as wide as the screen's content allows. */
-export function MediaPreview({
-  item,
-  maxHeightRatio,
-  isPlaying,
-  onPlay,
-}: MediaPreviewProps): ReactNode {
+/** An uncropped photo or poster, which opens full screen to zoom or play. */
+export function MediaPreview({ item, maxHeightRatio }: MediaPreviewProps): ReactNode {
   const window = useWindowDimensions();
-  const width = window.width - 2 * spacing.gutter;
-  const fullHeight = Math.max(MIN_HEIGHT, (width * item.height) / item.width);
-  const height = Math.min(fullHeight, window.height * maxHeightRatio);
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const size = fitContainer(item.width / item.height, {
+    width: window.width - 2 * spacing.gutter,
+    height: window.height * maxHeightRatio,
+  });
 
   return (
-    <RemoteImage
-      image={item}
-      width={width}
-      height={height}
-      fit="contain"
-      accessibilityLabel={KIND_LABELS[item.kind]}
-      style={styles.frame}
-    >
-      {isPlaying && <PreviewPlayer url={item.url} />}
-      {item.durationSec !== null && !isPlaying && (
-        <Button
-          label={formatDuration(item.durationSec)}
-          accessibilityLabel="Play video"
-          icon={Play}
-          variant="secondary"
-          onPress={onPlay}
-          style={styles.playButton}
-        />
+    <>
+      <Touchable
+        aria-label={item.kind === 'video' ? 'Play video' : 'View photo full screen'}
+        onPress={() => setIsViewerOpen(true)}
+        style={styles.touchTarget}
+      >
+        <RemoteImage image={item} {...size}>
+          {item.durationSec !== null && <DurationBadge durationSec={item.durationSec} />}
+        </RemoteImage>
+      </Touchable>
+      {isViewerOpen && (
+        <MediaViewer items={[item]} initialIndex={0} onClose={() => setIsViewerOpen(false)} />
       )}
-    </RemoteImage>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { backgroundColor: colors.viewer },
-  player: { position: 'absolute', width: '100%', height: '100%', backgroundColor: colors.viewer },
-  playButton: {
-    position: 'absolute',
-    paddingHorizontal: spacing.gutter,
-    borderRadius: radii.round,
-    backgroundColor: colors.canvasVeil,
-  },
+  touchTarget: { minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
 });

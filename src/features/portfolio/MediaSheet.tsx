@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
@@ -12,7 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { OptionRow, type SheetOption } from '@/components/ui/OptionSheet';
 import { EqualColumns } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatMediaPosition } from './media-labels';
+import { describeItem } from '@/features/media-viewer/media-labels';
 import { MediaPreview } from './MediaPreview';
 import type { Media } from './queries';
 import type { MediaWrites } from './use-media-writes';
@@ -50,7 +50,6 @@ export function MediaSheet({
   onClose,
 }: MediaSheetProps): ReactNode {
   const askConfirmation = useConfirmation();
-  const [isPlaying, setIsPlaying] = useState(false);
   const { status, kind } = item;
 
   async function confirmDeletion(): Promise<void> {
@@ -81,13 +80,8 @@ export function MediaSheet({
   ];
 
   return (
-    <Sheet title={formatMediaPosition(item, index, itemCount)} isOpen onClose={onClose}>
-      <MediaPreview
-        item={item}
-        maxHeightRatio={0.38}
-        isPlaying={isPlaying}
-        onPlay={() => setIsPlaying(true)}
-      />
+    <Sheet title={describeItem(kind, index, itemCount)} isOpen onClose={onClose}>
+      <MediaPreview item={item} maxHeightRatio={0.38} />
       {status !== 'approved' && <Notice {...STATUS_NOTICES[status]} />}
       <EqualColumns>
         <Button

@@ -1,12 +1,11 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Size } from '@/components/ui/image-source';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing, type ColorName } from '@/constants/theme';
-import { formatDuration } from '@/utils/dates';
+import { DurationBadge } from '@/features/media-viewer/DurationBadge';
 import type { Media } from './queries';
 import { TileButton } from './TileButton';
 import { useHasUnsentWrite } from './use-has-unsent-write';
@@ -56,12 +55,7 @@ export function MediaTile({
             </Text>
           </View>
         )}
-        {item.durationSec !== null && (
-          <View style={[styles.pill, styles.duration]}>
-            <Play size={10} color={colors.textPrimary} fill={colors.textPrimary} />
-            <Text variant="badge">{formatDuration(item.durationSec)}</Text>
-          </View>
-        )}
+        {item.durationSec !== null && <DurationBadge durationSec={item.durationSec} />}
         {hasUnsentWrite && (
           <View style={[styles.pill, styles.unsent]}>
             <CloudUpload size={16} color={colors.info} />
@@ -78,15 +72,10 @@ const styles = StyleSheet.create({
   veil: { backgroundColor: colors.scrim },
   pill: {
     position: 'absolute',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.round,
     backgroundColor: colors.canvasVeil,
   },
   mark: { top: INSET, left: INSET, paddingHorizontal: 10 },
-  duration: { bottom: INSET, left: INSET },
-  unsent: { bottom: INSET, right: INSET, paddingHorizontal: spacing.xs },
+  unsent: { bottom: INSET, right: INSET },
 });

@@ -5,10 +5,10 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { MOTION_DURATION_MS, radii, spacing } from '@/constants/theme';
+import { describeItem } from '@/features/media-viewer/media-labels';
 import type { Draft } from '@/features/uploads/drafts';
 import { playHaptic } from '@/utils/haptics';
 import { DraftTile } from './DraftTile';
-import { formatMediaPosition } from './media-labels';
 import { MediaTile } from './MediaTile';
 import type { Media } from './queries';
 import { TILE_GAP, useTileLayout } from './tile-layout';
@@ -42,7 +42,7 @@ export function PortfolioGrid({
     return (
       <MediaTile
         item={item}
-        positionLabel={formatMediaPosition(item, index, items.length)}
+        positionLabel={describeItem(item.kind, index, items.length)}
         isCover={item.id === coverId}
         onMove={(offset) => onMove(index, index + offset)}
         {...tileProps}

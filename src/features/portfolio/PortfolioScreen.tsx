@@ -51,6 +51,7 @@ function PortfolioScreen({ modelId, canReview }: PortfolioScreenProps): ReactNod
 
   const footer = (
     <>
+      {!writes.isSaving && <PendingChangesNotice />}
       {writes.errorMessage && <Notice tone="danger" message={writes.errorMessage} />}
       {adder.refusalMessage && (
         <Notice
@@ -100,7 +101,6 @@ function PortfolioScreen({ modelId, canReview }: PortfolioScreenProps): ReactNod
             />
           )}
         </QueryView>
-        <PendingChangesNotice />
       </Animated.ScrollView>
     </Screen>
   );
