@@ -1,3 +1,6 @@
+// Time labels depend on the phone's zone; the tests' phone is in India.
+process.env.TZ = 'Asia/Kolkata';
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',

@@ -17,3 +17,9 @@ textarea:focus {
 textarea {
   field-sizing: content;
 }
+
+/* A phone keeps a covered screen laid out, which preserves its scroll position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

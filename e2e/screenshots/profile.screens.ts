@@ -8,9 +8,9 @@ test('profile and viewer', async ({ page, phone }) => {
   await phone.captureScreen('profile/top');
 
   await phone.selectOption('ft / in');
-  await page.mouse.wheel(0, 470);
+  await phone.scrollBy(470);
   await phone.captureScreen('profile/stats-and-portfolio');
-  await page.mouse.wheel(0, 2000);
+  await phone.scrollBy(2000);
   await phone.captureScreen('profile/about');
 
   await phone.pressButton(/^Open video/);
@@ -22,7 +22,8 @@ test('profile and viewer', async ({ page, phone }) => {
 
   await phone.pressButton(/^Show video/);
   await phone.pressButton('Close');
-  await page.mouse.wheel(0, -3000);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await phone.scrollBy(-3000);
   await phone.captureScreen('profile/video-poster');
 });
 
@@ -35,13 +36,14 @@ test('profile with a landscape picture', async ({ page, phone, backend }) => {
   const model = models.find(({ media }) => media.some(isLandscape));
   await page.goto(`/models/${model.id}`);
   await expect(phone.getText('Portfolio')).toBeVisible();
-  await page.mouse.wheel(0, 2000);
+  await phone.scrollBy(2000);
   await phone.captureScreen('profile/landscape-mosaic');
 
   await phone.pressButton(new RegExp(`^Open photo ${model.media.findIndex(isLandscape) + 1} `));
   await phone.captureScreen('profile/landscape-viewer');
   await phone.pressButton('Close');
-  await page.mouse.wheel(0, -3000);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await phone.scrollBy(-3000);
   await phone.captureScreen('profile/landscape-gallery');
 });
 
@@ -70,7 +72,7 @@ test('profile with little or much content', async ({ page, phone, backend }) => 
   );
   await page.goto(`/models/${fullModel.id}`);
   await expect(phone.getText('Portfolio · 14')).toBeVisible();
-  await page.mouse.wheel(0, 500);
+  await phone.scrollBy(500);
   await phone.captureScreen('profile/large-portfolio');
 });
 
@@ -89,7 +91,7 @@ test('profile states', async ({ page, phone, backend }) => {
 
   await phone.failRequests('/models/*');
   await page.goto(`/models/${id}`);
-  await expect(phone.getText('We couldn’t load this')).toBeVisible();
+  await expect(phone.getText('Something went wrong')).toBeVisible();
   await phone.captureScreen('profile/error');
 
   await page.goto('/no-such-page');

@@ -10,17 +10,18 @@ export class Phone {
   private constructor(
     readonly page,
     private readonly backend,
+    private readonly devToolsSession,
   ) {}
 
   static async connect(page, backend) {
     await page.context().addInitScript((apiUrl) => {
       if (location.protocol === 'http:') localStorage.setItem('preview.apiUrl', apiUrl);
     }, backend.apiUrl);
+    const session = await page.context().newCDPSession(page);
     if (page.viewportSize().height > 700) {
-      const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
     }
-    return new Phone(page, backend);
+    return new Phone(page, backend, session);
   }
 
   /** Opens `path` signed in as the seeded account for `role`, without the Sign in screen. */
@@ -43,9 +44,8 @@ export class Phone {
     if (isOffline === this.isOffline) return;
     this.isOffline = isOffline;
     // Unlike `page.route`, this leaves the HTTP cache on, which stands for the phone's image cache.
-    this.networkSession ??= await this.page.context().newCDPSession(this.page);
-    await this.networkSession.send('Network.enable');
-    await this.networkSession.send('Network.emulateNetworkConditionsByRule', {
+    await this.devToolsSession.send('Network.enable');
+    await this.devToolsSession.send('Network.emulateNetworkConditionsByRule', {
       offline: isOffline,
       matchedNetworkConditions: isOffline
         ? [
@@ -107,6 +107,13 @@ export class Phone {
 
   async selectOption(name) {
     await this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  /** Scrolls whatever is under the middle of the screen; a positive `distance` moves down. */
+  async scrollBy(distance) {
+    const { width, height } = this.page.viewportSize();
+    await this.page.mouse.move(width / 2, height / 2);
+    await this.page.mouse.wheel(0, distance);
   }
 
   async selectTab(name) {

@@ -33,7 +33,7 @@ export async function createModelWithPhotos(backend, modelValues, photos = []) {
 
 /** Downloads `photoCount` seeded covers, repeating them as needed, for use as uploads. */
 export async function downloadSeedPhotos(backend, photoCount) {
-  const { items } = await backend.callApi(null, 'GET', '/models');
+  const { items } = await backend.callApi(null, 'GET', '/models?division=men');
   const photos = await Promise.all(
     items.map(async ({ cover }) =>
       Buffer.from(await (await fetch(backend.apiUrl + cover.variants[1].url)).arrayBuffer()),

@@ -6,6 +6,7 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
+  titleLineCount?: number;
   overline?: string;
   subtitle?: string;
   /** A thumbnail or an icon. */
@@ -20,6 +21,7 @@ export interface ListRowProps {
 /** A record in a list, ruled underneath. */
 export function ListRow({
   title,
+  titleLineCount = 2,
   overline,
   subtitle,
   leading,
@@ -36,7 +38,7 @@ export function ListRow({
             {overline}
           </Text>
         ) : null}
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={titleLineCount}>
           {title}
         </Text>
         {subtitle ? (

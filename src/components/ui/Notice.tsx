@@ -30,7 +30,7 @@ export function Notice({
       aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
-      <Icon size={18} color={colors[text]} />
+      <Icon size={16} color={colors[text]} />
       <Text
         variant="caption"
         color={tone === 'neutral' ? text : 'textPrimary'}
@@ -48,8 +48,9 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: spacing.md,
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
     borderRadius: radii.control,
   },
   message: { flex: 1, paddingVertical: 10 },

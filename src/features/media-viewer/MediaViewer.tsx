@@ -14,7 +14,7 @@ import {
 import { IconButton } from '@/components/ui/IconButton';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Text } from '@/components/ui/Text';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/types';
 import { describeItem, formatPosition } from './media-labels';
 import { ThumbnailStrip } from './ThumbnailStrip';
@@ -62,6 +62,8 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps):
     opacity: Math.max(0, 1 - pullDistance.get() / BACKDROP_FADE_DISTANCE),
   }));
 
+  const controlsStyle = [fadeStyle, !areControlsVisible && styles.hidden];
+
   const renderItem = useCallback(
     (item: Media, index: number): ReactElement => (
       <View aria-hidden={index !== activeIndex}>
@@ -108,40 +110,30 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps):
           onTap={() => setAreControlsVisible((areVisible) => !areVisible)}
           onVerticalPull={handleVerticalPull}
         />
+        <Animated.View style={[styles.topBar, { top: insets.top + spacing.sm }, controlsStyle]}>
+          <IconButton icon={X} label="Close" onPress={closeViewer} style={styles.closeButton} />
+          <View style={styles.position}>
+            <Text variant="overline">{formatPosition(activeIndex, items.length)}</Text>
+          </View>
+        </Animated.View>
         <Animated.View
-          style={[
-            styles.controls,
-            fadeStyle,
-            {
-              paddingTop: insets.top + spacing.sm,
-              paddingBottom: Math.max(insets.bottom, spacing.md),
-            },
-            !areControlsVisible && styles.hidden,
-          ]}
+          style={[styles.bottomBar, { bottom: Math.max(insets.bottom, spacing.md) }, controlsStyle]}
         >
-          <View style={styles.topBar}>
-            <IconButton icon={X} label="Close" onPress={closeViewer} style={styles.closeButton} />
-            <View style={styles.position}>
-              <Text variant="overline">{formatPosition(activeIndex, items.length)}</Text>
-            </View>
-          </View>
-          <View style={styles.bottomBar}>
-            {activeVideo && activeVideo.url === activeItem?.url && (
-              <VideoControls
-                {...activeVideo}
-                durationSec={activeItem.durationSec ?? 0}
-                isMuted={isMuted}
-                onMutedChange={setIsMuted}
-              />
-            )}
-            {items.length > 1 && (
-              <ThumbnailStrip
-                items={items}
-                activeIndex={activeIndex}
-                onSelect={(index) => galleryRef.current?.setIndex(index)}
-              />
-            )}
-          </View>
+          {activeVideo && activeVideo.url === activeItem?.url && (
+            <VideoControls
+              {...activeVideo}
+              durationSec={activeItem.durationSec ?? 0}
+              isMuted={isMuted}
+              onMutedChange={setIsMuted}
+            />
+          )}
+          {items.length > 1 && (
+            <ThumbnailStrip
+              items={items}
+              activeIndex={activeIndex}
+              onSelect={(index) => galleryRef.current?.setIndex(index)}
+            />
+          )}
         </Animated.View>
       </GestureHandlerRootView>
     </Modal>
@@ -150,14 +142,15 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps):
 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.viewer },
-  controls: {
-    position: 'absolute',
-    inset: 0,
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
   hidden: { display: 'none' },
-  topBar: { height: 44, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  topBar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   closeButton: { position: 'absolute', left: spacing.lg },
   position: {
     paddingHorizontal: spacing.md,
@@ -165,5 +158,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.backdrop,
   },
-  bottomBar: { gap: spacing.md },
+  bottomBar: { position: 'absolute', left: 0, right: 0, gap: spacing.md },
 });

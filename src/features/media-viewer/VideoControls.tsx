@@ -41,6 +41,10 @@ export function VideoControls({
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const positionSec = useEvent(player, 'timeUpdate')?.currentTime ?? 0;
   useEffect(() => setPlayerMuted(player, isMuted), [player, isMuted]);
+  // Playback starts here, after the subscriptions above, so that no event is missed.
+  useEffect(() => {
+    player.play();
+  }, [player]);
 
   async function reloadVideo(): Promise<void> {
     await player.replaceAsync(apiUrl + url);
@@ -58,7 +62,7 @@ export function VideoControls({
   }
   return (
     <View style={styles.controls}>
-      {status === 'loading' ? (
+      {status === 'loading' && !isPlaying ? (
         <ActivityIndicator color={colors.textPrimary} style={styles.spinner} />
       ) : (
         <IconButton

@@ -16,7 +16,7 @@ interface VideoSurfaceProps {
   onActiveVideoChange: (activeVideo: ActiveVideo | null) => void;
 }
 
-/** Plays a video for as long as it is mounted; unmounting releases the player. */
+/** Holds a player for as long as it is mounted; unmounting releases the player. */
 export function VideoSurface({ url, onActiveVideoChange }: VideoSurfaceProps): ReactNode {
   const { apiUrl } = useServices();
   const player = useVideoPlayer(apiUrl + url, (newPlayer) => {
@@ -25,7 +25,6 @@ export function VideoSurface({ url, onActiveVideoChange }: VideoSurfaceProps): R
   });
 
   useEffect(() => {
-    player.play();
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') player.pause();
     });

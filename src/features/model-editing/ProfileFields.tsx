@@ -6,7 +6,7 @@ import { EqualColumns } from '@/components/ui/Row';
 import { Section } from '@/components/ui/SectionLabel';
 import { colors } from '@/constants/theme';
 import { getBustLabel } from '@/features/models/divisions';
-import { UnitControl } from '@/features/profile/StatsSection';
+import { UnitControl } from '@/features/models/UnitControl';
 import { LengthField, UnitSuffix } from './LengthField';
 
 /** The fields of `profileFormSchema`. */

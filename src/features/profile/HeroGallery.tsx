@@ -133,7 +133,7 @@ export function HeroGallery({
 const overlay = { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' } as const;
 
 const styles = StyleSheet.create({
-  statusBarScrim: { ...overlay, top: 0, height: 90 },
+  statusBarScrim: { ...overlay, top: 0, height: 130, opacity: 0.7 },
   // It overlaps the next section by a point, so that no seam shows at fractional heights.
   caption: {
     ...overlay,

@@ -3,7 +3,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { QueryView } from '@/components/ui/QueryView';
+import { Notice } from '@/components/ui/Notice';
+import { StaleDataNotice } from '@/components/ui/QueryStates';
 import { useContentBottomPadding } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
@@ -11,6 +12,9 @@ import { useQueryRefresh } from '@/components/ui/use-query-refresh';
 import { radii, spacing } from '@/constants/theme';
 import { MediaViewer } from '@/features/media-viewer/MediaViewer';
 import type { Model, ModelSummary } from '@/features/models/queries';
+import { CompCardRow } from '@/features/sharing/CompCardRow';
+import { ShareModelButton } from '@/features/sharing/ShareButtons';
+import { getErrorMessage } from '@/services/api/errors';
 import { AboutSection } from './AboutSection';
 import { getGalleryItems } from './gallery-items';
 import { HeroGallery, type HeroGalleryHandle } from './HeroGallery';
@@ -62,6 +66,21 @@ export function ProfileContent({ summary, query }: ProfileContentProps): ReactNo
     setViewerIndex(null);
   }
 
+  function renderStats(): ReactNode {
+    if (model)
+      return (
+        <View style={styles.stats}>
+          <StatsSection model={model} />
+          <CompCardRow model={model} />
+        </View>
+      );
+    if (!query.error) return <StatsSkeleton />;
+    const retryAction = { label: 'Retry', onPress: () => void query.refetch() };
+    return (
+      <Notice message={getErrorMessage(query.error)} action={retryAction} style={styles.notice} />
+    );
+  }
+
   return (
     <>
       <FlashList
@@ -87,9 +106,8 @@ export function ProfileContent({ summary, query }: ProfileContentProps): ReactNo
               onPressItem={setViewerIndex}
             />
             <View style={styles.sections}>
-              <QueryView query={query} skeleton={<StatsSkeleton />}>
-                {(loadedModel) => <StatsSection model={loadedModel} />}
-              </QueryView>
+              <StaleDataNotice query={query} />
+              {renderStats()}
               {items.length > 0 && (
                 <View style={styles.portfolioLabel}>
                   <SectionLabel title={`Portfolio · ${items.length}`} />
@@ -102,7 +120,11 @@ export function ProfileContent({ summary, query }: ProfileContentProps): ReactNo
           <View style={styles.footer}>{model && <AboutSection model={model} />}</View>
         }
       />
-      <ProfileHeader name={summary.displayName} isSolid={isHeaderSolid} />
+      <ProfileHeader
+        name={summary.displayName}
+        isSolid={isHeaderSolid}
+        accessory={<ShareModelButton model={summary} isOverPhoto={!isHeaderSolid} />}
+      />
       {viewerIndex !== null && (
         <MediaViewer items={items} initialIndex={viewerIndex} onClose={closeViewer} />
       )}
@@ -113,6 +135,8 @@ export function ProfileContent({ summary, query }: ProfileContentProps): ReactNo
 const styles = StyleSheet.create({
   sections: { paddingHorizontal: spacing.gutter },
   portfolioLabel: { marginTop: spacing.xl, marginBottom: spacing.md },
+  stats: { gap: spacing.md },
+  notice: { marginTop: spacing.md },
   footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
   skeleton: { gap: 23, paddingTop: 15 },
 });

@@ -3,27 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { Model } from '@/features/models/queries';
-import { setMeasurementUnit, useMeasurementUnit } from '@/stores/preferences';
+import { UnitControl } from '@/features/models/UnitControl';
+import { useMeasurementUnit } from '@/stores/preferences';
 import { getStatRows, type Stat } from './stats';
-
-const UNIT_OPTIONS = [
-  { value: 'cm', label: 'cm' },
-  { value: 'in', label: 'ft / in' },
-] as const;
-
-export function UnitControl(): ReactNode {
-  return (
-    <SegmentedControl
-      options={UNIT_OPTIONS}
-      value={useMeasurementUnit()}
-      onChange={setMeasurementUnit}
-    />
-  );
-}
 
 function StatCell({ label, value, suffix }: Stat): ReactNode {
   return (

@@ -1,0 +1,121 @@
+import { expect, test } from './support/fixtures';
+import { performTouch, swipeLeft } from './support/gestures';
+
+test.beforeEach(async ({ page, phone, backend }) => {
+  await page.goto(`/models/${(await backend.findModel('Meher Sethi')).id}`);
+  await expect(phone.getText('01 / 07')).toBeVisible();
+});
+
+async function openViewer(page) {
+  await page.getByRole('button', { name: 'Photo 1 of 7', exact: true }).click();
+  const viewer = page.getByRole('dialog');
+  await expect(viewer.getByRole('button', { name: 'Close' })).toBeVisible();
+  return viewer;
+}
+
+async function getPhotoWidth(viewer) {
+  return (await viewer.getByRole('img', { name: 'Photo 1 of 7' }).first().boundingBox()).width;
+}
+
+test('a swipe moves the gallery to the next picture', async ({ page, phone }) => {
+  await swipeLeft(page);
+
+  await expect(phone.getText('02 / 07')).toBeVisible();
+});
+
+test('the gallery preloads the next picture', async ({ page }) => {
+  const nextPicture = page
+    .getByRole('button', { name: 'Photo 2 of 7', exact: true })
+    .locator('img[src^="http"]');
+
+  await expect(nextPicture).not.toHaveJSProperty('naturalWidth', 0);
+});
+
+test('a mosaic tile opens the viewer at that item', async ({ page, phone }) => {
+  await phone.scrollBy(600);
+  await phone.pressButton('Open photo 2 of 7');
+
+  await expect(page.getByRole('dialog').getByText('02 / 07')).toBeVisible();
+});
+
+test('a swipe moves the viewer to the next picture', async ({ page }) => {
+  const viewer = await openViewer(page);
+
+  await swipeLeft(page);
+
+  await expect(viewer.getByText('02 / 07')).toBeVisible();
+});
+
+test('a pinch zooms the picture', async ({ page }) => {
+  const viewer = await openViewer(page);
+
+  await performTouch(
+    page,
+    [
+      { x: 170, y: 400 },
+      { x: 60, y: 400 },
+    ],
+    [
+      { x: 220, y: 400 },
+      { x: 330, y: 400 },
+    ],
+  );
+
+  await expect.poll(() => getPhotoWidth(viewer)).toBeGreaterThan(500);
+});
+
+test('a double tap zooms the picture', async ({ page }) => {
+  const viewer = await openViewer(page);
+
+  await page.mouse.dblclick(195, 400);
+
+  await expect.poll(() => getPhotoWidth(viewer)).toBeGreaterThan(1000);
+});
+
+test('a tap hides the viewer’s controls', async ({ page }) => {
+  const viewer = await openViewer(page);
+
+  await page.mouse.click(195, 400);
+
+  await expect(viewer.getByRole('button', { name: 'Close' })).toBeHidden();
+});
+
+test('a downward swipe closes the viewer', async ({ page }) => {
+  const viewer = await openViewer(page);
+
+  await performTouch(page, [
+    { x: 195, y: 300 },
+    { x: 195, y: 600 },
+  ]);
+
+  await expect(viewer).toBeHidden();
+});
+
+test('a video plays, and seeks where the scrubber is pressed', async ({ page, phone }) => {
+  await openViewer(page);
+  await phone.pressButton(/^Show video/);
+  const video = page.locator('video');
+  await expect(video).toHaveJSProperty('paused', false);
+  await phone.pressButton('Pause');
+
+  await page.getByRole('slider').click();
+
+  await expect
+    .poll(() => video.evaluate((element) => element.currentTime / element.duration))
+    .toBeCloseTo(0.5, 1);
+});
+
+test('an unpublished model’s saved profile becomes the not-found state', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  await phone.waitForSavedData('shoeEu');
+  const { id } = await backend.findModel('Meher Sethi');
+  await backend.callApi('staff', 'PATCH', `/models/${id}`, { data: { published: false } });
+
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await page.reload();
+
+  await expect(phone.getText('This profile isn’t available')).toBeVisible();
+});
