@@ -9,7 +9,7 @@ export async function choosePhoto(phone: Phone, buttonName: string): Promise<voi
   const artworkPage = await phone.page.context().newPage();
   await artworkPage.setViewportSize({ width: 600, height: 400 });
   await artworkPage.setContent(
-    `<style>body { margin: 0 } svg { width: 600px; height: 400px }</style>${readFileSync(PHOTO_PATH, 'utf8')}`,
+    `<style>body { margin: 0 } svg { width: 100vw; height: 100vh }</style>${readFileSync(PHOTO_PATH, 'utf8')}`,
   );
   const buffer = await artworkPage.screenshot();
   await artworkPage.close();

@@ -12,8 +12,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import { ArticleRow } from '@/features/insider/ArticleRow';
 import { ArticleListSkeleton } from '@/features/insider/ArticleSkeletons';
-import { useArticles } from '@/features/insider/queries';
-import type { ArticleSummary } from '@/features/insider/types';
+import { useArticle, useArticles } from '@/features/insider/queries';
 import { PendingChangesNotice } from '@/features/offline/PendingChangesNotice';
 import { PendingMark } from '@/features/offline/PendingMark';
 import { formatTimeAgo } from '@/utils/dates';
@@ -39,18 +38,13 @@ function openEditor(articleId: string): void {
   router.push(`/staff/articles/${articleId}`);
 }
 
-/** `article` is the server's version, when the list has it. */
-function LocalDraftRow({
-  draft,
-  article,
-}: {
-  draft: LocalDraft;
-  article?: ArticleSummary;
-}): ReactNode {
-  const { title, category } = draft.values;
+function LocalDraftRow({ draft }: { draft: LocalDraft }): ReactNode {
+  const { title, category, coverImageId } = draft.values;
+  const article = useArticle(draft.articleId).data;
+  const cover = article?.images.find(({ id }) => id === coverImageId) ?? null;
   return (
     <ArticleRow
-      article={{ cover: null, publishedAt: null, ...article, title, category }}
+      article={{ title, category, cover, publishedAt: article?.publishedAt ?? null }}
       onPress={() => openEditor(draft.articleId)}
     >
       <View style={styles.marks}>
@@ -69,10 +63,10 @@ export function ArticleListScreen(): ReactNode {
   const query = useArticles({ published });
   const articles = usePagedItems(query);
   const localDrafts = useLocalDrafts((drafts) => drafts);
-  const findArticle = (draft: LocalDraft): ArticleSummary | undefined =>
-    articles.find(({ id }) => id === draft.articleId);
   // Unsaved writing leads the list. Drafts holds all of it, as some has no saved article yet.
-  const listedDrafts = published ? localDrafts.filter(findArticle) : localDrafts;
+  const listedDrafts = published
+    ? localDrafts.filter((draft) => articles.some(({ id }) => id === draft.articleId))
+    : localDrafts;
   const otherArticles = articles.filter(
     ({ id }) => !listedDrafts.some((draft) => draft.articleId === id),
   );
@@ -94,7 +88,7 @@ export function ArticleListScreen(): ReactNode {
           <>
             <PendingChangesNotice />
             {listedDrafts.map((draft) => (
-              <LocalDraftRow key={draft.articleId} draft={draft} article={findArticle(draft)} />
+              <LocalDraftRow key={draft.articleId} draft={draft} />
             ))}
           </>
         }

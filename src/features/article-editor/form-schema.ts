@@ -57,7 +57,7 @@ export function isBlockEmpty({ text, imageId }: BlockValues): boolean {
 }
 
 interface PublishError {
-  name: 'title' | 'coverImageId' | 'root';
+  name: 'title' | 'coverImageId' | 'blocks.0.text' | 'root';
   message: string;
 }
 
@@ -71,7 +71,9 @@ export function listPublishErrors({
     errors.push({ name: 'coverImageId', message: 'A published article needs a cover' });
   if (!title.trim())
     errors.push({ name: 'title', message: 'A published article needs a headline' });
-  if (blocks.every(isBlockEmpty))
-    errors.push({ name: 'root', message: 'A published article needs some writing' });
+  if (blocks.every(isBlockEmpty)) {
+    const name = blocks.length > 0 ? 'blocks.0.text' : 'root';
+    errors.push({ name, message: 'A published article needs some writing' });
+  }
   return errors;
 }
