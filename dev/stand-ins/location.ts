@@ -16,7 +16,8 @@ export const browserLocationProvider: LocationProvider = {
 
   async readPosition() {
     const { coords } = await new Promise<GeolocationPosition>((resolve, reject) => {
-      navigator.geolocation.getCurrentPosition(resolve, reject);
+      // Chromium never answers a request made from the previous request's callback.
+      setTimeout(() => navigator.geolocation.getCurrentPosition(resolve, reject));
     });
     const { latitude, longitude, accuracy } = coords;
     return { lat: latitude, lng: longitude, accuracyM: accuracy, mocked: false };

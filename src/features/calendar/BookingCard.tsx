@@ -4,14 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { BookingStatusBadge } from '@/features/bookings/BookingStatusBadge';
+import type { Booking } from '@/features/bookings/queries';
+import { useCheckInAvailability } from '@/features/check-in/use-check-in-availability';
 import { PendingMark } from '@/features/offline/PendingMark';
-import { isInOtherTimeZone, parseWallClock } from '@/utils/dates';
-import { BookingStatusBadge } from './BookingStatusBadge';
-import type { Booking } from './queries';
+import { formatDay, isInOtherTimeZone, parseWallClock } from '@/utils/dates';
 
 export const BOOKING_CARD_HEIGHT = 78;
 
-export function BookingCard({ booking }: { booking: Booking }): ReactNode {
+interface BookingCardProps {
+  booking: Booking;
+  showsDate?: boolean;
+}
+
+export function BookingCard({ booking, showsDate }: BookingCardProps): ReactNode {
+  const isCheckInOpen = useCheckInAvailability(booking).state === 'open';
   const callTime = parseWallClock(booking.callTime);
   const isCancelled = booking.status === 'cancelled';
   const color = isCancelled ? 'textMuted' : 'textPrimary';
@@ -27,12 +34,22 @@ export function BookingCard({ booking }: { booking: Booking }): ReactNode {
         </Text>
       </View>
       <View style={styles.details}>
+        {showsDate && (
+          <Text variant="overline" color="textMuted">
+            {formatDay(booking.callDate)}
+          </Text>
+        )}
         <Text variant="bodyStrong" color={color} numberOfLines={2}>
           {booking.client.company}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {booking.locationName}
         </Text>
+        {isCheckInOpen && (
+          <Text variant="label" color="accent">
+            Check-in is open
+          </Text>
+        )}
         <PendingMark recordId={booking.id} />
       </View>
       <BookingStatusBadge status={booking.status} />
@@ -48,7 +65,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  time: { minWidth: 52 },
+  time: { minWidth: 56 },
   details: { flex: 1, gap: 2 },
   cancelled: { textDecorationLine: 'line-through' },
 });

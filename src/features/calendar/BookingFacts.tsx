@@ -5,7 +5,7 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { DetailRow } from '@/components/ui/DetailRow';
-import type { Booking } from './queries';
+import type { Booking } from '@/features/bookings/queries';
 import { useOpenMap } from './use-open-map';
 
 /** Where to go, whom to ask for and what to bring. */

@@ -4,6 +4,8 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
+import { wrapsNextDay } from '@/features/bookings/booking-times';
+import type { Booking } from '@/features/bookings/queries';
 import {
   formatDay,
   formatTime,
@@ -11,7 +13,6 @@ import {
   parseWallClock,
   toDeviceTime,
 } from '@/utils/dates';
-import type { Booking } from './queries';
 
 interface TimeColumnProps {
   label: string;
@@ -43,7 +44,6 @@ function TimeColumn({ label, zonedTime, zoneAbbreviation }: TimeColumnProps): Re
 /** Call and wrap in the shoot's time zone. */
 export function BookingTimesCard({ booking }: { booking: Booking }): ReactNode {
   const { callTime, wrapTime } = booking;
-  const isOvernight = !wrapTime.startsWith(booking.callDate);
   const deviceCallTime = toDeviceTime(callTime);
   return (
     <Card style={styles.card}>
@@ -55,7 +55,7 @@ export function BookingTimesCard({ booking }: { booking: Booking }): ReactNode {
         />
         <View style={styles.rule} />
         <TimeColumn
-          label={isOvernight ? 'Wrap, next day' : 'Wrap'}
+          label={wrapsNextDay(booking) ? 'Wrap, next day' : 'Wrap'}
           zonedTime={wrapTime}
           zoneAbbreviation={booking.wrapTimeZoneAbbreviation}
         />

@@ -1,34 +1,53 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { LoadErrorState } from '@/components/ui/QueryStates';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { radii } from '@/constants/theme';
+import { radii, sizes, spacing } from '@/constants/theme';
+import type { Booking } from '@/features/bookings/queries';
+import { formatLongDay } from '@/utils/dates';
 import { BOOKING_CARD_HEIGHT, BookingCard } from './BookingCard';
-import type { Booking } from './queries';
 
 interface DayBookingsProps {
-  query: UseQueryResult<Booking[]>;
-  bookings: Booking[];
+  date: string;
+  /** `undefined` while loading. */
+  bookings: Booking[] | undefined;
+  emptyMessage: string;
+  /** Omitted when `date` is today. */
+  onShowToday?: () => void;
 }
 
-export function DayBookings({ query, bookings }: DayBookingsProps): ReactNode {
-  if (!query.data && query.error) return <LoadErrorState query={query} />;
-  if (!query.data) {
-    return (
-      <Skeleton>
-        <SkeletonBlock height={BOOKING_CARD_HEIGHT} radius={radii.card} />
-      </Skeleton>
-    );
-  }
-  if (bookings.length === 0) {
-    return (
-      <Text color="textSecondary">
-        {query.data.length > 0
-          ? 'Nothing booked on this day.'
-          : 'Nothing booked yet. Options and confirmed shoots appear here as soon as the agency adds them.'}
-      </Text>
-    );
-  }
-  return bookings.map((booking) => <BookingCard key={booking.id} booking={booking} />);
+export function DayBookings({
+  date,
+  bookings,
+  emptyMessage,
+  onShowToday,
+}: DayBookingsProps): ReactNode {
+  return (
+    <View>
+      <View style={styles.label}>
+        <SectionLabel
+          title={formatLongDay(date)}
+          accessory={onShowToday && <Button label="Today" variant="link" onPress={onShowToday} />}
+        />
+      </View>
+      <View style={styles.bookings}>
+        {!bookings && (
+          <Skeleton>
+            <SkeletonBlock height={BOOKING_CARD_HEIGHT} radius={radii.card} />
+          </Skeleton>
+        )}
+        {bookings?.length === 0 && <Text color="textSecondary">{emptyMessage}</Text>}
+        {bookings?.map((booking) => (
+          <BookingCard key={booking.id} booking={booking} />
+        ))}
+      </View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  label: { minHeight: sizes.touchTarget, justifyContent: 'center', marginTop: spacing.sm },
+  bookings: { gap: spacing.md },
+});

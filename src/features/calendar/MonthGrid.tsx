@@ -4,10 +4,10 @@ import { Calendar, type DateData } from 'react-native-calendars';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing, type ColorName } from '@/constants/theme';
+import { BOOKING_STATUS_BADGES } from '@/features/bookings/BookingStatusBadge';
+import type { Booking } from '@/features/bookings/queries';
 import { formatLongDay } from '@/utils/dates';
-import { STATUS_BADGES } from './BookingStatusBadge';
 import { getMonth } from './months';
-import type { Booking } from './queries';
 import { DOT_STATUSES, StatusDot, type DotStatus } from './StatusDot';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
@@ -110,7 +110,7 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
           <View key={status} style={styles.legendItem}>
             <StatusDot status={status} />
             <Text variant="tab" color="textMuted">
-              {STATUS_BADGES[status].label}
+              {BOOKING_STATUS_BADGES[status].label}
             </Text>
           </View>
         ))}
@@ -125,16 +125,16 @@ const styles = StyleSheet.create({
   // The screen draws the title and arrows; this header stays mounted because it handles swipes.
   libraryHeader: { display: 'none' },
   calendar: { paddingLeft: 0, paddingRight: 0 },
-  day: { alignSelf: 'stretch', alignItems: 'center' },
+  day: { alignSelf: 'stretch', alignItems: 'center', paddingBottom: 6 },
   number: {
-    width: 36,
-    height: 36,
+    width: 34,
+    height: 34,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
   },
   selected: { backgroundColor: colors.textPrimary },
-  dots: { height: 13, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  dots: { height: 7, flexDirection: 'row', alignItems: 'center', gap: 3, marginTop: 2 },
   legend: {
     flexDirection: 'row',
     justifyContent: 'center',

@@ -10,7 +10,7 @@ import { formatDay } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { BookingFacts } from './BookingFacts';
 import { BookingNotFound } from './BookingNotFound';
-import { BookingStatusBadge } from './BookingStatusBadge';
+import { BookingStatusBadge } from '@/features/bookings/BookingStatusBadge';
 import { BookingTimesCard } from './BookingTimesCard';
 import { useTalentBooking } from './queries';
 

@@ -5,6 +5,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { bookingKeys, type Booking } from '@/features/bookings/queries';
 import type { ApiClient } from '@/services/api/client';
 import type { Query, Schemas } from '@/services/api/types';
 import { useApi, useServices } from '@/services/context';
@@ -16,13 +17,10 @@ const PAGE_SIZE = 100;
 // A night shoot in a time zone behind the phone's can still be running two dates after its call.
 const LOOKBACK_DAY_COUNT = 2;
 
-export type Booking = Schemas['Booking'];
-
 const calendarKeys = {
   schedule: ['bookings', 'schedule'],
   months: ['bookings', 'month'],
   month: (month: string): string[] => ['bookings', 'month', month],
-  detail: (bookingId: string): string[] => ['bookings', 'detail', bookingId],
 };
 
 function getScheduleStartMonth(): string {
@@ -92,7 +90,7 @@ export function useTalentBooking(bookingId: string): UseQueryResult<Booking> {
   });
   const unscheduled = useQuery({
     enabled: !scheduled.isPending && !scheduled.data,
-    queryKey: calendarKeys.detail(bookingId),
+    queryKey: bookingKeys.detail(bookingId),
     queryFn: ({ signal }) => api.get('/bookings/{id}', { params: { id: bookingId }, signal }),
     initialData: () => findPastBooking(queryClient, bookingId),
     initialDataUpdatedAt: 0,

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
+import type { Booking } from '@/features/bookings/queries';
 import { addDays, DATE_FORMAT, formatDay, formatTime, isInOtherTimeZone } from '@/utils/dates';
 import { getMonth } from './months';
-import type { Booking } from './queries';
 
 /** Groups by the date at the shoot, which can differ from the phone's date. */
 export function groupByCallDate(bookings: Booking[]): Record<string, Booking[]> {
@@ -10,15 +10,17 @@ export function groupByCallDate(bookings: Booking[]): Record<string, Booking[]> 
   return groups;
 }
 
-/** The confirmed booking that is in progress or, without one, the next to start. */
-export function findNextCall(bookings: Booking[], now: number): Booking | undefined {
+/** The options and confirmed bookings that have not wrapped, soonest first. */
+export function getUpcomingBookings(bookings: Booking[], now: number): Booking[] {
   return bookings
-    .filter((booking) => booking.status === 'confirmed' && Date.parse(booking.wrapTime) >= now)
-    .sort((first, second) => Date.parse(first.callTime) - Date.parse(second.callTime))[0];
+    .filter(({ status }) => status === 'confirmed' || status === 'option')
+    .filter(({ wrapTime }) => Date.parse(wrapTime) >= now)
+    .sort((first, second) => Date.parse(first.callTime) - Date.parse(second.callTime));
 }
 
-export function hasStarted(booking: Booking, now: number): boolean {
-  return Date.parse(booking.callTime) <= now;
+/** The confirmed booking that is in progress or, without one, the next to start. */
+export function findNextCall(bookings: Booking[], now: number): Booking | undefined {
+  return getUpcomingBookings(bookings, now).find(({ status }) => status === 'confirmed');
 }
 
 /** Today in the current month; in any other, the first day with a booking. */
@@ -45,7 +47,7 @@ function formatCallDay({ callTime, callDate }: Booking, now: number): string {
 /** "Next call · Tomorrow, 6:30 am" */
 export function describeNextCall(booking: Booking | undefined, now: number): string {
   if (!booking) return 'No confirmed calls ahead';
-  if (hasStarted(booking, now)) {
+  if (Date.parse(booking.callTime) <= now) {
     return `Shooting now · Wrap ${formatShootTime(booking.wrapTime, booking.wrapTimeZoneAbbreviation)}`;
   }
   const time = formatShootTime(booking.callTime, booking.timeZoneAbbreviation);

@@ -4,7 +4,7 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import type { Booking } from '@/features/calendar/queries';
+import type { Booking } from '@/features/bookings/queries';
 import { useCheckInAvailability } from './use-check-in-availability';
 
 export function CheckInButton({ booking }: { booking: Booking }): ReactNode {

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,13 +19,12 @@ import { ModelRow } from '@/features/models/ModelRow';
 import { PendingMark } from '@/features/offline/PendingMark';
 import { getErrorMessage } from '@/services/api/errors';
 import { formatDay } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 import { useReviewCheckIn, type CheckIn } from './queries';
 import { describeArrival, describePosition, describeReviewReason } from './review-text';
 
 const DECISION_BUTTONS = [
-  { decision: 'disputed', label: 'Dispute', variant: 'danger' },
-  { decision: 'accepted', label: 'Accept', variant: 'secondary' },
+  { decision: 'disputed', label: 'Dispute', icon: Flag },
+  { decision: 'accepted', label: 'Accept', icon: Check },
 ] as const;
 
 interface FactProps {
@@ -54,7 +55,7 @@ export function CheckInReviewCard({ checkIn }: { checkIn: CheckIn }): ReactNode 
       <ModelRow
         model={model}
         overline={formatDay(booking.callTime)}
-        subtitle={joinDetails(booking.clientCompany, booking.title)}
+        subtitle={booking.clientCompany}
         accessory={<ChevronRight size={18} color={colors.textMuted} />}
         onPress={() => router.push(`/staff/bookings/${checkIn.bookingId}`)}
       />
@@ -87,12 +88,13 @@ export function CheckInReviewCard({ checkIn }: { checkIn: CheckIn }): ReactNode 
       {review.error && <Notice tone="danger" message={getErrorMessage(review.error)} />}
       <EqualColumns>
         {DECISION_BUTTONS.filter(({ decision }) => decision !== checkIn.reviewStatus).map(
-          ({ decision, label, variant }) => (
+          ({ decision, label, icon }) => (
             <Button
               key={decision}
               label={label}
               accessibilityLabel={`${label} ${model.displayName}’s check-in`}
-              variant={variant}
+              icon={icon}
+              variant="secondary"
               isCompact
               isLoading={review.isPending && review.variables === decision}
               onPress={() => review.mutate(decision)}

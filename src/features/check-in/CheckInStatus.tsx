@@ -1,7 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
-import type { Booking } from '@/features/calendar/queries';
+import type { Booking } from '@/features/bookings/queries';
 import { CheckInSummaryCard } from './CheckInSummaryCard';
 import { useUnsentCheckIn } from './queries';
 

@@ -10,7 +10,7 @@ import {
   type LocationResult,
   type Position,
 } from '@/device/location';
-import type { Booking } from '@/features/calendar/queries';
+import type { Booking } from '@/features/bookings/queries';
 import { useDevice } from '@/services/context';
 import { formatDistance, getDistanceM, isOnSite } from './distance';
 
@@ -98,7 +98,7 @@ function FailedReading({
         )}
         <Button label="Try again" variant="secondary" isCompact onPress={onRetry} />
       </View>
-      <Note>Or check in with “no location”, and the agency will review it.</Note>
+      <Note>Without a location, the agency reviews your check-in.</Note>
     </>
   );
 }
@@ -136,7 +136,7 @@ export function LocationReading({
 
 const styles = StyleSheet.create({
   reading: { alignItems: 'center' },
-  subtitle: { maxWidth: 300, marginTop: spacing.xs, marginBottom: spacing.md },
+  subtitle: { maxWidth: 260, marginTop: spacing.xs, marginBottom: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
-  note: { maxWidth: 330, marginTop: spacing.lg },
+  note: { maxWidth: 340, marginTop: spacing.lg },
 });

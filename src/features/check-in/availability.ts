@@ -1,11 +1,11 @@
-import type { Booking } from '@/features/calendar/queries';
+import type { Booking } from '@/features/bookings/queries';
 import { formatShootTime } from '@/features/calendar/schedule';
 import { MINUTE_MS } from '@/utils/use-now';
 
 const WINDOW_LEAD_MS = 60 * MINUTE_MS;
 
 const STATUS_MESSAGES = {
-  option: 'You can check in once the agency confirms this option',
+  option: 'Check-in opens if this option is confirmed',
   completed: 'This booking is completed',
   cancelled: 'This booking was cancelled',
 };
@@ -22,6 +22,9 @@ export function getCheckInAvailability(
   isQueued: boolean,
   now: number,
 ): CheckInAvailability {
+  if (booking.checkIn?.reviewStatus === 'disputed') {
+    return { state: 'done', message: 'Please talk to your booker about this check-in' };
+  }
   if (booking.checkIn) return { state: 'done', message: 'The agency has your check-in' };
   if (isQueued) return { state: 'done', message: 'Your check-in is saved on this phone' };
   if (booking.status !== 'confirmed') {

@@ -2,7 +2,8 @@ import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack
 import { randomUUID } from 'expo-crypto';
 import type { PagedQuery } from '@/components/ui/QueryList';
 import type { Position } from '@/device/location';
-import { storeCheckIn, type Booking } from '@/features/calendar/queries';
+import type { Booking } from '@/features/bookings/queries';
+import { storeCheckIn } from '@/features/calendar/queries';
 import { useWriteFeedback } from '@/features/offline/use-write-feedback';
 import type { Schemas } from '@/services/api/types';
 import { useApi, useServices } from '@/services/context';

@@ -1,4 +1,4 @@
-import type { Booking } from '@/features/calendar/queries';
+import type { Booking } from '@/features/bookings/queries';
 import { useNow } from '@/utils/use-now';
 import { getCheckInAvailability, type CheckInAvailability } from './availability';
 import { useUnsentCheckIn } from './queries';

@@ -4,7 +4,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { DetailRow } from '@/components/ui/DetailRow';
-import type { Booking } from '@/features/calendar/queries';
+import type { Booking } from '@/features/bookings/queries';
 import { useNow } from '@/utils/use-now';
 import { getExpectedReminders } from './expected-reminders';
 import { describeLeadTime } from './lead-times';

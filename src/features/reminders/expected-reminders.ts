@@ -1,5 +1,5 @@
 import type { LocalNotification } from '@/device/notifications';
-import type { Booking } from '@/features/calendar/queries';
+import type { Booking } from '@/features/bookings/queries';
 import type { Schemas } from '@/services/api/types';
 import { formatTime, parseWallClock } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';

@@ -1,0 +1,43 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildCheckIn } from '@test/factories/check-ins';
+import { buildUser } from '@test/factories/users';
+import { createPage } from '@test/fakes/api';
+import { renderApp } from '@test/render-app';
+
+async function renderReview() {
+  const checkIn = buildCheckIn({
+    distanceM: 1400,
+    flag: 'far',
+    reviewStatus: 'pending',
+    reviewReasons: ['far', 'mocked'],
+  });
+  await renderApp({
+    url: '/staff/check-ins',
+    user: buildUser('staff'),
+    routes: {
+      'GET /checkins': ({ query }) =>
+        createPage(query.reviewStatus === checkIn.reviewStatus ? [{ ...checkIn }] : []),
+      'PATCH /checkins/check-in': ({ body }) => Object.assign(checkIn, body),
+    },
+  });
+}
+
+test('a check-in shows every reason for its review', async () => {
+  await renderReview();
+
+  expect(await screen.findByText('Far from the set')).toBeOnTheScreen();
+  expect(screen.getByText('Position set by another app')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Accept', 'Accepted'],
+  ['Dispute', 'Disputed'],
+])('%s moves the check-in to the %s list', async (action, listName) => {
+  await renderReview();
+
+  fireEvent.press(await screen.findByLabelText(`${action} Meher Sethi’s check-in`));
+  await screen.findByText('Nothing to review');
+  fireEvent.press(screen.getByRole('radio', { name: listName }));
+
+  expect(await screen.findByText('Meher Sethi')).toBeOnTheScreen();
+});
