@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing } from '@/constants/theme';
-import { formatDay, formatTime, isInOtherTimeZone, parseWallClock } from '@/utils/dates';
+import { formatTime, getToday, isInOtherTimeZone, parseWallClock } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import type { Audition } from './queries';
 
@@ -23,13 +23,14 @@ export function AuditionCard({
   children,
 }: AuditionCardProps): ReactNode {
   const date = parseWallClock(startsAt);
+  const isCurrentYear = date.isSame(parseWallClock(getToday()), 'year');
   const zoneSuffix = isInOtherTimeZone(startsAt) ? ` ${timeZoneAbbreviation}` : '';
   return (
     <Card onPress={onPress} style={[styles.card, isHighlighted && styles.highlighted]}>
-      <View aria-hidden style={styles.date}>
+      <View style={styles.date}>
         <Text variant="title">{date.format('D')}</Text>
-        <Text variant="overline" color="textMuted">
-          {date.format('MMM')}
+        <Text variant="overline" color="textMuted" align="center">
+          {date.format(isCurrentYear ? 'MMM' : 'MMM\nYYYY')}
         </Text>
       </View>
       <View style={styles.text}>
@@ -37,7 +38,7 @@ export function AuditionCard({
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {joinDetails(formatDay(startsAt), formatTime(startsAt) + zoneSuffix)}
+          {joinDetails(date.format('dddd'), formatTime(startsAt) + zoneSuffix)}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={1}>
           {place}

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import FileText from 'lucide-react-native/icons/file-text';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -9,7 +10,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { TitleBlock } from '@/components/ui/Header';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
-import { formatLongDay, parseWallClock } from '@/utils/dates';
+import { parseWallClock } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+import { useNow } from '@/utils/use-now';
 import type { Audition } from './queries';
 
 function Figure({ label, value, unit }: Record<'label' | 'value' | 'unit', string>): ReactNode {
@@ -31,11 +34,16 @@ function Figure({ label, value, unit }: Record<'label' | 'value' | 'unit', strin
 /** The title, date and time. */
 export function AuditionHeading({ audition }: { audition: Audition }): ReactNode {
   const startTime = parseWallClock(audition.startsAt);
+  const relativeTime = dayjs(audition.startsAt).from(useNow());
   return (
     <>
-      <TitleBlock overline={formatLongDay(audition.startsAt)} title={audition.title} />
+      <TitleBlock overline={joinDetails('Audition', relativeTime)} title={audition.title} />
       <Card style={styles.schedule}>
-        <Figure label="Date" value={startTime.format('D MMM')} unit={startTime.format('ddd')} />
+        <Figure
+          label={startTime.format('dddd')}
+          value={startTime.format('D MMM')}
+          unit={startTime.format('YYYY')}
+        />
         <View style={styles.rule} />
         <Figure
           label="Starts"

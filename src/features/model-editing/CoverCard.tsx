@@ -23,7 +23,7 @@ export function CoverCard({ model }: { model: Model }): ReactNode {
     <RemoteImage image={model.cover} {...useCoverSize()} radius={radii.card}>
       <LinearGradient
         colors={[colors.canvasClear, colors.canvasVeil, colors.surface]}
-        locations={[0, 0.5, 1]}
+        locations={[0, 0.42, 1]}
         style={styles.scrim}
       >
         <TitleBlock
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     padding: spacing.lg,
-    paddingTop: 56,
+    paddingTop: 64,
   },
   skeleton: { gap: spacing.lg },
 });

@@ -17,6 +17,7 @@ interface LengthFieldProps {
   /** A field that holds centimetres as text. */
   name: string;
   label: string;
+  hint?: string;
   isHeight?: boolean;
 }
 
@@ -28,7 +29,7 @@ export function UnitSuffix({ unit }: { unit: string }): ReactNode {
   );
 }
 
-function MetricField({ name, label, isHeight }: LengthFieldProps): ReactNode {
+function MetricField({ name, label, hint, isHeight }: LengthFieldProps): ReactNode {
   const lengthCm = parseDecimal(useWatch({ name }));
   const equivalent =
     lengthCm && (isHeight ? formatHeight(lengthCm, 'in') : `${toWholeInches(lengthCm)}″`);
@@ -36,13 +37,14 @@ function MetricField({ name, label, isHeight }: LengthFieldProps): ReactNode {
     <TextField
       name={name}
       label={label}
+      hint={hint}
       inputMode="numeric"
       trailing={<UnitSuffix unit={equivalent ? `cm · ${equivalent}` : 'cm'} />}
     />
   );
 }
 
-function ImperialField({ name, label, isHeight = false }: LengthFieldProps): ReactNode {
+function ImperialField({ name, label, hint, isHeight = false }: LengthFieldProps): ReactNode {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -59,7 +61,7 @@ function ImperialField({ name, label, isHeight = false }: LengthFieldProps): Rea
   }
 
   return (
-    <Field label={label} error={error && (isHeight ? HEIGHT_MESSAGE : INCH_MESSAGE)}>
+    <Field label={label} hint={hint} error={error && (isHeight ? HEIGHT_MESSAGE : INCH_MESSAGE)}>
       <EqualColumns>
         {isHeight && (
           <Input

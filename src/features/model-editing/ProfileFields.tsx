@@ -15,7 +15,12 @@ export function ProfileFields(): ReactNode {
   return (
     <>
       <Section title="Measurements" accessory={<UnitControl />}>
-        <LengthField name="heightCm" label="Height" isHeight />
+        <LengthField
+          name="heightCm"
+          label="Height"
+          hint="The other measurements are optional."
+          isHeight
+        />
         <EqualColumns>
           <LengthField name="bustCm" label={getBustLabel(division)} />
           <LengthField name="waistCm" label="Waist" />

@@ -2,16 +2,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { StackHeader, TitleBlock } from '@/components/ui/Header';
+import { StackHeader } from '@/components/ui/Header';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { getAvailableData, QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { spacing } from '@/constants/theme';
-import { DIVISION_LABELS } from '@/features/models/divisions';
-import { ModelThumbnail } from '@/features/models/ModelRow';
 import { useModel, type Model } from '@/features/models/queries';
 import { PendingMark } from '@/features/offline/PendingMark';
 import { useQueuedChanges } from '@/features/offline/use-queued-changes';
@@ -20,6 +16,7 @@ import { AboutSection } from '@/features/profile/AboutSection';
 import { StatsSection } from '@/features/profile/StatsSection';
 import { ModelAccountSection } from '@/features/team/ModelAccountSection';
 import { getErrorMessage } from '@/services/api/errors';
+import { CoverCard, CoverCardSkeleton } from './CoverCard';
 import { useUpdateModel } from './mutations';
 import { PortfolioRow, PublicProfileRow } from './ProfileRows';
 import { PublishedRow } from './PublishedRow';
@@ -36,16 +33,7 @@ function ModelOverview({ model }: { model: Model }): ReactNode {
 
   return (
     <>
-      <View style={styles.identity}>
-        <ModelThumbnail model={model} width={90} />
-        <View style={styles.name}>
-          <TitleBlock
-            overline={DIVISION_LABELS[model.division]}
-            title={model.displayName}
-            subtitle={model.city}
-          />
-        </View>
-      </View>
+      <CoverCard model={model} />
       {updateModel.error && <Notice tone="danger" message={getErrorMessage(updateModel.error)} />}
       {isPublished && !model.cover && (
         <Notice tone="accent" message="Visitors see no photo until you add and approve one." />
@@ -72,7 +60,7 @@ export function StaffModelScreen(): ReactNode {
   const query = useModel(id);
   return (
     <Screen
-      header={<StackHeader accessory={<PendingMark recordId={id} />} />}
+      header={<StackHeader title="Model" accessory={<PendingMark recordId={id} />} />}
       footer={
         getAvailableData(query) && (
           <Button
@@ -84,13 +72,10 @@ export function StaffModelScreen(): ReactNode {
       }
     >
       <ScrollContent query={query}>
-        <QueryView query={query}>{(model) => <ModelOverview model={model} />}</QueryView>
+        <QueryView query={query} skeleton={<CoverCardSkeleton />}>
+          {(model) => <ModelOverview model={model} />}
+        </QueryView>
       </ScrollContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  name: { flex: 1 },
-});

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,6 +14,7 @@ import { QueryList, usePagedItems } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { spacing } from '@/constants/theme';
 import { DIVISION_LABELS, DIVISION_OPTIONS, type Division } from '@/features/models/divisions';
 import { ModelRow } from '@/features/models/ModelRow';
 import { useModels, type ModelSummary } from '@/features/models/queries';
@@ -40,10 +42,12 @@ function RosterRow({ model }: { model: ModelSummary }): ReactNode {
     <ModelRow
       model={model}
       subtitle={joinDetails(DIVISION_LABELS[model.division], height, model.city)}
-      accessory={!model.published && <Badge label="Unpublished" />}
       onPress={() => router.push(`/staff/models/${model.id}`)}
     >
-      <PendingMark recordId={model.id} />
+      <View style={styles.badges}>
+        {!model.published && <Badge label="Unpublished" />}
+        <PendingMark recordId={model.id} />
+      </View>
     </ModelRow>
   );
 }
@@ -81,7 +85,7 @@ export function StaffRosterScreen(): ReactNode {
       <EmptyState
         icon={SearchX}
         title="No models match"
-        message="Try another name, or look across the whole roster."
+        message="Try another name, or clear the filters."
         action={{ label: 'Show everyone', onPress: clearFilters }}
       />
     );
@@ -138,3 +142,7 @@ export function StaffRosterScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});
