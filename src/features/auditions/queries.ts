@@ -10,6 +10,7 @@ import { useQueuedChanges } from '@/features/offline/use-queued-changes';
 import type { Page, Schemas } from '@/services/api/types';
 import { useApi } from '@/services/context';
 import { CURSOR_PAGING, PERSISTED_QUERY } from '@/services/query-client';
+import { useCurrentUser } from '@/stores/session';
 import { useNow } from '@/utils/use-now';
 import { hasStarted } from './responses';
 
@@ -29,9 +30,11 @@ export const auditionKeys = {
 export function useAuditions(period: AuditionPeriod): PagedQuery<Audition> {
   const api = useApi();
   const limit = period === 'upcoming' ? UPCOMING_PAGE_SIZE : undefined;
+  const isEssential = useCurrentUser()?.role === 'talent' && period === 'upcoming';
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     ...PERSISTED_QUERY,
+    meta: { ...PERSISTED_QUERY.meta, isEssential },
     queryKey: auditionKeys.list(period),
     queryFn: ({ pageParam, signal }) =>
       api.get('/auditions', { query: { period, limit, cursor: pageParam }, signal }),

@@ -1,10 +1,9 @@
 import { and, eq, ne, type SQL } from 'drizzle-orm';
-import { DateTime } from 'luxon';
 import type { Transaction } from '../../db/database.js';
 import { composeMail } from '../../mail/compose.js';
 import { enqueueMail } from '../../mail/jobs.js';
 import type { Mail } from '../../mail/mailer.js';
-import { getZoneAbbreviation } from '../../time/time-zones.js';
+import { formatDayAndTime } from '../../time/format.js';
 import { users } from '../users/table.js';
 import { assignments, type AuditionRow } from './table.js';
 
@@ -29,16 +28,11 @@ const MAIL_WORDING = {
 
 type AuditionEvent = keyof typeof MAIL_WORDING;
 
-function formatStartTime({ startsAt, timeZone }: AuditionRow): string {
-  const localTime = DateTime.fromJSDate(startsAt, { zone: timeZone }).setLocale('en-IN');
-  return `${localTime.toFormat('ccc d LLL yyyy, h:mm a')} ${getZoneAbbreviation(startsAt, timeZone)}`;
-}
-
 function composeAuditionMail(to: string, event: AuditionEvent, audition: AuditionRow): Mail {
   const { heading, paragraph } = MAIL_WORDING[event];
   const details = [
     { label: 'Audition', value: audition.title },
-    { label: 'When', value: formatStartTime(audition) },
+    { label: 'When', value: formatDayAndTime(audition.startsAt, audition.timeZone) },
     { label: 'Place', value: audition.place },
   ];
   if (event !== 'cancelled') {
