@@ -86,3 +86,25 @@ test('error recovery', async ({ page, phone, backend }) => {
   await expect(phone.getText('Something went wrong')).toBeVisible();
   await phone.captureScreen('diagnostics/recovery');
 });
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('filters and sharing', async ({ page, phone }) => {
+    await page.goto('/');
+    await phone.pressButton('Add Ira Menon to shortlist');
+    await phone.pressButton('Filters');
+    await dragThumbTo(page, 'Minimum height', '175 cm');
+    await phone.captureScreen('filters/sheet-small');
+
+    await phone.pressButton(/^Show \d+ model/);
+    await phone.captureScreen('filters/applied-small');
+
+    await phone.selectTab('Shortlist');
+    await phone.captureScreen('sharing/shortlist-small');
+
+    await page.getByRole('link', { name: /Ira Menon/ }).click();
+    await page.getByRole('button', { name: /comp card/ }).scrollIntoViewIfNeeded();
+    await phone.captureScreen('sharing/comp-card-small');
+  });
+});

@@ -12,6 +12,7 @@ import { ActionRow } from '@/components/ui/Row';
 import { Screen, useContentBottomPadding } from '@/components/ui/Screen';
 import { useQueryRefresh } from '@/components/ui/use-query-refresh';
 import { spacing } from '@/constants/theme';
+import { YourEnquiriesLink } from '@/features/enquiry/YourEnquiriesLink';
 import { ShareShortlistButton } from '@/features/sharing/ShareButtons';
 import {
   addToShortlist,
@@ -42,7 +43,12 @@ function Shortlist({ items, onRemove }: ShortlistProps): ReactNode {
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
-      ListHeaderComponent={<>{items.length > 0 && <StaleDataNotice query={query} />}</>}
+      ListHeaderComponent={
+        <>
+          {items.length > 0 && <StaleDataNotice query={query} />}
+          <YourEnquiriesLink />
+        </>
+      }
       ListEmptyComponent={
         <EmptyState
           icon={Heart}

@@ -10,13 +10,12 @@ const SECTIONS: PrivacyNotice['sections'] = [
     entries: [
       {
         label: 'What we collect',
-        text: 'Our server logs what was requested and when, including which profile was opened, but not who asked or what you searched for. To limit repeated enquiries, sign-ins and downloads, it keeps a hashed form of your IP address and, at sign-in, your email.',
+        text: 'Our server logs what was requested and when, including which profile was opened, but not who asked or what you searched for. To limit repeated requests, it keeps a hashed form of your IP address and, when you sign in or reset a password, your email. These hashes are deleted within two hours.',
       },
       {
         label: 'On your phone',
-        text: 'Your shortlist and copies of what you’ve viewed are saved on your phone. A link you share lists the models you chose, and anyone who has it can open it.',
+        text: 'Your shortlist, your enquiries, drafts and copies of what you’ve viewed are saved on your phone; uninstalling the app removes them. A link you share lists the models you chose, and anyone who has it can open it.',
       },
-      { label: 'How long', text: 'The hashes are deleted within two hours.' },
     ],
   },
   {
@@ -28,7 +27,7 @@ const SECTIONS: PrivacyNotice['sections'] = [
       },
       {
         label: 'Why',
-        text: 'To email you a reference, reply and arrange the booking. Agency staff see your enquiry. If you book, we keep your contact details and GST number as a client record, and the model sees your company and the shoot’s details.',
+        text: 'To email you a reference, reply and arrange the booking. Agency staff see your enquiry in the app and by email. If you book, we keep your contact details and GST number as a client record, and the model sees your company and the shoot’s details.',
       },
       {
         label: 'How long',
@@ -84,7 +83,7 @@ const SECTIONS: PrivacyNotice['sections'] = [
     entries: [
       {
         label: 'Our server',
-        text: 'Everything above is stored on the agency’s own server, and emails pass through our mail provider. Erased data can remain in a backup until that backup is replaced.',
+        text: 'What we collect is stored on the agency’s own server, and emails pass through our mail provider. Erased data can remain in a backup until that backup is replaced.',
       },
     ],
   },
