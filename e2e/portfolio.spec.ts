@@ -36,7 +36,7 @@ test('acceptance check 10: an uploaded photo is pending and hidden until staff a
   await expect(uploadedImages.first()).toBeAttached();
 });
 
-test('a photo is resized to 2048 px on the phone', async ({ page, phone, backend }) => {
+test('a camera-sized photo is stored at 2048 px', async ({ page, phone, backend }) => {
   await phone.openAs('talent', '/talent/portfolio');
 
   await addToPortfolio(phone, await createPhotoFile(page));
@@ -75,9 +75,9 @@ test('a failed upload survives a restart and is sent on reconnect', async ({ pag
 test('dragging a tile reorders the portfolio', async ({ page, phone, backend }) => {
   const { media } = await getPortfolio(backend);
   await phone.openAs('talent', '/talent/portfolio');
+  await getTile(page, 'Photo 2 of 10').hover();
   const target = await getTile(page, 'Photo 4 of 10').boundingBox();
 
-  await getTile(page, 'Photo 2 of 10').hover();
   await page.mouse.down();
   await page.waitForTimeout(1000);
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 20 });

@@ -33,9 +33,10 @@ export function TileButton({ label, onPress, onMove, children }: TileButtonProps
         accessibilityActions={[{ name: 'activate' }, ...(onMove ? MOVE_ACTIONS : [])]}
         onAccessibilityAction={({ nativeEvent }) => runAction(nativeEvent.actionName)}
         onTap={onPress}
-        onTouchesDown={() => setIsPressed(true)}
-        onTouchesUp={() => setIsPressed(false)}
-        style={isPressed && styles.pressed}
+        onTouchStart={() => setIsPressed(true)}
+        onTouchEnd={() => setIsPressed(false)}
+        onTouchCancel={() => setIsPressed(false)}
+        style={[styles.tile, isPressed && styles.pressed]}
       >
         {children}
       </Sortable.Touchable>
@@ -43,4 +44,7 @@ export function TileButton({ label, onPress, onMove, children }: TileButtonProps
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.8 } });
+const styles = StyleSheet.create({
+  tile: { pointerEvents: 'box-only' },
+  pressed: { opacity: 0.8 },
+});

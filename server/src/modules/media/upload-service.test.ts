@@ -192,6 +192,18 @@ describe('faults', () => {
     expect([await countRows(), listStoredMediaIds()]).toEqual([0, []]);
   });
 
+  test('a commit whose reply is lost keeps the files of its row', async () => {
+    const runTransaction = server.database.transaction.bind(server.database);
+    vi.spyOn(server.database, 'transaction').mockImplementationOnce(async (callback) => {
+      await runTransaction(callback);
+      throw new Error('Connection terminated unexpectedly');
+    });
+
+    await postMedia(talent, model.id, photo).expect(503);
+
+    expect([await countRows(), listStoredMediaIds().length]).toEqual([1, 1]);
+  });
+
   test('an account deleted during its upload gets a 401', async () => {
     vi.spyOn(server.mediaStorage, 'writeFile').mockImplementationOnce(async () => {
       await server.database.delete(users);

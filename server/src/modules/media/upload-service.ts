@@ -68,6 +68,15 @@ function insertMediaRow(
   });
 }
 
+/** A commit can succeed while its reply is lost, so the files stay unless the row is known to be absent. */
+async function deleteFilesWithoutRow(
+  { database, mediaStorage }: Dependencies,
+  mediaId: string,
+): Promise<void> {
+  const rowCount = await database.$count(media, eq(media.id, mediaId));
+  if (rowCount === 0) await mediaStorage.deleteDirectory(getMediaDirectory(mediaId));
+}
+
 /** Stores the files before the row, so that no row ever points at a missing file. */
 async function storeUpload(
   caller: Caller,
@@ -76,16 +85,13 @@ async function storeUpload(
 ): Promise<MediaRow> {
   const { mediaStorage, eventPublisher } = dependencies;
   const ingested = await ingestMedia(mediaStorage, toMediaSource(upload));
-  const deleteFiles = (): Promise<void> =>
-    mediaStorage.deleteDirectory(getMediaDirectory(ingested.id));
-
   const row = await insertMediaRow(caller, dependencies, upload, ingested).catch(async (error) => {
-    await deleteFiles();
+    await deleteFilesWithoutRow(dependencies, ingested.id);
     // The account was deleted while its upload was in progress.
     throw getViolatedConstraint(error) === UPLOADER_CONSTRAINT ? createUnauthorizedError() : error;
   });
   const isReplay = row.id !== ingested.id;
-  if (isReplay) await deleteFiles();
+  if (isReplay) await deleteFilesWithoutRow(dependencies, ingested.id);
   else eventPublisher.publish({ name: 'media:pending', mediaId: row.id, modelId: row.modelId });
   return row;
 }
