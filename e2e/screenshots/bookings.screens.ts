@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { chooseTime, fillBookingForm, findBooking, getAgencyDate } from '../support/booking-form';
+import {
+  chooseTime,
+  fillBookingForm,
+  findBooking,
+  getAgencyDate,
+  scrollToSection,
+} from '../support/booking-form';
 import { expect, test } from '../support/fixtures';
-
-function scrollToTop(locator) {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
 
 test('agenda', async ({ page, phone }) => {
   await phone.openAs('staff', '/staff/bookings');
@@ -60,7 +62,7 @@ test('booking', async ({ page, phone, backend }) => {
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
     await phone.captureScreen(`bookings/detail-${name}`);
   }
-  await scrollToTop(phone.getText('Agency only'));
+  await scrollToSection(phone, 'Agency only');
   await phone.captureScreen('bookings/detail-terms');
   await phone.pressButton('More actions');
   await phone.captureScreen('bookings/detail-actions');
@@ -95,11 +97,11 @@ test('booking form', async ({ phone }) => {
 
   await chooseTime(phone, 'Wrap time', '6:00 pm');
   await expect(phone.getText('You can still save.')).toBeVisible();
-  await scrollToTop(phone.getText('When', { exact: true }));
+  await scrollToSection(phone, 'When');
   await phone.captureScreen('bookings/form-overlap');
 
   await phone.getInput('Rate').fill('1,25,000');
-  await scrollToTop(phone.getText('Where', { exact: true }));
+  await scrollToSection(phone, 'Where');
   await phone.captureScreen('bookings/form-location');
   await phone.getInput('Coordinates or map link').fill('https://maps.app.goo.gl/x7Kq2');
   await phone.captureScreen('bookings/form-short-link');
@@ -107,7 +109,7 @@ test('booking form', async ({ phone }) => {
   await expect(phone.getText('Daylight loft')).toBeVisible();
   await phone.captureScreen('bookings/form-used-before');
   await phone.pressButton(/Haveli courtyard/);
-  await scrollToTop(phone.getText('Terms', { exact: true }));
+  await scrollToSection(phone, 'Terms');
   await phone.captureScreen('bookings/form-terms');
 });
 
@@ -128,7 +130,7 @@ test.describe('on a small phone', () => {
     await phone.pressButton(/Lalitha Raghunathan/);
     await phone.captureScreen('bookings/small-detail');
     await phone.pressButton('Edit booking');
-    await scrollToTop(phone.getText('When', { exact: true }));
+    await scrollToSection(phone, 'When');
     await phone.captureScreen('bookings/small-form');
   });
 });

@@ -1,4 +1,4 @@
-import { fillTimesAndLocation, findEnquiry } from '../support/booking-form';
+import { fillTimesAndLocation, findEnquiry, scrollToSection } from '../support/booking-form';
 import { expect, test } from '../support/fixtures';
 
 async function openConversion(phone, backend, search) {
@@ -7,7 +7,7 @@ async function openConversion(phone, backend, search) {
 }
 
 async function captureSection(phone, title, name) {
-  await phone.getText(title, { exact: true }).evaluate((element) => element.scrollIntoView());
+  await scrollToSection(phone, title);
   await phone.captureScreen(`conversion/${name}`);
 }
 

@@ -46,3 +46,7 @@ export async function fillBookingForm(phone, { modelName = 'Ira Menon', ...times
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Ambar Jewels' }).click();
   await fillTimesAndLocation(phone, times);
 }
+
+export function scrollToSection(phone, title) {
+  return phone.getText(title, { exact: true }).evaluate((element) => element.scrollIntoView());
+}

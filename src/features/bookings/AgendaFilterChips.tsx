@@ -1,8 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Chip, ChipWrap } from '@/components/ui/Chip';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
 import { OptionSheet } from '@/components/ui/OptionSheet';
+import { spacing } from '@/constants/theme';
 import { ClientPickerSheet } from '@/features/clients/ClientPickerSheet';
 import { ModelPickerSheet } from '@/features/models/ModelPickerSheet';
 import type { ModelSummary } from '@/features/models/queries';
@@ -59,7 +61,12 @@ export function AgendaFilterChips({ filters, onChange }: AgendaFilterChipsProps)
 
   return (
     <>
-      <ChipWrap>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.chips}
+      >
         {renderChip(
           'status',
           'Status',
@@ -67,7 +74,7 @@ export function AgendaFilterChips({ filters, onChange }: AgendaFilterChipsProps)
         )}
         {renderChip('model', 'Model', filters.model?.displayName)}
         {renderChip('client', 'Client', filters.client?.company)}
-      </ChipWrap>
+      </ScrollView>
       <OptionSheet
         title="Filter by status"
         isOpen={openPicker === 'status'}
@@ -92,3 +99,9 @@ export function AgendaFilterChips({ filters, onChange }: AgendaFilterChipsProps)
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The row scrolls to the screen's edges, past the gutters of the list that holds it.
+  row: { marginHorizontal: -spacing.gutter },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+});

@@ -1,9 +1,10 @@
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { TextField } from '@/components/forms/TextField';
 import { Section } from '@/components/ui/SectionLabel';
-import { Text } from '@/components/ui/Text';
+import { colors } from '@/constants/theme';
 
 const STATUS_OPTIONS = [
   { value: 'confirmed', label: 'Confirmed' },
@@ -20,7 +21,7 @@ function InitialStatusField(): ReactNode {
       hint={
         isConfirmed
           ? 'Talent get an email and a call-time reminder.'
-          : 'Holds the date on the model’s calendar until you confirm.'
+          : 'Holds the date until you confirm.'
       }
     />
   );
@@ -46,11 +47,7 @@ export function TermsSection({
         isOptional
         hint={rateHint}
         inputMode="decimal"
-        leading={
-          <Text variant="amount" color="textSecondary">
-            ₹
-          </Text>
-        }
+        leading={<IndianRupee size={18} color={colors.textSecondary} />}
       />
     </Section>
   );

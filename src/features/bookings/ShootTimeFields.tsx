@@ -15,6 +15,7 @@ export function ShootTimeFields(): ReactNode {
   const {
     field: { value: wrapsNextDay, onChange: setWrapsNextDay },
   } = useController({ control, name: 'wrapsNextDay' });
+  const isOverOneDay = wrapsNextDay && callTime !== '' && wrapTime > callTime;
 
   // The wrap's error depends on three fields, and the form revalidates only the one that changed.
   useEffect(() => {
@@ -30,8 +31,10 @@ export function ShootTimeFields(): ReactNode {
       <View style={styles.toggleRow}>
         <View style={styles.toggleText}>
           <Text variant="label">Wraps the next day</Text>
-          <Text variant="caption" color="textMuted">
-            For a shoot that runs past midnight
+          <Text variant="caption" color={isOverOneDay ? 'accent' : 'textMuted'}>
+            {isOverOneDay
+              ? 'That is more than 24 hours on set'
+              : 'For a shoot that runs past midnight'}
           </Text>
         </View>
         <Toggle label="Wraps the next day" value={wrapsNextDay} onChange={setWrapsNextDay} />

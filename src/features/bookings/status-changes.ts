@@ -1,11 +1,11 @@
-import type { useConfirmation } from '@/components/ui/ConfirmDialog';
+import type { Question } from '@/components/ui/ConfirmDialog';
 import { formatDay } from '@/utils/dates';
 import type { Booking, BookingStatus } from './queries';
 
 export type TargetStatus = Exclude<BookingStatus, 'option'>;
 
 interface StatusChangeWording {
-  question: Parameters<ReturnType<typeof useConfirmation>>[0];
+  question: Question;
   verb: string;
   sentMessage: string;
 }

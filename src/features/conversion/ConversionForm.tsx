@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useWatch, type Path } from 'react-hook-form';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
-import { navigateBack, TitleBlock } from '@/components/ui/Header';
+import { TitleBlock } from '@/components/ui/Header';
 import { Section } from '@/components/ui/SectionLabel';
 import { OverlapWarning } from '@/features/bookings/OverlapWarning';
 import type { ClientChoice } from '@/features/bookings/shoot-form-schema';
@@ -63,7 +64,7 @@ export function ConversionForm({
     const { items } = await convertEnquiry(toConversion(output));
     playHaptic('success');
     toast.show(`${formatCount(items.length, recordName)} created`);
-    navigateBack();
+    router.dismissTo(`/staff/enquiries/${enquiry.id}`);
   }
 
   return (

@@ -37,11 +37,7 @@ export function DaysField({ requestedDates }: { requestedDates: string[] }): Rea
   return (
     <Field
       label="Days"
-      hint={
-        selectedDates.length > 1
-          ? 'Every day gets these times. You can edit a day afterwards.'
-          : undefined
-      }
+      hint={selectedDates.length > 1 ? 'Same times each day. Edit any day later.' : undefined}
       error={error?.message}
       focusRef={ref}
     >

@@ -6,6 +6,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/forms/Field';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
 import { BOOKING_STATUS_BADGES } from '@/features/bookings/BookingStatusBadge';
@@ -27,6 +28,9 @@ export function ModelsField({ enquiry }: { enquiry: EnquiryDetail }): ReactNode 
   const dates = useWatch<ConversionFormValues, 'dates'>({ name: 'dates' });
   const [models, setModels] = useState(enquiry.models);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const bookingsOnChosenDays = enquiry.otherBookings.filter(({ callDate }) =>
+    dates.includes(callDate),
+  );
 
   function toggleModel({ id }: ModelSummary): void {
     onChange(
@@ -38,16 +42,6 @@ export function ModelsField({ enquiry }: { enquiry: EnquiryDetail }): ReactNode 
     if (!models.some(({ id }) => id === model.id)) setModels([...models, model]);
     if (!selectedIds.includes(model.id)) toggleModel(model);
     setIsPickerOpen(false);
-  }
-
-  function describeModel(model: ModelSummary): string {
-    const commitments = enquiry.otherBookings
-      .filter(({ modelId, callDate }) => modelId === model.id && dates.includes(callDate))
-      .map(
-        ({ status, callDate }) =>
-          `${BOOKING_STATUS_BADGES[status].label} on ${formatDay(callDate)}`,
-      );
-    return joinDetails(...commitments) || joinDetails(DIVISION_LABELS[model.division], model.city);
   }
 
   return (
@@ -65,9 +59,17 @@ export function ModelsField({ enquiry }: { enquiry: EnquiryDetail }): ReactNode 
             >
               <ModelRow
                 model={model}
-                subtitle={describeModel(model)}
+                subtitle={joinDetails(DIVISION_LABELS[model.division], model.city)}
                 accessory={<Icon size={24} color={isSelected ? colors.accent : colors.textMuted} />}
-              />
+              >
+                {bookingsOnChosenDays
+                  .filter(({ modelId }) => modelId === model.id)
+                  .map(({ id, status, callDate }) => (
+                    <Text key={id} variant="label" color={status === 'option' ? 'info' : 'accent'}>
+                      {BOOKING_STATUS_BADGES[status].label} on {formatDay(callDate)}
+                    </Text>
+                  ))}
+              </ModelRow>
             </Touchable>
           );
         })}
