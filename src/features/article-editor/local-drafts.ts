@@ -48,6 +48,13 @@ export function deleteLocalDraft(key: DraftKey): void {
   useLocalDraftStore.setState({ drafts: listOtherDrafts(key) });
 }
 
+export async function deleteAccountLocalDrafts(userId: string): Promise<void> {
+  await useLocalDraftStore.persist.rehydrate();
+  useLocalDraftStore.setState(({ drafts }) => ({
+    drafts: drafts.filter((draft) => draft.ownerId !== userId),
+  }));
+}
+
 /** Applies `select` to the signed-in user's drafts that have not lapsed, re-rendering only when its result changes. */
 export function useLocalDrafts<Result>(select: (drafts: LocalDraft[]) => Result): Result {
   const userId = useCurrentUser()?.id;

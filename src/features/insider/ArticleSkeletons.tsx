@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/constants/theme';
-import { THUMBNAIL_SIZE } from './ArticleRow';
+import { useThumbnailSize } from './ArticleRow';
 import { useCoverSize } from './ArticleView';
 import { useLeadStorySize } from './LeadStory';
 
 export function ArticleListSkeleton({ hasLeadStory }: { hasLeadStory?: boolean }): ReactNode {
   const leadStorySize = useLeadStorySize();
+  const thumbnailSize = useThumbnailSize();
   return (
     <Skeleton style={styles.list}>
       {hasLeadStory && <SkeletonBlock {...leadStorySize} radius={radii.card} />}
@@ -18,7 +19,7 @@ export function ArticleListSkeleton({ hasLeadStory }: { hasLeadStory?: boolean }
             <SkeletonBlock height={20} />
             <SkeletonBlock width="45%" height={20} />
           </View>
-          <SkeletonBlock {...THUMBNAIL_SIZE} radius={radii.control} />
+          <SkeletonBlock {...thumbnailSize} radius={radii.control} />
         </View>
       ))}
     </Skeleton>

@@ -6,14 +6,14 @@ import { useContentBottomPadding } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useQueryRefresh, type RefreshableQuery } from '@/components/ui/use-query-refresh';
 import { spacing } from '@/constants/theme';
-import { joinDetails } from '@/utils/text';
 import { ArticleBody } from './ArticleBody';
 import { TitledCover } from './ArticleCover';
 import { ArticleTopBar } from './ArticleTopBar';
 import { formatDateline, formatHeadline, formatReadingTime } from './labels';
 import type { Article } from './types';
 
-const MAX_DISPLAY_HEADLINE_LENGTH = 48;
+// The display size suits a headline of at most one character for each 8 points of screen width.
+const DISPLAY_WIDTH_PER_CHARACTER = 8;
 
 export function useCoverSize(): Size {
   const { width, height } = useWindowDimensions();
@@ -37,6 +37,7 @@ export function ArticleView({ article, query, accessory, children }: ArticleView
   const paddingBottom = useContentBottomPadding();
   const [isCoverVisible, setIsCoverVisible] = useState(true);
   const headline = formatHeadline(article.title);
+  const isHeadlineLong = headline.length * DISPLAY_WIDTH_PER_CHARACTER > coverSize.width;
 
   return (
     <>
@@ -51,13 +52,13 @@ export function ArticleView({ article, query, accessory, children }: ArticleView
         <TitledCover cover={article.cover} radius={0} {...coverSize}>
           <View style={styles.titleBlock}>
             <Text variant="overline" color="accent">
-              {joinDetails(formatDateline(article), formatReadingTime(article.body))}
+              {formatDateline(article)}
             </Text>
-            <Text
-              role="heading"
-              variant={headline.length > MAX_DISPLAY_HEADLINE_LENGTH ? 'title' : 'display'}
-            >
+            <Text role="heading" variant={isHeadlineLong ? 'title' : 'display'}>
               {headline}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {formatReadingTime(article.body)}
             </Text>
           </View>
         </TitledCover>

@@ -1,15 +1,9 @@
 import type { ReactNode } from 'react';
-import {
-  Linking,
-  StyleSheet,
-  Text as NativeText,
-  type TextProps,
-  type TextStyle,
-} from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import HTMLView from 'react-native-htmlview';
 import { Text } from '@/components/ui/Text';
+import { useOpenLink } from '@/components/ui/use-open-link';
 import { colors, fonts, typography } from '@/constants/theme';
-import { useDevice } from '@/services/context';
 import { convertSpansToHtml } from './span-html';
 import type { ArticleSpan } from './types';
 
@@ -33,12 +27,7 @@ interface RichTextProps {
 
 /** One passage with its bold, italic and links. */
 export function RichText({ spans, variant = 'body' }: RichTextProps): ReactNode {
-  const { toast } = useDevice();
-
-  function openLink(link: string): void {
-    Linking.openURL(link).catch(() => toast.show('No app on this phone can open that link.'));
-  }
-
+  const openLink = useOpenLink();
   return (
     <Text
       role={variant === 'heading' ? 'heading' : undefined}
