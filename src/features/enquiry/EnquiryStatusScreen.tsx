@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
@@ -21,6 +21,9 @@ import { useEnquiryActions } from './use-enquiry-actions';
 import { useVisitorEnquiries, type VisitorEnquiry } from './visitor-enquiries';
 import { formatShoot } from './wording';
 
+/** Below this, large pictures would push the reference out of view. */
+const MIN_TALL_SCREEN_HEIGHT = 640;
+
 interface EnquiryStatusProps {
   enquiry: VisitorEnquiry;
   /** Follows the form directly, so it leads on to the roster and does not repeat the input. */
@@ -31,25 +34,35 @@ function EnquiryStatus({ enquiry, isConfirmation }: EnquiryStatusProps): ReactNo
   const { status, values, refCode, isSending } = enquiry;
   const { retryEnquiry, editEnquiry, removeEnquiry } = useEnquiryActions(enquiry);
   const homePath = getHomePath(useCurrentUser());
+  const hasLargePictures = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT && isConfirmation;
 
   function renderMainAction(): ReactNode {
     if (status === 'refused') return <Button label="Edit and send again" onPress={editEnquiry} />;
-    if (isConfirmation) return <Button label="Back to the roster" onPress={() => router.dismissTo(homePath)} />;
-    return status === 'waiting' && <Button label="Try now" isLoading={isSending} onPress={retryEnquiry} />;
+    if (isConfirmation)
+      return <Button label="Back to the roster" onPress={() => router.dismissTo(homePath)} />;
+    return (
+      status === 'waiting' && (
+        <Button label="Try now" isLoading={isSending} onPress={retryEnquiry} />
+      )
+    );
   }
 
   return (
     <Screen
       header={
         !isConfirmation && (
-          <StackHeader accessory={<IconButton icon={Trash2} label="Remove from this phone" onPress={removeEnquiry} />} />
+          <StackHeader
+            accessory={
+              <IconButton icon={Trash2} label="Remove from this phone" onPress={removeEnquiry} />
+            }
+          />
         )
       }
       footer={renderMainAction()}
     >
       <ScrollContent>
         <View style={[styles.hero, isConfirmation && styles.confirmationHero]}>
-          <ModelFan models={values.models} pictureWidth={isConfirmation ? 144 : 104} />
+          <ModelFan models={values.models} pictureWidth={hasLargePictures ? 144 : 104} />
           <View aria-live="polite" style={styles.heading}>
             <Text role="heading" variant="display" align="center">
               {DELIVERY_TITLES[status]}
@@ -59,10 +72,15 @@ function EnquiryStatus({ enquiry, isConfirmation }: EnquiryStatusProps): ReactNo
             </Text>
           </View>
         </View>
-        {refCode && <ReferenceCard refCode={refCode} caption={formatShoot(toEnquiryInput(values))} />}
+        {refCode && (
+          <ReferenceCard refCode={refCode} caption={formatShoot(toEnquiryInput(values))} />
+        )}
         {status === 'refused' && <Notice tone="danger" message={describeRefusal(enquiry)} />}
         {status === 'waiting' && isConfirmation && (
-          <Notice icon={Heart} message="Your reference will appear here, and under Your enquiries on the Shortlist tab." />
+          <Notice
+            icon={Heart}
+            message="Your reference will appear here, and under Your enquiries on the Shortlist tab."
+          />
         )}
         {!isConfirmation && <EnquirySummary values={values} />}
       </ScrollContent>
@@ -74,12 +92,20 @@ export function EnquiryStatusScreen(): ReactNode {
   const { id, isConfirmation } = useLocalSearchParams<{ id: string; isConfirmation?: string }>();
   const enquiry = useVisitorEnquiries().find(({ entryId }) => entryId === id);
   if (enquiry) {
-    return <EnquiryStatus enquiry={enquiry} isConfirmation={Boolean(isConfirmation) && enquiry.status !== 'refused'} />;
+    return (
+      <EnquiryStatus
+        enquiry={enquiry}
+        isConfirmation={Boolean(isConfirmation) && enquiry.status !== 'refused'}
+      />
+    );
   }
   return (
     <Screen header={<StackHeader />}>
       <ScrollContent>
-        <EmptyState title="This enquiry isn’t on this phone" message="If it was sent, its reference is in your email." />
+        <EmptyState
+          title="This enquiry isn’t on this phone"
+          message="If it was sent, its reference is in your email."
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
@@ -18,7 +17,11 @@ export function YourEnquiriesLink(): ReactNode {
   const { label, tone } = DELIVERY_BADGES[urgentStatus];
   return (
     <MenuGroup>
-      <MenuRow icon={Send} title="Your enquiries" accessory={<Badge label={`${count} ${label.toLowerCase()}`} tone={tone} />} onPress={() => router.push('/enquiries')} />
+      <MenuRow
+        title="Your enquiries"
+        accessory={<Badge label={`${count} ${label.toLowerCase()}`} tone={tone} />}
+        onPress={() => router.push('/enquiries')}
+      />
     </MenuGroup>
   );
 }

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -31,10 +30,18 @@ export function EnquiryActions({ enquiry }: { enquiry: InboxEnquiry }): ReactNod
       {statusChange.error && <Notice tone="danger" message={getErrorMessage(statusChange.error)} />}
       <ActionRow
         leading={
-          <Button label="Status" variant="secondary" icon={ChevronsUpDown} isLoading={statusChange.isPending} onPress={() => setIsSheetOpen(true)} />
+          <Button
+            label="Status"
+            variant="secondary"
+            isLoading={statusChange.isPending}
+            onPress={() => setIsSheetOpen(true)}
+          />
         }
       >
-        <Button label="Convert to booking" onPress={() => router.push(`/staff/enquiries/${enquiry.id}/convert`)} />
+        <Button
+          label="Convert to booking"
+          onPress={() => router.push(`/staff/enquiries/${enquiry.id}/convert`)}
+        />
       </ActionRow>
       <OptionSheet
         title="Status"

@@ -10,7 +10,7 @@ import { BOOKING_STATUS_BADGES } from '@/features/bookings/BookingStatusBadge';
 import type { Booking } from '@/features/bookings/queries';
 import { ModelRow } from '@/features/models/ModelRow';
 import type { ModelSummary } from '@/features/models/queries';
-import { formatDay } from '@/utils/dates';
+import { formatDateRange } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { getAvailabilityBadge } from './availability';
 
@@ -18,7 +18,7 @@ function BookingLink({ booking }: { booking: Booking }): ReactNode {
   return (
     <Touchable onPress={() => router.push(`/staff/bookings/${booking.id}`)} style={styles.link}>
       <Text variant="caption" color="textSecondary">
-        {`${BOOKING_STATUS_BADGES[booking.status].label} on ${formatDay(booking.callDate)}`}
+        {`${BOOKING_STATUS_BADGES[booking.status].label} on ${formatDateRange(booking.callDate, booking.callDate)}`}
       </Text>
       <Text variant="caption" color="textMuted" numberOfLines={1}>
         {joinDetails(formatTimeSpan(booking), booking.client.company)}
