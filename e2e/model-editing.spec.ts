@@ -84,3 +84,22 @@ test('a profile edit made offline is sent on reconnecting', async ({ backend, ph
 
   await expect.poll(() => getProfile(backend)).toMatchObject({ shoeEu: 38.5 });
 });
+
+test('New booking opens the form with the model chosen', async ({ backend, page, phone }) => {
+  await phone.openAs('staff', `/staff/models/${(await getProfile(backend)).id}`);
+
+  await phone.pressButton('New booking');
+
+  await expect(page.getByRole('button', { name: 'Model: Meher Sethi' })).toBeVisible();
+});
+
+test('talent preview their unpublished profile', async ({ backend, page, phone }) => {
+  const { id } = await getProfile(backend);
+  await backend.callApi('staff', 'PATCH', `/models/${id}`, { data: { published: false } });
+  await phone.openAs('talent', '/talent/profile');
+
+  await phone.pressButton('Preview public profile');
+
+  await expect(page).toHaveURL(`/models/${id}`);
+  await expect(page.getByLabel('Height: 177 cm').filter({ visible: true })).toBeVisible();
+});

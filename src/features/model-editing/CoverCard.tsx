@@ -9,7 +9,7 @@ import { DIVISION_LABELS } from '@/features/models/divisions';
 import type { Model } from '@/features/models/queries';
 import { joinDetails } from '@/utils/text';
 
-const MAX_SCREEN_HEIGHT_RATIO = 0.42;
+const MAX_SCREEN_HEIGHT_RATIO = 0.37;
 
 function useCoverSize(): { width: number; height: number } {
   const window = useWindowDimensions();
@@ -17,19 +17,24 @@ function useCoverSize(): { width: number; height: number } {
   return { width, height: Math.min(width, window.height * MAX_SCREEN_HEIGHT_RATIO) };
 }
 
-/** The model's cover with their name over it. */
+/** The model's cover with their name over it, or the name alone without a cover. */
 export function CoverCard({ model }: { model: Model }): ReactNode {
+  const size = useCoverSize();
+  const title = (
+    <TitleBlock
+      overline={joinDetails(DIVISION_LABELS[model.division], model.city)}
+      title={model.displayName}
+    />
+  );
+  if (!model.cover) return title;
   return (
-    <RemoteImage image={model.cover} {...useCoverSize()} radius={radii.card}>
+    <RemoteImage image={model.cover} {...size} radius={radii.card}>
       <LinearGradient
         colors={[colors.canvasClear, colors.canvasVeil, colors.surface]}
         locations={[0, 0.42, 1]}
         style={styles.scrim}
       >
-        <TitleBlock
-          overline={joinDetails(DIVISION_LABELS[model.division], model.city)}
-          title={model.displayName}
-        />
+        {title}
       </LinearGradient>
     </RemoteImage>
   );
