@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Field } from '@/components/forms/Field';
@@ -57,7 +58,7 @@ function PasswordForm({
         <Notice tone="info" message={`Continuing signs ${currentUser.email} out on this phone.`} />
       )}
       <Field label="Email">
-        <Input aria-label="Email" value={email} autoComplete="username" readOnly style={{ color: colors.textMuted }} />
+        <Input aria-label="Email" value={email} autoComplete="username" readOnly trailing={<Lock size={16} color={colors.textMuted} />} />
       </Field>
       <PasswordField
         label="New password"
