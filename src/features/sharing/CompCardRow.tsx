@@ -16,7 +16,7 @@ export function CompCardRow({ model }: { model: ModelSummary }): ReactNode {
       <MenuRow
         icon={FileDown}
         title="Download comp card"
-        subtitle="Two-sided PDF, ready to print"
+        subtitle="A two-sided PDF"
         onPress={() => openLink(createCompCardLink(apiUrl, model.id))}
       />
     </MenuGroup>
