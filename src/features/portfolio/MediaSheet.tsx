@@ -5,13 +5,14 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
 import { Notice } from '@/components/ui/Notice';
 import { OptionRow, type SheetOption } from '@/components/ui/OptionSheet';
 import { EqualColumns } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { spacing } from '@/constants/theme';
 import { describeItem } from '@/features/media-viewer/media-labels';
 import { MediaPreview } from './MediaPreview';
 import type { Media } from './queries';
@@ -89,6 +90,7 @@ export function MediaSheet({
           icon={ArrowLeft}
           variant="secondary"
           isCompact
+          style={styles.moveButton}
           isDisabled={index === 0}
           onPress={() => onMove(index, index - 1)}
         />
@@ -97,6 +99,7 @@ export function MediaSheet({
           icon={ArrowRight}
           variant="secondary"
           isCompact
+          style={styles.moveButton}
           isDisabled={index === itemCount - 1}
           onPress={() => onMove(index, index + 1)}
         />
@@ -118,3 +121,5 @@ export function MediaSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ moveButton: { paddingHorizontal: spacing.sm } });

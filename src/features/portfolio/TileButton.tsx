@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 const MOVE_ACTIONS = [
@@ -24,6 +24,12 @@ export function TileButton({ label, onPress, onMove, children }: TileButtonProps
     else onMove?.(actionName === 'moveEarlier' ? -1 : 1);
   }
 
+  function handleTouchEnd(event: GestureResponderEvent): void {
+    // The tap is already handled, so it must not also click whatever it has just opened.
+    event.preventDefault();
+    setIsPressed(false);
+  }
+
   return (
     <Sortable.Handle mode={onMove ? 'draggable' : 'fixed-order'}>
       <Sortable.Touchable
@@ -34,7 +40,7 @@ export function TileButton({ label, onPress, onMove, children }: TileButtonProps
         onAccessibilityAction={({ nativeEvent }) => runAction(nativeEvent.actionName)}
         onTap={onPress}
         onTouchStart={() => setIsPressed(true)}
-        onTouchEnd={() => setIsPressed(false)}
+        onTouchEnd={handleTouchEnd}
         onTouchCancel={() => setIsPressed(false)}
         style={[styles.tile, isPressed && styles.pressed]}
       >
