@@ -51,9 +51,7 @@ export function MarkupInput({ name, onActivate, ...inputProps }: MarkupInputProp
           onChange(text);
         }}
         onSelectionChange={({ nativeEvent: { selection } }) => {
-          // Android reports a selection that was dragged backwards with `start` after `end`.
-          const { start, end } = selection;
-          currentSelection.current = { start: Math.min(start, end), end: Math.max(start, end) };
+          currentSelection.current = selection;
           setRequestedSelection(undefined);
         }}
         {...inputProps}

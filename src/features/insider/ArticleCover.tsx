@@ -8,6 +8,8 @@ import { getCropLeftPercent } from './crop';
 import type { ArticleImage } from './types';
 
 const FADE_HEIGHT = 110;
+// A long headline extends below the cover instead of dimming this top part, where faces usually are.
+const CLEAR_FRACTION = 0.42;
 
 interface ArticleCoverProps extends Size {
   cover: ArticleImage | null;
@@ -31,12 +33,19 @@ export function TitledCover({
   ...coverProps
 }: ArticleCoverProps & { children: ReactNode }): ReactNode {
   return (
-    <View style={[styles.frame, { minHeight: coverProps.height }]}>
+    <View
+      style={[
+        styles.frame,
+        { minHeight: coverProps.height, paddingTop: coverProps.height * CLEAR_FRACTION },
+      ]}
+    >
       <View style={StyleSheet.absoluteFill}>
         <ArticleCover {...coverProps} />
       </View>
       <LinearGradient colors={[colors.canvasClear, colors.canvasVeil]} style={styles.fade} />
-      <LinearGradient colors={[colors.canvasVeil, colors.canvas]}>{children}</LinearGradient>
+      <LinearGradient colors={[colors.canvasVeil, colors.canvas]} locations={[0, 0.55]}>
+        {children}
+      </LinearGradient>
     </View>
   );
 }
