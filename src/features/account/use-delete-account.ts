@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { deleteAccountLocalDrafts } from '@/features/article-editor/local-drafts';
 import { useUploadQueue } from '@/features/uploads/UploadQueueProvider';
 import { useServices } from '@/services/context';
 
@@ -12,6 +13,7 @@ export function useDeleteAccount(): (userId: string, password: string) => Promis
     await Promise.allSettled([
       offlineQueue.discardAccountEntries(userId),
       uploadQueue.discardAccountDrafts(userId),
+      deleteAccountLocalDrafts(userId),
       Image.clearDiskCache(),
       Image.clearMemoryCache(),
     ]);

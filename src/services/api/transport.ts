@@ -21,7 +21,7 @@ export function readResponse(status: number, body: unknown): unknown {
   throw isProblem(body) ? new ApiError(body) : new NetworkError();
 }
 
-function buildUrl({ path, params }: ApiRequest): string {
+export function buildUrl({ path, params }: Pick<ApiRequest, 'path' | 'params'>): string {
   const values = params as Record<string, string>;
   return path.replace(/\{(\w+)\}/g, (_placeholder, name: string) =>
     encodeURIComponent(String(values[name])),
