@@ -1,3 +1,4 @@
+import accounts from '../dev/accounts.json';
 import { expect, test } from './support/fixtures';
 import { findTalentBooking, getReminderTime } from './support/shoots';
 
@@ -50,6 +51,18 @@ test('a booking that staff cancel loses its reminder', async ({ page, phone, bac
   await backend.callApi('staff', 'PATCH', `/bookings/${booking.id}`, {
     data: { status: 'cancelled' },
   });
+
+  await expect.poll(() => getReminderTime(page, booking)).toBeUndefined();
+});
+
+test('deleting the account cancels its reminders', async ({ page, phone, backend }) => {
+  const booking = await findTalentBooking(backend, UPCOMING_TITLE);
+  await phone.openAs('talent', '/account/delete');
+  await expectLeadTime(page, booking, 120);
+
+  await phone.getInput('Password').fill(accounts.talent.password);
+  await phone.pressButton('Delete my account');
+  await phone.pressButton('Delete for good');
 
   await expect.poll(() => getReminderTime(page, booking)).toBeUndefined();
 });

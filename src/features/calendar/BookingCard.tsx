@@ -33,26 +33,28 @@ export function BookingCard({ booking, showsDate }: BookingCardProps): ReactNode
           {isInOtherTimeZone(booking.callTime) && ` ${booking.timeZoneAbbreviation}`}
         </Text>
       </View>
-      <View style={styles.details}>
-        {showsDate && (
-          <Text variant="overline" color="textMuted">
-            {formatDay(booking.callDate)}
+      <View style={styles.body}>
+        <View style={styles.details}>
+          {showsDate && (
+            <Text variant="overline" color="textMuted">
+              {formatDay(booking.callDate)}
+            </Text>
+          )}
+          <Text variant="bodyStrong" color={color} numberOfLines={2}>
+            {booking.client.company}
           </Text>
-        )}
-        <Text variant="bodyStrong" color={color} numberOfLines={2}>
-          {booking.client.company}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {booking.locationName}
-        </Text>
-        {isCheckInOpen && (
-          <Text variant="label" color="accent">
-            Check-in is open
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {booking.locationName}
           </Text>
-        )}
-        <PendingMark recordId={booking.id} />
+          {isCheckInOpen && (
+            <Text variant="label" color="accent">
+              Check-in is open
+            </Text>
+          )}
+          <PendingMark recordId={booking.id} />
+        </View>
+        <BookingStatusBadge status={booking.status} />
       </View>
-      <BookingStatusBadge status={booking.status} />
     </Card>
   );
 }
@@ -66,6 +68,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   time: { minWidth: 56 },
-  details: { flex: 1, gap: 2 },
+  // On a narrow screen the badge wraps under the details.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  details: { flexGrow: 1, flexBasis: 116, gap: 2 },
   cancelled: { textDecorationLine: 'line-through' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +14,9 @@ import {
   toDeviceTime,
 } from '@/utils/dates';
 
+// Narrower than this, only some times would fit beside their zone, so none is placed there.
+const MIN_INLINE_ZONE_WIDTH = 375;
+
 interface TimeColumnProps {
   label: string;
   zonedTime: string;
@@ -22,6 +25,7 @@ interface TimeColumnProps {
 
 function TimeColumn({ label, zonedTime, zoneAbbreviation }: TimeColumnProps): ReactNode {
   const time = parseWallClock(zonedTime);
+  const isZoneInline = useWindowDimensions().width >= MIN_INLINE_ZONE_WIDTH;
   return (
     <View
       accessible
@@ -31,7 +35,7 @@ function TimeColumn({ label, zonedTime, zoneAbbreviation }: TimeColumnProps): Re
       <Text variant="overline" color="textMuted">
         {label}
       </Text>
-      <View style={styles.time}>
+      <View style={isZoneInline && styles.inline}>
         <Text variant="title">{time.format('h:mm')}</Text>
         <Text variant="caption" color="textSecondary">
           {time.format('a')} {zoneAbbreviation}
@@ -78,5 +82,5 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.lg },
   column: { flex: 1 },
   rule: { width: 1, backgroundColor: colors.border },
-  time: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 });

@@ -2,10 +2,10 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/SectionLabel';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { spacing } from '@/constants/theme';
@@ -31,7 +31,7 @@ export function ReminderSettingsSection(): ReactNode {
           <MenuRow
             icon={Bell}
             title="Call-time reminders"
-            subtitle="For confirmed bookings, even with no signal"
+            subtitle="For confirmed bookings"
             accessory={
               <Toggle
                 label="Call-time reminders"
@@ -45,11 +45,16 @@ export function ReminderSettingsSection(): ReactNode {
               <Text variant="label" color="textSecondary">
                 How long before call
               </Text>
-              <SegmentedControl
-                options={LEAD_TIME_OPTIONS}
-                value={LEAD_TIME_OPTIONS.find(({ value }) => value === reminderLeadMin)?.value}
-                onChange={(leadTime) => update.mutate({ reminderLeadMin: leadTime })}
-              />
+              <ChipWrap>
+                {LEAD_TIME_OPTIONS.map(({ value, label }) => (
+                  <Chip
+                    key={value}
+                    label={label}
+                    isSelected={value === reminderLeadMin}
+                    onPress={() => update.mutate({ reminderLeadMin: value })}
+                  />
+                ))}
+              </ChipWrap>
             </View>
           )}
           {remindersOn && openExactAlarmSettings && (
