@@ -49,8 +49,8 @@ export function usePhotoUpload(
       setProgress(0);
       const uri = await preparePhoto(services.device, sourceUri);
       const article = await createArticle();
-      const path = `/articles/${articleId}/images` as '/articles/{id}/images';
-      const image = await sendUpload(services, path, {
+      const image = await sendUpload(services, '/articles/{id}/images', {
+        params: { id: articleId },
         userId,
         files: [{ field: 'file', uri, mimeType: 'image/jpeg' }],
         onProgress: setProgress,

@@ -1,7 +1,7 @@
 import type { FilePart, Uploader, UploadRequest } from '@/device/uploader';
 import { NetworkError } from '@/services/api/errors';
-import { readResponse, REQUEST_TIMEOUT_MS } from '@/services/api/transport';
-import type { PathWith, Result } from '@/services/api/types';
+import { buildUrl, readResponse, REQUEST_TIMEOUT_MS } from '@/services/api/transport';
+import type { PathWith, RequestOptions, Result } from '@/services/api/types';
 import type { AppServices } from '@/services/app-services';
 
 // Progress counts bytes handed to the socket, and the server then processes the file.
@@ -51,15 +51,15 @@ async function uploadUntilStalled(
 export function sendUpload<Path extends PathWith<'post'>>(
   { apiUrl, session, device }: AppServices,
   path: Path,
-  options: UploadOptions,
+  options: UploadOptions & Pick<RequestOptions<'post', Path>, 'params'>,
 ): Promise<Result<'post', Path>> {
-  const { userId, files, fields = {}, idempotencyKey } = options;
+  const { userId, params, files, fields = {}, idempotencyKey } = options;
   return session.runAs(userId, (accessToken) => {
     const headers = {
       Authorization: `Bearer ${accessToken}`,
       ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
     };
-    const request = { url: apiUrl + path, headers, fields, files };
+    const request = { url: apiUrl + buildUrl({ path, params }), headers, fields, files };
     return uploadUntilStalled(device.uploader, request, options) as Promise<Result<'post', Path>>;
   });
 }
