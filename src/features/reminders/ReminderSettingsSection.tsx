@@ -46,10 +46,11 @@ export function ReminderSettingsSection(): ReactNode {
                 How long before call
               </Text>
               <ChipWrap>
-                {LEAD_TIME_OPTIONS.map(({ value, label }) => (
+                {LEAD_TIME_OPTIONS.map(({ value, label, shortLabel }) => (
                   <Chip
                     key={value}
-                    label={label}
+                    label={shortLabel}
+                    accessibilityLabel={label}
                     isSelected={value === reminderLeadMin}
                     onPress={() => update.mutate({ reminderLeadMin: value })}
                   />
