@@ -1,7 +1,12 @@
 import { expect } from '@playwright/test';
 
-const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const SETTLE_DELAY_MS = 450;
+/** EXTRA_SCREEN_SIZES is a list such as "320x568,430x932". */
+const EXTRA_SIZES = process.env.EXTRA_SCREEN_SIZES?.split(',') ?? [];
+
+function getSafeAreaInsets(screenHeight) {
+  return screenHeight > 700 ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 };
+}
 
 /** The app in one browser context, which stands for one phone. */
 export class Phone {
@@ -18,10 +23,16 @@ export class Phone {
       if (location.protocol === 'http:') localStorage.setItem('preview.apiUrl', apiUrl);
     }, backend.apiUrl);
     const session = await page.context().newCDPSession(page);
-    if (page.viewportSize().height > 700) {
-      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-    }
-    return new Phone(page, backend, session);
+    const phone = new Phone(page, backend, session);
+    await phone.setScreenSize(page.viewportSize());
+    return phone;
+  }
+
+  async setScreenSize(size) {
+    await this.page.setViewportSize(size);
+    await this.devToolsSession.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: getSafeAreaInsets(size.height),
+    });
   }
 
   /** Opens `path` signed in as the seeded account for `role`, without the Sign in screen. */
@@ -120,8 +131,19 @@ export class Phone {
     await this.page.getByRole('tab', { name }).click();
   }
 
-  /** Saves output/screenshots/`name`.png once the pictures have loaded. */
+  /** Saves output/screenshots/`name`.png, and `name`@WIDTHxHEIGHT.png for each extra size. */
   async captureScreen(name) {
+    await this.saveScreenshot(name);
+    const originalSize = this.page.viewportSize();
+    for (const size of EXTRA_SIZES) {
+      const [width, height] = size.split('x').map(Number);
+      await this.setScreenSize({ width, height });
+      await this.saveScreenshot(`${name}@${size}`);
+    }
+    await this.setScreenSize(originalSize);
+  }
+
+  private async saveScreenshot(name) {
     await this.page.waitForTimeout(SETTLE_DELAY_MS);
     await this.page.evaluate(() =>
       Promise.race([
