@@ -3,6 +3,9 @@ import * as z from 'zod';
 
 const EMAIL_MESSAGE = 'Enter an email like name@company.com';
 const PHONE_MESSAGE = 'Enter a phone number like 98765 43210, or with + and a country code';
+const EXTENSION_MESSAGE = 'Leave out the extension, or give a mobile number';
+// Zero-width and direction marks, which come along when copying from contacts and chats.
+const INVISIBLE_CHARACTER_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 export function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, `Keep this to ${maxLength} characters or fewer`);
@@ -10,6 +13,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
 
 export const emailSchema = z
   .string()
+  .overwrite((text) => text.replace(INVISIBLE_CHARACTER_PATTERN, ''))
   .trim()
   .toLowerCase()
   .max(254, EMAIL_MESSAGE)
@@ -20,7 +24,8 @@ export const phoneSchema = z
   .string()
   .trim()
   .max(32, PHONE_MESSAGE)
-  .refine((text) => parsePhoneNumberFromString(text, 'IN')?.isValid(), PHONE_MESSAGE);
+  .refine((text) => parsePhoneNumberFromString(text, 'IN')?.isValid(), PHONE_MESSAGE)
+  .refine((text) => !parsePhoneNumberFromString(text, 'IN')?.ext, EXTENSION_MESSAGE);
 
 /** "+919876543210" is "+91 98765 43210". */
 export function formatPhone(phone: string): string {

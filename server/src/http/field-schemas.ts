@@ -3,6 +3,9 @@ import { z } from 'zod';
 
 const EMAIL_MESSAGE = 'Enter an email like name@company.com';
 const PHONE_MESSAGE = 'Enter a phone number like 98765 43210, or with + and a country code';
+const EXTENSION_MESSAGE = 'Leave out the extension, or give a mobile number';
+// Zero-width and direction marks, which come along when copying from contacts and chats.
+const INVISIBLE_CHARACTER_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 // PostgreSQL cannot store NUL, nor an unpaired surrogate in JSON.
 const UNSTORABLE_CHARACTER_PATTERN = /\0|\p{Surrogate}/u;
 
@@ -30,6 +33,7 @@ export const searchSchema = createLineSchema(100);
 
 export const emailSchema = z
   .string()
+  .overwrite((text) => text.replace(INVISIBLE_CHARACTER_PATTERN, ''))
   .trim()
   .toLowerCase()
   .max(254, { error: EMAIL_MESSAGE, abort: true })
@@ -42,11 +46,13 @@ export const phoneSchema = z
   .max(32, PHONE_MESSAGE)
   .transform((text, context) => {
     const phoneNumber = parsePhoneNumberFromString(text, 'IN');
-    if (phoneNumber?.isValid() && /^\+\d{8,15}$/.test(phoneNumber.number)) {
-      return String(phoneNumber.number);
+    if (!phoneNumber?.isValid() || !/^\+\d{8,15}$/.test(phoneNumber.number)) {
+      context.addIssue({ code: 'custom', message: PHONE_MESSAGE });
+      return z.NEVER;
     }
-    context.addIssue({ code: 'custom', message: PHONE_MESSAGE });
-    return z.NEVER;
+    // E.164 has no extension, so it would be lost.
+    if (phoneNumber.ext) context.addIssue({ code: 'custom', message: EXTENSION_MESSAGE });
+    return String(phoneNumber.number);
   });
 
 /** `true` or `false` in a query string. */

@@ -7,7 +7,7 @@ export interface Page<Item> {
 }
 
 export const pageQuerySchema = z.object({
-  cursor: z.base64url().max(2000).optional(),
+  cursor: z.base64url().max(4000).optional(),
   limit: z.coerce.number().int().min(1).max(100).default(24),
 });
 
@@ -17,8 +17,8 @@ export function createPageSchema<Item extends z.ZodType>(
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
-/** A cursor key that holds an instant. PostgreSQL has no year 0, so the range is bounded. */
-export const instantKeySchema = z.iso.datetime().regex(/^[12]/);
+/** A cursor key that holds an instant. PostgreSQL refuses year 0 and very long fractions. */
+export const instantKeySchema = z.iso.datetime({ precision: 3 }).regex(/^[12]/);
 
 /** Decodes the sort key that `toPage` encoded. */
 export function decodeCursor<Key extends z.ZodType>(cursor: string, keySchema: Key): z.output<Key> {

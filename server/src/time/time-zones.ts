@@ -1,5 +1,6 @@
 import { DateTime, IANAZone } from 'luxon';
 import { z } from 'zod';
+import { createFieldError } from '../http/errors.js';
 
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2100;
@@ -52,14 +53,26 @@ export const localTimeSchema = z
 /** A response time with its zone's offset, `2027-02-12T06:30:00+05:30`. */
 export const zonedTimeSchema = z.string().meta({ format: 'date-time' });
 
-/** Converts a `localTimeSchema` or `dateSchema` value in `timeZone` to an instant. */
-export function toInstant(localTime: string, timeZone: string): Date {
-  return DateTime.fromISO(localTime, { zone: timeZone }).toJSDate();
-}
-
 /** Formats `instant` as a `zonedTimeSchema` value. */
 export function formatZonedTime(instant: Date, timeZone: string): string {
   return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat("yyyy-MM-dd'T'HH:mm:ssZZ");
+}
+
+/** Formats `instant` as a `localTimeSchema` value. */
+export function toLocalTime(instant: Date, timeZone: string): string {
+  return formatZonedTime(instant, timeZone).slice(0, 'YYYY-MM-DDTHH:mm'.length);
+}
+
+/**
+ * Converts a `localTimeSchema` value to an instant. A time that a daylight-saving change skips is a 422
+ * for `field`, because Luxon would move it by an hour.
+ */
+export function toExistingInstant(field: string, localTime: string, timeZone: string): Date {
+  const instant = DateTime.fromISO(localTime, { zone: timeZone }).toJSDate();
+  if (toLocalTime(instant, timeZone) !== localTime) {
+    throw createFieldError(field, 'The clocks go forward that night and skip this time');
+  }
+  return instant;
 }
 
 /** Returns the calendar date of `instant` in `timeZone`. */

@@ -7,9 +7,11 @@ const DECIMAL_COUNT = 6;
 
 const DECIMAL = String.raw`(-?\d{1,3}\.\d+)`;
 const PAIR = String.raw`${DECIMAL},[\s+]*${DECIMAL}`;
-const ANGLE = String.raw`(\d{1,3}(?:\.\d+)?)\s*°?\s*(?:(\d{1,2}(?:\.\d+)?)['′’]\s*)?(?:(\d{1,2}(?:\.\d+)?)["″”]\s*)?`;
+const SEXAGESIMAL = String.raw`([0-5]?\d(?:\.\d+)?)`;
+const ANGLE = String.raw`(\d{1,3}(?:\.\d+)?)\s*°?\s*(?:${SEXAGESIMAL}['′’]\s*)?(?:${SEXAGESIMAL}["″”]\s*)?`;
 
-const TYPED_PAIR_PATTERN = /^\(?(-?\d{1,3}(?:\.\d+)?)°?[\s,]+(-?\d{1,3}(?:\.\d+)?)°?\)?$/;
+// Whole degrees are up to 110 km apart, so a number without decimals was cut short or mistyped.
+const TYPED_PAIR_PATTERN = new RegExp(String.raw`^\(?${DECIMAL}°?[\s,]+${DECIMAL}°?\)?$`);
 const COMPASS_PAIR_PATTERN = new RegExp(String.raw`^${ANGLE}([NS])[\s,]*${ANGLE}([EW])$`, 'i');
 const SHORT_LINK_PATTERN = /goo\.gl\/|share\.google\/|maps\.apple\/p\/|osm\.org\/go\//i;
 
@@ -19,7 +21,9 @@ const LINK_PATTERNS = [
   `[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?${PAIR}`,
   `[?&]mlat=${DECIMAL}&mlon=${DECIMAL}`,
   `/(?:place|search)/${PAIR}`,
-  `(?:[?&]ll=|/@|^geo:)${PAIR}`,
+  `(?:[?&]ll=|^geo:)${PAIR}`,
+  // In directions, the centre of the view is midway along the route.
+  `^(?![^]*/dir/)[^]*/@${PAIR}`,
   String.raw`#map=\d+/${DECIMAL}/${DECIMAL}`,
 ].map((source) => new RegExp(source));
 
@@ -54,7 +58,7 @@ export function parseCoordinates(text: string): Coordinates | null {
     .slice(0, MAX_TEXT_LENGTH)
     .replace(/%2C/gi, ',')
     .replace(/%20/g, ' ')
-    .replace(/−/g, '-')
+    .replace(/[−–]/g, '-')
     .trim();
   const coordinates = findCoordinates(decodedText);
   if (!coordinates || Math.abs(coordinates.lat) > 90 || Math.abs(coordinates.lng) > 180)
@@ -62,8 +66,13 @@ export function parseCoordinates(text: string): Coordinates | null {
   return { lat: roundDegrees(coordinates.lat), lng: roundDegrees(coordinates.lng) };
 }
 
+/** Keeps at least one decimal, which `parseCoordinates` requires. */
+function formatDegrees(degrees: number): string {
+  return degrees.toFixed(DECIMAL_COUNT).replace(/(\.\d+?)0+$/, '$1');
+}
+
 export function formatCoordinates({ lat, lng }: Coordinates): string {
-  return `${roundDegrees(lat)}, ${roundDegrees(lng)}`;
+  return `${formatDegrees(lat)}, ${formatDegrees(lng)}`;
 }
 
 function describeUnreadableText(text: string): string {

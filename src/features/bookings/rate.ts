@@ -1,12 +1,13 @@
 import * as z from 'zod';
 
 const RATE_MESSAGE = 'Enter an amount like 1,25,000';
-const RATE_PATTERN = /^(₹|rs\.?|inr)?(\d+|\d{1,3}(,\d{2,3})*,\d{3})(\.\d{1,2})?(\/-)?$/i;
+const RATE_PATTERN =
+  /^(₹|rs\.?|inr)?\s*(\d+|\d{1,3}((, ?| )\d{2,3})*(, ?| )\d{3})(\.\d{1,2})?\s*(\/-)?$/i;
 
 /** A rate as typed, or `null` when blank. The server converts it to an exact decimal. */
 export const rateSchema = z
   .string()
-  .overwrite((text) => text.replace(/\s/g, ''))
+  .trim()
   .max(32, RATE_MESSAGE)
   .refine((text) => text === '' || RATE_PATTERN.test(text), RATE_MESSAGE)
   .transform((text) => text || null);

@@ -45,6 +45,15 @@ describe('POST /auditions', () => {
     expect(body.startsAt).toBe(expectedStartsAt);
   });
 
+  test('refuses a time that a clock change skips', async () => {
+    const { body } = await postAudition({
+      startsAt: '2027-03-14T02:30',
+      timeZone: 'America/New_York',
+    });
+
+    expect(body.errors).toMatchObject([{ field: 'startsAt' }]);
+  });
+
   test('assigns each distinct model once', async () => {
     const otherModel = await insertModel(server, { displayName: 'Ira Menon' });
 

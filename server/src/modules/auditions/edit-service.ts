@@ -4,7 +4,7 @@ import { getOnlyRow } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Caller } from '../../http/caller.js';
 import { createNotFoundError } from '../../http/errors.js';
-import { formatZonedTime, toInstant } from '../../time/time-zones.js';
+import { toExistingInstant, toLocalTime } from '../../time/time-zones.js';
 import { assertModelsExist } from './assignment-service.js';
 import { enqueueAuditionMails } from './mails.js';
 import { lockAudition } from './rows.js';
@@ -15,9 +15,8 @@ import { assignments, auditions, type AuditionRow } from './table.js';
 /** A change of `timeZone` alone keeps the wall-clock time. */
 function resolveStartsAt(audition: AuditionRow, changes: AuditionChanges): Date {
   if (!changes.startsAt && !changes.timeZone) return audition.startsAt;
-  const localTime =
-    changes.startsAt ?? formatZonedTime(audition.startsAt, audition.timeZone).slice(0, 16);
-  return toInstant(localTime, changes.timeZone ?? audition.timeZone);
+  const localTime = changes.startsAt ?? toLocalTime(audition.startsAt, audition.timeZone);
+  return toExistingInstant('startsAt', localTime, changes.timeZone ?? audition.timeZone);
 }
 
 export async function createAudition(
@@ -27,7 +26,7 @@ export async function createAudition(
 ): Promise<Audition> {
   const { database, clock, config } = dependencies;
   const timeZone = input.timeZone ?? config.agencyTimeZone;
-  const startsAt = toInstant(input.startsAt, timeZone);
+  const startsAt = toExistingInstant('startsAt', input.startsAt, timeZone);
   const distinctModelIds = [...new Set(modelIds)];
 
   await database.transaction(async (transaction) => {

@@ -1,8 +1,9 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { PASSWORD, signInWithPassword } from '../../../test/factories/users.js';
-import { countStatuses } from '../../../test/support/concurrency.js';
+import { countStatuses, forceRace } from '../../../test/support/concurrency.js';
 import { getMailedToken } from '../../../test/support/mailed-links.js';
 import { useTestServer } from '../../../test/support/test-server.js';
+import { users } from '../users/table.js';
 import { deleteExpiredTokensJob } from './jobs.js';
 import { passwordResets } from './table.js';
 
@@ -49,13 +50,17 @@ describe('POST /auth/reset-request', () => {
   test('stores only the hash of the token', async () => {
     const token = await requestToken();
 
-    expect(JSON.stringify(await server.database.select().from(passwordResets))).not.toContain(token);
+    expect(JSON.stringify(await server.database.select().from(passwordResets))).not.toContain(
+      token,
+    );
   });
 
   test('queues no token in the job payload', async () => {
     await requestReset();
 
-    const { rows } = await server.database.$client.query('select payload from graphile_worker._private_jobs');
+    const { rows } = await server.database.$client.query(
+      'select payload from graphile_worker._private_jobs',
+    );
     expect(rows).toEqual([{ payload: { email: EMAIL } }]);
   });
 });
@@ -86,7 +91,9 @@ describe('POST /auth/reset-confirm', () => {
   test('accepts one of 50 simultaneous uses of a token', async () => {
     const token = await requestToken();
 
-    const counts = await countStatuses(50, (index) => confirmReset(token, `new-password-${index}`));
+    const counts = await forceRace(server, users, () =>
+      countStatuses(50, (index) => confirmReset(token, `new-password-${index}`)),
+    );
 
     expect(counts).toEqual({ 200: 1, 410: 49 });
   });
@@ -126,7 +133,11 @@ test('the clean-up job deletes expired reset tokens', async () => {
 
 describe('the reset page', () => {
   function submitForm(token, password, confirmation) {
-    return server.visitor.post('/reset-password').query({ token }).type('form').send({ password, confirmation });
+    return server.visitor
+      .post('/reset-password')
+      .query({ token })
+      .type('form')
+      .send({ password, confirmation });
   }
 
   test('links to the app with the token', async () => {

@@ -1,23 +1,10 @@
 import { DateTime } from 'luxon';
 import { createFieldError } from '../../http/errors.js';
-import { formatZonedTime, toInstant } from '../../time/time-zones.js';
+import { toExistingInstant } from '../../time/time-zones.js';
 import type { LocalPeriod } from './schemas.js';
 import type { BookingRow } from './table.js';
 
 export type Schedule = Pick<BookingRow, 'callDate' | 'callTime' | 'wrapTime' | 'timeZone'>;
-
-export function toLocalTime(instant: Date, timeZone: string): string {
-  return formatZonedTime(instant, timeZone).slice(0, 'YYYY-MM-DDTHH:mm'.length);
-}
-
-/** Refuses a time that a daylight-saving change skips, which `toInstant` would move by an hour. */
-function toExistingInstant(field: string, localTime: string, timeZone: string): Date {
-  const instant = toInstant(localTime, timeZone);
-  if (toLocalTime(instant, timeZone) !== localTime) {
-    throw createFieldError(field, 'The clocks go forward that night and skip this time');
-  }
-  return instant;
-}
 
 /** Converts local times to columns. `fieldPrefix` locates the period in the request, for errors. */
 export function resolveSchedule(period: LocalPeriod, timeZone: string, fieldPrefix = ''): Schedule {

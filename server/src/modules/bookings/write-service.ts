@@ -5,13 +5,14 @@ import { getOnlyRow, type Transaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Caller } from '../../http/caller.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/errors.js';
+import { toLocalTime } from '../../time/time-zones.js';
 import { checkIns } from '../checkins/table.js';
 import { clients } from '../clients/table.js';
 import { models } from '../models/table.js';
 import { enqueueBookingMails } from './mails.js';
 import { getChangeNotices, getCreationNotices } from './notices.js';
 import { getBooking } from './read-service.js';
-import { resolveSchedule, toLocalTime } from './schedule.js';
+import { resolveSchedule } from './schedule.js';
 import type { Booking, BookingChanges, BookingStatus, NewBooking } from './schemas.js';
 import { bookings, type BookingRow, type NewBookingRow } from './table.js';
 

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { insertBooking } from '../../../test/factories/bookings.js';
 import { insertCheckIn } from '../../../test/factories/check-ins.js';
+import { forceRace } from '../../../test/support/concurrency.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 import { bookings } from '../bookings/table.js';
 import { checkIns } from './table.js';
@@ -225,7 +226,9 @@ describe('POST /checkins: one for each booking', () => {
   test('saves exactly one of 50 concurrent check-ins', async () => {
     const { postCheckIn } = await setUpShoot();
 
-    const responses = await Promise.all(Array.from({ length: 50 }, () => postCheckIn()));
+    const responses = await forceRace(server, checkIns, () =>
+      Promise.all(Array.from({ length: 50 }, () => postCheckIn())),
+    );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([201, ...Array(49).fill(409)]);
     expect(await server.database.$count(checkIns)).toBe(1);
@@ -235,7 +238,9 @@ describe('POST /checkins: one for each booking', () => {
     const { postCheckIn } = await setUpShoot();
     const id = randomUUID();
 
-    const responses = await Promise.all(Array.from({ length: 50 }, () => postCheckIn({ id })));
+    const responses = await forceRace(server, checkIns, () =>
+      Promise.all(Array.from({ length: 50 }, () => postCheckIn({ id }))),
+    );
 
     expect(responses.map(({ body }) => body.id)).toEqual(Array(50).fill(id));
   });

@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies.js';
 import type { Caller } from '../../http/caller.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/errors.js';
 import { bookings, type BookingRow } from '../bookings/table.js';
+import { lockTalentAccount } from '../users/account-lock.js';
 import { getCheckIn } from './read-service.js';
 import {
   getDistanceM,
@@ -62,6 +63,7 @@ async function insertCheckIn(
   input: CheckInCreate,
   receivedAt: Date,
 ): Promise<{ id: string; modelId: string; isReplay: boolean }> {
+  await lockTalentAccount(transaction, caller);
   // The row lock serialises concurrent check-ins with each other and with edits to the booking.
   const [booking] = await transaction
     .select()

@@ -4,10 +4,11 @@ import { SHOOT_DETAILS } from '../../../test/factories/bookings.js';
 import { buildClient, insertClient } from '../../../test/factories/clients.js';
 import { insertEnquiry } from '../../../test/factories/enquiries.js';
 import { insertModel } from '../../../test/factories/models.js';
-import { countStatuses } from '../../../test/support/concurrency.js';
+import { countStatuses, forceRace } from '../../../test/support/concurrency.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 import { bookings } from '../bookings/table.js';
 import { clients } from '../clients/table.js';
+import { enquiries } from '../enquiries/table.js';
 
 const server = useTestServer();
 let staff;
@@ -114,7 +115,7 @@ test('mails each booking to a model who has an account', async () => {
 });
 
 test('converts once under 50 concurrent requests', async () => {
-  const statusCounts = await countStatuses(50, () => convert());
+  const statusCounts = await forceRace(server, enquiries, () => countStatuses(50, () => convert()));
 
   expect(statusCounts).toEqual({ 201: 1, 409: 49 });
   expect(await server.database.$count(bookings)).toBe(4);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildEnquiryInput } from '../../../test/factories/enquiries.js';
 import { insertModel } from '../../../test/factories/models.js';
-import { countStatuses } from '../../../test/support/concurrency.js';
+import { countStatuses, forceRace } from '../../../test/support/concurrency.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 import { enquiries } from './table.js';
 
@@ -142,7 +142,9 @@ describe('idempotency', () => {
   });
 
   test('50 concurrent requests with one key all return one enquiry', async () => {
-    const responses = await postConcurrently(50, () => ({ key }));
+    const responses = await forceRace(server, enquiries, () =>
+      postConcurrently(50, () => ({ key })),
+    );
 
     const storedEnquiries = await server.database.select().from(enquiries);
     const refCodes = new Set(responses.map(({ body }) => body.refCode));
@@ -150,7 +152,7 @@ describe('idempotency', () => {
   });
 
   test('50 concurrent requests with one key notify once', async () => {
-    await postConcurrently(50, () => ({ key }));
+    await forceRace(server, enquiries, () => postConcurrently(50, () => ({ key })));
     await server.runJobs();
 
     expect(server.mailer.sentMails).toHaveLength(1);
@@ -168,7 +170,9 @@ describe('idempotency', () => {
 
 describe('the limit per device', () => {
   test('accepts 5 of 50 concurrent enquiries', async () => {
-    expect(await countStatuses(50, () => postEnquiry())).toEqual({ 201: 5, 429: 45 });
+    const counts = await forceRace(server, enquiries, () => countStatuses(50, () => postEnquiry()));
+
+    expect(counts).toEqual({ 201: 5, 429: 45 });
     expect(await countEnquiries()).toBe(5);
   });
 

@@ -8,9 +8,22 @@ const INSTAGRAM_MESSAGE = 'Enter a handle like @name, or paste the link to the p
 
 const INSTAGRAM_URL_PATTERN =
   /^(?:https?:\/\/)?(?:www\.|m\.)?(?:instagram\.com|instagr\.am)\/(?:_u\/|stories\/)?([^/?#]+)/;
-const INSTAGRAM_HANDLE_PATTERN = /^[a-z0-9._]{1,30}$/;
+// Up to 30 characters, with periods only between others. A bare web address is not a handle.
+const INSTAGRAM_HANDLE_PATTERN = /^(?=.{1,30}$)(?!www\.|instagram\.com$)\w+(\.\w+)*$/;
 // First path segments of Instagram URLs that do not identify a profile.
-const INSTAGRAM_RESERVED_PATHS = ['p', 'reel', 'reels', 'tv', 'share', 'explore', 'accounts'];
+const INSTAGRAM_RESERVED_PATHS = [
+  'accounts',
+  'direct',
+  'explore',
+  'highlights',
+  'p',
+  'reel',
+  'reels',
+  's',
+  'share',
+  'stories',
+  'tv',
+];
 
 const measurementSchema = z
   .int(MEASUREMENT_MESSAGE)

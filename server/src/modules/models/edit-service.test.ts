@@ -86,6 +86,10 @@ describe('POST /models', () => {
     ['instagram', 'two words'],
     ['instagram', 'https://example.com/zoya'],
     ['instagram', 'https://www.instagram.com/p/C4xyz/'],
+    ['instagram', 'https://www.instagram.com/stories/highlights/1790/'],
+    ['instagram', 'instagram.com'],
+    ['instagram', 'www.zoyamirza.com'],
+    ['instagram', '@zoya.'],
   ])('names the field when %s is %j', async (field, value) => {
     const { body } = await staff
       .post('/models')

@@ -6,6 +6,7 @@ import { canManageModel, isStaff, type Caller } from '../../http/caller.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/errors.js';
 import { normalizeSearchText } from '../../text/search.js';
 import { media } from '../media/table.js';
+import { lockTalentAccount } from '../users/account-lock.js';
 import { talentChangesSchema, type ModelChanges, type ModelInput } from './edit-schemas.js';
 import type { Model } from './schemas.js';
 import { getModel } from './service.js';
@@ -61,6 +62,7 @@ export async function updateModel(
   if (!isStaff(caller)) assertTalentMayChange(changes);
 
   await dependencies.database.transaction(async (transaction) => {
+    await lockTalentAccount(transaction, caller);
     const [row] = await transaction
       .update(models)
       .set({

@@ -48,7 +48,8 @@ export const MAX_MODEL_IDS = 100;
 const MAX_FILTER_VALUES = 50;
 
 const centimetreBoundSchema = z.coerce.number().int().min(0).max(300).optional();
-const shoeBoundSchema = z.coerce.number().min(0).max(100).multipleOf(0.5).optional();
+// `multipleOf` has a tolerance that admits 1e-50, which is out of range for PostgreSQL's `real`.
+const shoeBoundSchema = z.coerce.number().min(1).max(100).multipleOf(0.5).optional();
 const filterValuesSchema = createArrayQuerySchema(createLineSchema(100), MAX_FILTER_VALUES)
   .optional()
   .meta({

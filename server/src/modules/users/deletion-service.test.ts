@@ -3,7 +3,7 @@ import { insertBooking } from '../../../test/factories/bookings.js';
 import { insertCheckIn } from '../../../test/factories/check-ins.js';
 import { insertMedia, insertModel } from '../../../test/factories/models.js';
 import { PASSWORD, signInWithPassword } from '../../../test/factories/users.js';
-import { countStatuses } from '../../../test/support/concurrency.js';
+import { countStatuses, forceRace } from '../../../test/support/concurrency.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 import { auditions } from '../auditions/table.js';
 import { insertAudition } from '../../../test/factories/auditions.js';
@@ -21,6 +21,13 @@ async function signInTalent(modelValues) {
 
 function deleteAccount(agent, password = PASSWORD) {
   return agent.delete('/me').send({ password });
+}
+
+/** Sends a request that is authenticated while the account's deletion is uncommitted. */
+function sendDuringDeletion(talent, sendRequest) {
+  return forceRace(server, users, (waitForBlockedCount) =>
+    Promise.all([deleteAccount(talent), waitForBlockedCount(1).then(sendRequest)]),
+  );
 }
 
 async function insertStoredMedia(modelId, status) {
@@ -131,6 +138,30 @@ describe('DELETE /me', () => {
     await deleteAccount(talent);
 
     expect((await staff.get(`/bookings/${booking.id}`)).body.model.displayName).toBe('Meher Sethi');
+  });
+
+  test('is not undone by a concurrent profile edit', async () => {
+    const talent = await signInTalent();
+
+    await sendDuringDeletion(talent, () =>
+      talent.patch(`/models/${talent.user.modelId}`).send({ bio: 'Actor' }),
+    );
+
+    expect(await server.database.select().from(models)).toMatchObject([{ bio: '' }]);
+  });
+
+  test('leaves no position from a concurrent check-in', async () => {
+    const talent = await signInTalent();
+    const { id, lat, lng } = await insertBooking(server, {
+      modelId: talent.user.modelId,
+      callTime: server.clock.now(),
+    });
+
+    await sendDuringDeletion(talent, () =>
+      talent.post('/checkins').send({ bookingId: id, lat, lng }),
+    );
+
+    expect(await server.database.$count(checkIns)).toBe(0);
   });
 
   test('leaves another model unchanged', async () => {

@@ -1,4 +1,4 @@
-import { coordinatesSchema, parseCoordinates } from '../coordinates';
+import { coordinatesSchema, formatCoordinates, parseCoordinates } from '../coordinates';
 
 const JAIPUR = { lat: 26.9124, lng: 75.7873 };
 
@@ -37,6 +37,10 @@ test.each(['40.7503, -74.0047', '40.7503, −74.0047', '40.7503° N, 74.0047° W
 test.each([
   ['', 'Paste coordinates like'],
   ['26.9124', 'Paste coordinates like'],
+  ['26,91', 'Paste coordinates like'],
+  ['26.9124, 75', 'Paste coordinates like'],
+  [`26°75'44"N 75°47'14"E`, 'Paste coordinates like'],
+  ['https://www.google.com/maps/dir/Pune/Jaipur/@22.7,74.8,7z', 'This link has no coordinates'],
   ['126.9124, 75.7873', 'Paste coordinates like'],
   ['12, 3rd Cross, Jaipur', 'Paste coordinates like'],
   ['https://maps.app.goo.gl/x7Kq2', 'A short link has no coordinates'],
@@ -44,3 +48,10 @@ test.each([
 ])('refuses %j and names the cause', (text, expectedMessage) => {
   expect(coordinatesSchema.safeParse(text).error.issues[0].message).toContain(expectedMessage);
 });
+
+test.each([JAIPUR, { lat: 27, lng: -75.000001 }])(
+  'reads %j back after formatting',
+  (coordinates) => {
+    expect(parseCoordinates(formatCoordinates(coordinates))).toEqual(coordinates);
+  },
+);

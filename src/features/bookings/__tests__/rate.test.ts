@@ -1,10 +1,13 @@
 import { formatRate, rateSchema } from '../rate';
 
-test.each(['1,25,000', '125,000', '₹ 1,25,000/-', 'Rs. 18500.50'])('accepts %j', (text) => {
-  expect(rateSchema.safeParse(text).success).toBe(true);
-});
+test.each(['1,25,000', '125,000', '1 25 000', '₹ 1,25,000/-', 'Rs. 18500.50'])(
+  'accepts %j',
+  (text) => {
+    expect(rateSchema.safeParse(text).success).toBe(true);
+  },
+);
 
-test.each(['1.25 lakh', '1250,50', '10.999', '-500'])('refuses %j', (text) => {
+test.each(['1.25 lakh', '1250,50', '25000 30000', '10.999', '-500'])('refuses %j', (text) => {
   expect(rateSchema.safeParse(text).success).toBe(false);
 });
 
