@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import type { Page } from './api/types';
 
 const STALE_TIME_MS = 30_000;
@@ -26,4 +26,19 @@ export function createQueryClient(): QueryClient {
       hydrate: { queries: { gcTime: Infinity } },
     },
   });
+}
+
+/** Finds an item in the cached paged lists under `queryKey`, preferring the most recently fetched. */
+export function findListedItem<Item extends { id: string }>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  itemId: string,
+): Item | undefined {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .flatMap(({ state }) => (state.data as InfiniteData<Page<Item>> | undefined)?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((item) => item.id === itemId);
 }

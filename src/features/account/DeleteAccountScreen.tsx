@@ -10,7 +10,7 @@ import { useConfirmation } from '@/components/ui/ConfirmDialog';
 import { Section } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, type ColorName } from '@/constants/theme';
-import { credentialsSchema } from '@/features/auth/form-schemas';
+import { credentialsSchema } from '@/features/auth/auth-form-schemas';
 import { PasswordField } from '@/features/auth/PasswordField';
 import { useDevice } from '@/services/context';
 import { useCurrentUser } from '@/stores/session';
@@ -24,7 +24,11 @@ const TALENT_DATA = {
     'The locations of your check-ins',
     'Reminders, drafts and unsent changes on this phone',
   ],
-  retained: ['An unpublished record: name, division, city, height, hair and eyes', 'Your approved portfolio', 'Booking history, under your name'],
+  retained: [
+    'An unpublished record: name, division, city, height, hair and eyes',
+    'Your approved portfolio',
+    'Booking history, under your name',
+  ],
 };
 
 const STAFF_DATA = {
@@ -61,7 +65,10 @@ export function DeleteAccountScreen(): ReactNode {
   const user = useCurrentUser();
   const askConfirmation = useConfirmation();
   const deleteAccount = useDeleteAccount();
-  const form = useForm({ resolver: zodResolver(deletionFormSchema), defaultValues: { password: '' } });
+  const form = useForm({
+    resolver: zodResolver(deletionFormSchema),
+    defaultValues: { password: '' },
+  });
   if (!user) return null;
   const { id: userId, email, role } = user;
   const { deleted, retained } = role === 'talent' ? TALENT_DATA : STAFF_DATA;
@@ -79,10 +86,22 @@ export function DeleteAccountScreen(): ReactNode {
   }
 
   return (
-    <FormScreen title="Delete account" submitLabel="Delete my account" isDestructive canLeaveFreely form={form} onSubmit={confirmDeletion}>
+    <FormScreen
+      title="Delete account"
+      submitLabel="Delete my account"
+      isDestructive
+      canLeaveFreely
+      form={form}
+      onSubmit={confirmDeletion}
+    >
       <Text color="textSecondary">This takes effect at once and can’t be undone.</Text>
       <DataList title="What goes" items={deleted} icon={X} iconColor="danger" />
-      <DataList title="What stays with the agency" items={retained} icon={Check} iconColor="textMuted" />
+      <DataList
+        title="What stays with the agency"
+        items={retained}
+        icon={Check}
+        iconColor="textMuted"
+      />
       <Section title="Confirm it’s you">
         <PasswordField label="Password" />
       </Section>

@@ -56,9 +56,9 @@ export function ArticleForm({
     return editor.saveArticle(action).finally(() => setPendingAction(undefined));
   }
 
-  const save = useFormSubmit({ form, onSubmit: () => runAction('save') });
-  const publish = useFormSubmit({ form, onSubmit: () => runAction('publish') });
-  const unpublish = useFormSubmit({ form, onSubmit: () => runAction('unpublish') });
+  const submitSave = useFormSubmit({ form, onSubmit: () => runAction('save') });
+  const submitPublish = useFormSubmit({ form, onSubmit: () => runAction('publish') });
+  const submitUnpublish = useFormSubmit({ form, onSubmit: () => runAction('unpublish') });
 
   function openPreview(): void {
     Keyboard.dismiss();
@@ -73,7 +73,11 @@ export function ArticleForm({
   const headerActions = (
     <View style={styles.row}>
       <IconButton icon={Eye} label="Preview" onPress={openPreview} />
-      <ArticleMenu editor={editor} hasUnsavedChanges={hasUnsavedChanges} onUnpublish={unpublish} />
+      <ArticleMenu
+        editor={editor}
+        hasUnsavedChanges={hasUnsavedChanges}
+        onUnpublish={submitUnpublish}
+      />
     </View>
   );
 
@@ -81,16 +85,16 @@ export function ArticleForm({
     <>
       {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
       {article?.published ? (
-        <Button label="Save changes" onPress={save} {...getButtonState('save')} />
+        <Button label="Save changes" onPress={submitSave} {...getButtonState('save')} />
       ) : (
         <EqualColumns>
           <Button
             label="Save draft"
             variant="secondary"
-            onPress={save}
+            onPress={submitSave}
             {...getButtonState('save')}
           />
-          <Button label="Publish" onPress={publish} {...getButtonState('publish')} />
+          <Button label="Publish" onPress={submitPublish} {...getButtonState('publish')} />
         </EqualColumns>
       )}
     </>

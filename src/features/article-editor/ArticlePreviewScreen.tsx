@@ -10,7 +10,7 @@ import {
   getArticleContent,
   toArticleContent,
   type ArticleContent,
-} from './conversion';
+} from './article-content';
 import { useLocalDraft } from './local-drafts';
 
 export function ArticlePreviewScreen(): ReactNode {

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { colors, sizes, spacing, typography } from '@/constants/theme';
 import type { ArticleImage } from '@/features/insider/types';
 import { BLOCK_TYPES } from './block-types';
-import type { ArticleFormValues, BlockType } from './form-schema';
+import type { ArticleFormValues, BlockType } from './article-form-schema';
 import { MarkupInput, type MarkupTargetRef } from './MarkupInput';
 import { PhotoField } from './PhotoField';
 

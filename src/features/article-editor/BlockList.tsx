@@ -17,7 +17,7 @@ import {
   MAX_BLOCK_COUNT,
   type ArticleFormValues,
   type BlockType,
-} from './form-schema';
+} from './article-form-schema';
 
 /** The article's body: its blocks, and the controls that add, move, convert and remove them. */
 export function BlockList(blockContext: BlockContext): ReactNode {

@@ -1,14 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StackHeader } from '@/components/ui/Header';
-import { getAvailableData, QueryView } from '@/components/ui/QueryView';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
+import { getAvailableData } from '@/components/ui/QueryView';
 import { useArticle } from '@/features/insider/queries';
 import type { Article } from '@/features/insider/types';
 import { useHasHydrated } from '@/stores/persistence';
 import { ArticleForm } from './ArticleForm';
-import { getArticleContent, toFormValues } from './conversion';
+import { getArticleContent, toFormValues } from './article-content';
 import { useLocalDraft, useLocalDraftStore, type LocalDraft } from './local-drafts';
 import type { EditorSession } from './use-article-editor';
 
@@ -38,11 +36,5 @@ export function EditArticleScreen(): ReactNode {
   if (hasHydrated && draft) setSession(restoreSession(draft));
   else if (hasHydrated && article && !query.isFetching) setSession(createSession(article));
 
-  return (
-    <Screen header={<StackHeader title={TITLE} />}>
-      <ScrollContent>
-        <QueryView query={query}>{() => <DetailSkeleton />}</QueryView>
-      </ScrollContent>
-    </Screen>
-  );
+  return <QueryFallbackScreen query={query} title={TITLE} />;
 }

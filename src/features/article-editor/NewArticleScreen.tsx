@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useHasHydrated } from '@/stores/persistence';
 import { ArticleForm } from './ArticleForm';
-import { EMPTY_CONTENT, toFormValues } from './conversion';
+import { EMPTY_CONTENT, toFormValues } from './article-content';
 import { useLocalDraftStore } from './local-drafts';
 import type { EditorSession } from './use-article-editor';
 

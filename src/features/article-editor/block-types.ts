@@ -5,7 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Pilcrow from 'lucide-react-native/icons/pilcrow';
 import Quote from 'lucide-react-native/icons/quote';
-import type { BlockType } from './form-schema';
+import type { BlockType } from './article-form-schema';
 
 export const BLOCK_TYPES: Record<
   BlockType,

@@ -4,8 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { useQueueEntries } from '@/services/offline-queue/hooks';
 import { createPersistOptions } from '@/stores/persistence';
 import { useCurrentUser } from '@/stores/session';
-import type { ArticleContent } from './conversion';
-import type { ArticleFormValues } from './form-schema';
+import type { ArticleContent } from './article-content';
+import type { ArticleFormValues } from './article-form-schema';
 
 /** The server's version that the edits started from. Only differences from it are sent. */
 export interface Baseline {
@@ -20,7 +20,7 @@ export interface LocalDraft {
   values: ArticleFormValues;
   /** `null` for a new article, and after a save that is still queued. */
   baseline: Baseline | null;
-  /** `values` are all in a queued save, so the draft lapses when that leaves the queue. */
+  /** `values` are all in a queued save, so the draft expires when that leaves the queue. */
   isQueued: boolean;
 }
 
@@ -55,7 +55,7 @@ export async function deleteAccountLocalDrafts(userId: string): Promise<void> {
   }));
 }
 
-/** Applies `select` to the signed-in user's drafts that have not lapsed, re-rendering only when its result changes. */
+/** Applies `select` to the signed-in user's drafts that have not expired, re-rendering only when its result changes. */
 export function useLocalDrafts<Result>(select: (drafts: LocalDraft[]) => Result): Result {
   const userId = useCurrentUser()?.id;
   const queuedIds = useQueueEntries((entry) => entry.invalidates.includes('articles')).map(

@@ -12,8 +12,12 @@ import { useSubmitWrite } from '@/services/offline-queue/hooks';
 import { getCurrentUserId } from '@/stores/session';
 import { getChangedFields } from '@/utils/changes';
 import { playHaptic } from '@/utils/haptics';
-import { toArticleContent } from './conversion';
-import { articleFormSchema, listPublishErrors, type ArticleFormValues } from './form-schema';
+import { toArticleContent } from './article-content';
+import {
+  articleFormSchema,
+  listPublishErrors,
+  type ArticleFormValues,
+} from './article-form-schema';
 import { deleteLocalDraft, storeLocalDraft, type Baseline } from './local-drafts';
 
 const SAVE_ACTIONS = {
@@ -56,7 +60,7 @@ export function useArticleEditor({ articleId, ...session }: EditorSession): Arti
   const article = getAvailableData(useArticle(articleId));
   const queryClient = useQueryClient();
   const submitWrite = useSubmitWrite();
-  const showWriteFeedback = useWriteFeedback();
+  const showFeedback = useWriteFeedback();
   const { baseline } = lastSave;
 
   useEffect(() => {
@@ -120,7 +124,7 @@ export function useArticleEditor({ articleId, ...session }: EditorSession): Arti
     } else {
       setLastSave({ values, baseline: null, isQueued: true });
     }
-    showWriteFeedback(outcome, message);
+    showFeedback(outcome, message);
   }
 
   function discardChanges(): void {
@@ -133,7 +137,7 @@ export function useArticleEditor({ articleId, ...session }: EditorSession): Arti
       ...describeWrite('Delete'),
     });
     discardChanges();
-    showWriteFeedback(outcome, 'Article deleted');
+    showFeedback(outcome, 'Article deleted');
   }
 
   const hasNewerVersion = Boolean(article && baseline && article.updatedAt > baseline.updatedAt);

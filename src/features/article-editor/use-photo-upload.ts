@@ -7,7 +7,7 @@ import { getUploadErrorMessage, pickMedia, preparePhoto } from '@/features/uploa
 import { sendUpload } from '@/features/uploads/send-upload';
 import { useServices } from '@/services/context';
 import { useCurrentUser } from '@/stores/session';
-import { articleFormSchema, type ArticleFormValues } from './form-schema';
+import { articleFormSchema, type ArticleFormValues } from './article-form-schema';
 
 const UPLOAD_KEY = 'article-photo';
 

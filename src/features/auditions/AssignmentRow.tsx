@@ -9,11 +9,10 @@ import { FieldError } from '@/components/forms/Field';
 import { Badge } from '@/components/ui/Badge';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { DIVISION_LABELS } from '@/features/models/divisions';
+import { formatDivisionAndCity } from '@/features/models/divisions';
 import { ModelRow } from '@/features/models/ModelRow';
 import { PendingMark } from '@/features/offline/PendingMark';
 import { getErrorMessage } from '@/services/api/errors';
-import { joinDetails } from '@/utils/text';
 import { useAnswerAudition, useRemoveAssignment } from './mutations';
 import { useResponseLookup, type Assignment, type Audition } from './queries';
 import { RESPONSE_BADGES } from './responses';
@@ -59,7 +58,7 @@ export function AssignmentRow({ audition, assignment }: AssignmentRowProps): Rea
     <>
       <ModelRow
         model={model}
-        subtitle={joinDetails(DIVISION_LABELS[model.division], model.city)}
+        subtitle={formatDivisionAndCity(model)}
         accessory={<Badge {...RESPONSE_BADGES[currentResponse]} />}
         onPress={() => setIsSheetOpen(true)}
       >

@@ -3,10 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { navigateBack, StackHeader } from '@/components/ui/Header';
+import { navigateBack } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
-import { getAvailableData, QueryView } from '@/components/ui/QueryView';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
+import { getAvailableData } from '@/components/ui/QueryView';
 import { useQueuedChanges } from '@/features/offline/use-queued-changes';
 import { getChangedFields } from '@/utils/changes';
 import {
@@ -64,13 +64,5 @@ export function EditAuditionScreen(): ReactNode {
   const query = useAudition(id);
   const audition = getAvailableData(query);
   if (audition) return <AuditionForm audition={audition} />;
-  return (
-    <Screen header={<StackHeader title={TITLE} />}>
-      <ScrollContent query={query}>
-        <QueryView query={query} notFound={<AuditionNotFound />}>
-          {() => null}
-        </QueryView>
-      </ScrollContent>
-    </Screen>
-  );
+  return <QueryFallbackScreen query={query} title={TITLE} notFound={<AuditionNotFound />} />;
 }

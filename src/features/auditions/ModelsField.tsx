@@ -6,9 +6,8 @@ import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/SectionLabel';
-import { DIVISION_LABELS } from '@/features/models/divisions';
+import { formatDivisionAndCity } from '@/features/models/divisions';
 import { ModelRow } from '@/features/models/ModelRow';
-import { joinDetails } from '@/utils/text';
 import { AddModelsSheet } from './AddModelsSheet';
 import type { AuditionFormValues } from './audition-form-schema';
 
@@ -32,7 +31,7 @@ export function ModelsField(): ReactNode {
             <ModelRow
               key={model.id}
               model={model}
-              subtitle={joinDetails(DIVISION_LABELS[model.division], model.city)}
+              subtitle={formatDivisionAndCity(model)}
               accessory={
                 <IconButton
                   icon={X}

@@ -7,15 +7,14 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { navigateBack, StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { getAvailableData, QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { PendingMark } from '@/features/offline/PendingMark';
-import { getErrorMessage } from '@/services/api/errors';
 import { useNow } from '@/utils/use-now';
 import { AddModelsSheet } from './AddModelsSheet';
 import { AssignmentRow } from './AssignmentRow';
@@ -64,7 +63,7 @@ function AddModelsButton({ audition }: AuditionProps): ReactNode {
   const assignModels = useAssignModels(audition);
   return (
     <>
-      {assignModels.error && <Notice tone="danger" message={getErrorMessage(assignModels.error)} />}
+      <ErrorNotice error={assignModels.error} />
       <Button
         label="Add models"
         icon={UserPlus}
@@ -100,9 +99,7 @@ function DeleteButton({ audition }: AuditionProps): ReactNode {
 
   return (
     <>
-      {deleteAudition.error && (
-        <Notice tone="danger" message={getErrorMessage(deleteAudition.error)} />
-      )}
+      <ErrorNotice error={deleteAudition.error} />
       <Button
         label="Delete audition"
         variant="danger"

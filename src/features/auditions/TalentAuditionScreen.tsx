@@ -3,14 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { StackHeader } from '@/components/ui/Header';
-import { Notice } from '@/components/ui/Notice';
 import { getAvailableData, QueryView } from '@/components/ui/QueryView';
 import { EqualColumns } from '@/components/ui/Row';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { PendingMark } from '@/features/offline/PendingMark';
-import { getErrorMessage } from '@/services/api/errors';
 import { useNow } from '@/utils/use-now';
 import { AuditionDetails, AuditionHeading, AuditionNotFound } from './AuditionDetails';
 import { useAnswerAudition } from './mutations';
@@ -53,9 +52,7 @@ function AnswerButtons({ audition, assignment }: AssignmentProps): ReactNode {
 
   return (
     <>
-      {answerAudition.error && (
-        <Notice tone="danger" message={getErrorMessage(answerAudition.error)} />
-      )}
+      <ErrorNotice error={answerAudition.error} />
       <Text variant="caption" color="textSecondary" align="center">
         {isClosed ? 'Answers closed when this audition started.' : PROMPTS[response]}
       </Text>

@@ -2,14 +2,13 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type InfiniteData,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { usePagedItems, type PagedQuery } from '@/components/ui/QueryList';
 import { useQueuedChanges } from '@/features/offline/use-queued-changes';
-import type { Page, Schemas } from '@/services/api/types';
+import type { Schemas } from '@/services/api/types';
 import { useApi } from '@/services/context';
-import { CURSOR_PAGING, PERSISTED_QUERY } from '@/services/query-client';
+import { CURSOR_PAGING, findListedItem, PERSISTED_QUERY } from '@/services/query-client';
 import { useCurrentUser } from '@/stores/session';
 import { useNow } from '@/utils/use-now';
 import { hasStarted } from './responses';
@@ -48,11 +47,7 @@ export function useAudition(auditionId: string): UseQueryResult<Audition> {
   return useQuery({
     queryKey: auditionKeys.detail(auditionId),
     queryFn: ({ signal }) => api.get('/auditions/{id}', { params: { id: auditionId }, signal }),
-    initialData: () =>
-      queryClient
-        .getQueriesData<InfiniteData<Page<Audition>>>({ queryKey: auditionKeys.lists })
-        .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-        .find((audition) => audition.id === auditionId),
+    initialData: () => findListedItem<Audition>(queryClient, auditionKeys.lists, auditionId),
     initialDataUpdatedAt: 0,
     gcTime: 0,
   });

@@ -11,7 +11,7 @@ import { navigateBack, StackHeader, TitleBlock } from '@/components/ui/Header';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useApi } from '@/services/context';
 import { playHaptic } from '@/utils/haptics';
-import { credentialsSchema } from './form-schemas';
+import { credentialsSchema } from './auth-form-schemas';
 
 const resetRequestSchema = credentialsSchema.pick({ email: true });
 
@@ -45,10 +45,17 @@ export function ForgotPasswordScreen(): ReactNode {
   return (
     <FormScreen title="" submitLabel="Send link" canLeaveFreely form={form} onSubmit={requestLink}>
       <TitleBlock
-        overline="Reset password" title="Forgot your password?"
+        overline="Reset password"
+        title="Forgot your password?"
         subtitle="Enter the email you sign in with, and we’ll send a link to choose a new one."
       />
-      <TextField name="email" label="Email" {...EMAIL_INPUT} enterKeyHint="done" submitBehavior="blurAndSubmit" />
+      <TextField
+        name="email"
+        label="Email"
+        {...EMAIL_INPUT}
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
+      />
     </FormScreen>
   );
 }

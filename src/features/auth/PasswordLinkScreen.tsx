@@ -17,7 +17,7 @@ import { hasStatus } from '@/services/api/errors';
 import { useServices } from '@/services/context';
 import { getCurrentUserId, getHomePath, useCurrentUser } from '@/stores/session';
 import { playHaptic } from '@/utils/haptics';
-import { MIN_PASSWORD_LENGTH, newPasswordFormSchema } from './form-schemas';
+import { MIN_PASSWORD_LENGTH, newPasswordFormSchema } from './auth-form-schemas';
 import { PasswordField } from './PasswordField';
 import { useLinkAccount, type LinkDetailsPath } from './queries';
 
@@ -39,7 +39,10 @@ function PasswordForm({
 }: PasswordLinkScreenProps & { token: string; email: string }): ReactNode {
   const { api, session, device } = useServices();
   const currentUser = useCurrentUser();
-  const form = useForm({ resolver: zodResolver(newPasswordFormSchema), defaultValues: { password: '' } });
+  const form = useForm({
+    resolver: zodResolver(newPasswordFormSchema),
+    defaultValues: { password: '' },
+  });
 
   async function savePassword({ password }: { password: string }): Promise<void> {
     const newSession = await api.post(screen.submitPath, { body: { token, password } });
@@ -52,13 +55,29 @@ function PasswordForm({
   }
 
   return (
-    <FormScreen title="" submitLabel={screen.submitLabel} canLeaveFreely form={form} onSubmit={savePassword}>
-      <TitleBlock overline={screen.overline} title={screen.heading} subtitle={screen.introduction} />
+    <FormScreen
+      title=""
+      submitLabel={screen.submitLabel}
+      canLeaveFreely
+      form={form}
+      onSubmit={savePassword}
+    >
+      <TitleBlock
+        overline={screen.overline}
+        title={screen.heading}
+        subtitle={screen.introduction}
+      />
       {currentUser && currentUser.email !== email && (
         <Notice tone="info" message={`Continuing signs ${currentUser.email} out on this phone.`} />
       )}
       <Field label="Email">
-        <Input aria-label="Email" value={email} autoComplete="username" readOnly trailing={<Lock size={16} color={colors.textMuted} />} />
+        <Input
+          aria-label="Email"
+          value={email}
+          autoComplete="username"
+          readOnly
+          trailing={<Lock size={16} color={colors.textMuted} />}
+        />
       </Field>
       <PasswordField
         label="New password"

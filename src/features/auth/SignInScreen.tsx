@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/services/context';
 import { useSessionStore } from '@/stores/session';
-import { credentialsSchema } from './form-schemas';
+import { credentialsSchema } from './auth-form-schemas';
 import { PasswordField } from './PasswordField';
 import { SignInHero } from './SignInHero';
 

@@ -8,15 +8,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
 import { ActionRow } from '@/components/ui/Row';
-import { getErrorMessage } from '@/services/api/errors';
 import { playHaptic } from '@/utils/haptics';
 import type { Booking, BookingStatus } from './queries';
 import { describeStatusChange, type TargetStatus } from './status-changes';
-import { useUpdateBooking } from './writes';
+import { useUpdateBooking } from './mutations';
 
 /** The footer of a booking: its next step, and the other actions that its status allows. */
 export function BookingActions({ booking }: { booking: Booking }): ReactNode {
@@ -69,7 +68,7 @@ export function BookingActions({ booking }: { booking: Booking }): ReactNode {
 
   return (
     <>
-      {statusUpdate.error && <Notice tone="danger" message={getErrorMessage(statusUpdate.error)} />}
+      <ErrorNotice error={statusUpdate.error} />
       <ActionRow
         leading={
           <IconButton

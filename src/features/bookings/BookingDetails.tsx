@@ -14,7 +14,7 @@ import { colors } from '@/constants/theme';
 import { BookingFacts } from '@/features/calendar/BookingFacts';
 import { BookingTimesCard } from '@/features/calendar/BookingTimesCard';
 import { CheckInSummaryCard } from '@/features/check-in/CheckInSummaryCard';
-import { DIVISION_LABELS } from '@/features/models/divisions';
+import { formatDivisionAndCity } from '@/features/models/divisions';
 import { ModelRow } from '@/features/models/ModelRow';
 import { PendingMark } from '@/features/offline/PendingMark';
 import { formatDay } from '@/utils/dates';
@@ -53,7 +53,7 @@ export function BookingDetails({ booking }: { booking: Booking }): ReactNode {
       {booking.checkIn && <CheckInSummaryCard checkIn={booking.checkIn} />}
       <ModelRow
         model={model}
-        subtitle={joinDetails(DIVISION_LABELS[model.division], model.city)}
+        subtitle={formatDivisionAndCity(model)}
         accessory={<ChevronRight size={18} color={colors.textMuted} />}
         onPress={() => router.push(`/staff/models/${model.id}`)}
       />

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StackHeader } from '@/components/ui/Header';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
+import { getAvailableData } from '@/components/ui/QueryView';
 import { useBooking, type Booking } from './queries';
 
 interface BookingLoaderProps {
@@ -14,12 +13,7 @@ interface BookingLoaderProps {
 export function BookingLoader({ title, children }: BookingLoaderProps): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useBooking(id);
-  if (query.data) return children(query.data);
-  return (
-    <Screen header={<StackHeader title={title} />}>
-      <ScrollContent>
-        <QueryView query={query}>{() => null}</QueryView>
-      </ScrollContent>
-    </Screen>
-  );
+  const booking = getAvailableData(query);
+  if (booking) return children(booking);
+  return <QueryFallbackScreen query={query} title={title} />;
 }

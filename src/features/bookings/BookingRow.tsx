@@ -14,7 +14,7 @@ import type { Booking } from './queries';
 interface BookingRowProps {
   booking: Booking;
   /** Adds the day, for a list that is not grouped by day. */
-  hasDate?: boolean;
+  showsDate?: boolean;
   /** Replaces the client's company. */
   detail?: string;
   /** Replaces the status badge. */
@@ -22,11 +22,11 @@ interface BookingRowProps {
 }
 
 /** A booking in a staff list. It opens the booking. */
-export function BookingRow({ booking, hasDate, detail, accessory }: BookingRowProps): ReactNode {
+export function BookingRow({ booking, showsDate, detail, accessory }: BookingRowProps): ReactNode {
   return (
     <ModelRow
       model={booking.model}
-      overline={hasDate ? formatDay(booking.callDate) : undefined}
+      overline={showsDate ? formatDay(booking.callDate) : undefined}
       subtitle={formatTimeSpan(booking)}
       accessory={accessory ?? <BookingStatusBadge status={booking.status} />}
       onPress={() => router.push(`/staff/bookings/${booking.id}`)}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { toBookingFormValues } from './booking-form-schema';
 import { BookingForm } from './BookingForm';
 import { BookingLoader } from './BookingLoader';
-import { useCreateBooking } from './writes';
+import { useCreateBooking } from './mutations';
 
 const TITLE = 'Duplicate booking';
 

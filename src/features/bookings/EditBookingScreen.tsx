@@ -10,7 +10,7 @@ import {
 import { BookingForm } from './BookingForm';
 import { BookingLoader } from './BookingLoader';
 import type { Booking } from './queries';
-import { useUpdateBooking } from './writes';
+import { useUpdateBooking } from './mutations';
 
 const TITLE = 'Edit booking';
 

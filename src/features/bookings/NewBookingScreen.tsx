@@ -7,7 +7,7 @@ import { DEFAULT_TIME_ZONE, useTimeZones } from '@/features/time-zones/queries';
 import { parseDateParam } from './agenda';
 import { BookingForm } from './BookingForm';
 import { createShootFormValues } from './shoot-form-schema';
-import { useCreateBooking } from './writes';
+import { useCreateBooking } from './mutations';
 
 type NewBookingParams = Partial<Record<'modelId' | 'clientId' | 'date', string>>;
 

@@ -3,14 +3,12 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type QueryClient,
-  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Page, Query, Result, Schemas } from '@/services/api/types';
+import type { PagedQuery } from '@/components/ui/QueryList';
+import type { Query, Result, Schemas } from '@/services/api/types';
 import { useApi } from '@/services/context';
-import { CURSOR_PAGING, PERSISTED_QUERY } from '@/services/query-client';
+import { CURSOR_PAGING, findListedItem, PERSISTED_QUERY } from '@/services/query-client';
 
 export type Booking = Schemas['Booking'];
 export type BookingStatus = Schemas['BookingStatus'];
@@ -18,7 +16,6 @@ export type BookingLocation = Schemas['BookingLocation'];
 export type BookingFilters = Omit<NonNullable<Query<'get', '/bookings'>>, 'cursor'>;
 export type BookingDayFilters = Query<'get', '/booking-days'>;
 export type OverlapSearch = Schemas['OverlapSearch'];
-type BookingPages = InfiniteData<Page<Booking>>;
 
 export const bookingKeys = {
   lists: ['bookings', 'list'],
@@ -29,10 +26,7 @@ export const bookingKeys = {
   locations: ['bookings', 'locations'],
 };
 
-/** The resources that a write to a booking makes stale. */
-export const BOOKING_WRITE_RESOURCES = ['bookings', 'enquiries', 'dashboard'];
-
-export function useBookings(filters: BookingFilters): UseInfiniteQueryResult<BookingPages> {
+export function useBookings(filters: BookingFilters): PagedQuery<Booking> {
   const api = useApi();
   return useInfiniteQuery({
     ...CURSOR_PAGING,
@@ -43,17 +37,6 @@ export function useBookings(filters: BookingFilters): UseInfiniteQueryResult<Boo
   });
 }
 
-/** Returns the booking from the most recently fetched list that holds it. */
-function findListedBooking(queryClient: QueryClient, bookingId: string): Booking | undefined {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: bookingKeys.lists })
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap(({ state }) => (state.data as BookingPages | undefined)?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((booking) => booking.id === bookingId);
-}
-
 /** Starts from a loaded list, so that a listed booking opens at once and offline. */
 export function useBooking(bookingId: string): UseQueryResult<Booking> {
   const api = useApi();
@@ -62,7 +45,7 @@ export function useBooking(bookingId: string): UseQueryResult<Booking> {
     ...PERSISTED_QUERY,
     queryKey: bookingKeys.detail(bookingId),
     queryFn: ({ signal }) => api.get('/bookings/{id}', { params: { id: bookingId }, signal }),
-    initialData: () => findListedBooking(queryClient, bookingId),
+    initialData: () => findListedItem<Booking>(queryClient, bookingKeys.lists, bookingId),
     initialDataUpdatedAt: 0,
   });
 }

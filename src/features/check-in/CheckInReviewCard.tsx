@@ -10,16 +10,16 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { EqualColumns } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { useOpenMap } from '@/features/calendar/use-open-map';
 import { ModelRow } from '@/features/models/ModelRow';
 import { PendingMark } from '@/features/offline/PendingMark';
-import { getErrorMessage } from '@/services/api/errors';
 import { formatDay } from '@/utils/dates';
-import { useReviewCheckIn, type CheckIn } from './queries';
+import { useReviewCheckIn } from './mutations';
+import type { CheckIn } from './queries';
 import { describeArrival, describePosition, describeReviewReason } from './review-text';
 
 const DECISION_BUTTONS = [
@@ -85,7 +85,7 @@ export function CheckInReviewCard({ checkIn }: { checkIn: CheckIn }): ReactNode 
           }
         />
       </View>
-      {review.error && <Notice tone="danger" message={getErrorMessage(review.error)} />}
+      <ErrorNotice error={review.error} />
       <EqualColumns>
         {DECISION_BUTTONS.filter(({ decision }) => decision !== checkIn.reviewStatus).map(
           ({ decision, label, icon }) => (

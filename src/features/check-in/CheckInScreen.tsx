@@ -4,22 +4,22 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { StackHeader } from '@/components/ui/Header';
-import { Notice } from '@/components/ui/Notice';
-import { getAvailableData, QueryView } from '@/components/ui/QueryView';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
+import { getAvailableData } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import type { Booking } from '@/features/bookings/queries';
 import { BookingNotFound } from '@/features/calendar/BookingNotFound';
 import { useTalentBooking } from '@/features/calendar/queries';
-import { getErrorMessage } from '@/services/api/errors';
 import { playHaptic } from '@/utils/haptics';
 import { LocationReading } from './LocationReading';
-import { useSubmitCheckIn } from './queries';
+import { useSubmitCheckIn } from './mutations';
 import { SiteRadar } from './SiteRadar';
 import { useCheckInAvailability } from './use-check-in-availability';
 import { useLocationReading } from './use-location-reading';
 
-const HEADER = <StackHeader title="Check in" />;
+const TITLE = 'Check in';
 
 function CheckInFlow({ booking }: { booking: Booking }): ReactNode {
   const { state, message } = useCheckInAvailability(booking);
@@ -45,7 +45,7 @@ function CheckInFlow({ booking }: { booking: Booking }): ReactNode {
 
   if (!isOpen) {
     return (
-      <Screen header={HEADER}>
+      <Screen header={<StackHeader title={TITLE} />}>
         <ScrollContent>
           <EmptyState
             icon={state === 'done' ? MapPinCheck : Clock}
@@ -59,10 +59,10 @@ function CheckInFlow({ booking }: { booking: Booking }): ReactNode {
   }
   return (
     <Screen
-      header={HEADER}
+      header={<StackHeader title={TITLE} />}
       footer={
         <>
-          {submission.error && <Notice tone="danger" message={getErrorMessage(submission.error)} />}
+          <ErrorNotice error={submission.error} />
           <Button
             label={reading && !position ? 'Check in with no location' : 'Confirm check-in'}
             isDisabled={!reading}
@@ -85,13 +85,5 @@ export function CheckInScreen(): ReactNode {
   const query = useTalentBooking(id);
   const booking = getAvailableData(query);
   if (booking) return <CheckInFlow booking={booking} />;
-  return (
-    <Screen header={HEADER}>
-      <ScrollContent>
-        <QueryView query={query} notFound={<BookingNotFound />}>
-          {() => null}
-        </QueryView>
-      </ScrollContent>
-    </Screen>
-  );
+  return <QueryFallbackScreen query={query} title={TITLE} notFound={<BookingNotFound />} />;
 }

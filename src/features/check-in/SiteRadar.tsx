@@ -29,11 +29,11 @@ function getMarkerRadius(distanceM: number): number {
 function PositionMarker({ site, position }: Record<'site' | 'position', Coordinates>): ReactNode {
   const radius = getMarkerRadius(getDistanceM(position, site));
   const bearing = getBearing(site, position);
-  const centre = { cx: radius * Math.sin(bearing), cy: -radius * Math.cos(bearing) };
+  const center = { cx: radius * Math.sin(bearing), cy: -radius * Math.cos(bearing) };
   return (
     <>
-      <Circle {...centre} r={MARKER_HALO_RADIUS} fill={colors.accent} opacity={0.25} />
-      <Circle {...centre} r={7} fill={colors.accent} />
+      <Circle {...center} r={MARKER_HALO_RADIUS} fill={colors.accent} opacity={0.25} />
+      <Circle {...center} r={7} fill={colors.accent} />
     </>
   );
 }

@@ -14,9 +14,10 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { StackHeader, TitleBlock } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { QueryList, usePagedItems } from '@/components/ui/QueryList';
-import { getAvailableData, QueryView } from '@/components/ui/QueryView';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { getAvailableData } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { useRefetchOnFocus } from '@/components/ui/use-query-refresh';
@@ -64,7 +65,7 @@ function BookingHistory({ clientId, header }: { clientId: string; header: ReactN
         />
       }
       renderItem={({ item: booking }) => (
-        <BookingRow booking={booking} hasDate detail={booking.title} />
+        <BookingRow booking={booking} showsDate detail={booking.title} />
       )}
     />
   );
@@ -77,13 +78,7 @@ export function ClientScreen(): ReactNode {
   useRefetchOnFocus(query);
 
   if (!client) {
-    return (
-      <Screen header={<StackHeader />}>
-        <ScrollContent>
-          <QueryView query={query}>{() => null}</QueryView>
-        </ScrollContent>
-      </Screen>
-    );
+    return <QueryFallbackScreen query={query} />;
   }
   return (
     <Screen

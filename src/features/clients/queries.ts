@@ -2,16 +2,14 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { PagedQuery } from '@/components/ui/QueryList';
 import type { Schemas } from '@/services/api/types';
 import { useApi } from '@/services/context';
-import { CURSOR_PAGING, PERSISTED_QUERY } from '@/services/query-client';
+import { CURSOR_PAGING, findListedItem, PERSISTED_QUERY } from '@/services/query-client';
 
 export type Client = Schemas['Client'];
-type ClientPages = InfiniteData<Schemas['ClientPage']>;
 
 const clientKeys = {
   lists: ['clients', 'list'],
@@ -20,7 +18,7 @@ const clientKeys = {
 };
 
 /** `search` matches the company, contact name or email. */
-export function useClients(search = ''): UseInfiniteQueryResult<ClientPages> {
+export function useClients(search = ''): PagedQuery<Client> {
   const api = useApi();
   return useInfiniteQuery({
     ...CURSOR_PAGING,
@@ -40,11 +38,7 @@ export function useClient(clientId: string): UseQueryResult<Client> {
     queryKey: clientKeys.detail(clientId),
     queryFn: ({ signal }) => api.get('/clients/{id}', { params: { id: clientId }, signal }),
     enabled: clientId !== '',
-    initialData: () =>
-      queryClient
-        .getQueriesData<ClientPages>({ queryKey: clientKeys.lists })
-        .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-        .find((client) => client.id === clientId),
+    initialData: () => findListedItem<Client>(queryClient, clientKeys.lists, clientId),
     initialDataUpdatedAt: 0,
   });
 }

@@ -27,7 +27,7 @@ import {
 } from './conversion-form-schema';
 import { DaysField } from './DaysField';
 import { ModelsField } from './ModelsField';
-import { useConvertEnquiry } from './queries';
+import { useConvertEnquiry } from './mutations';
 
 export const CONVERSION_TITLE = 'Convert to booking';
 

@@ -1,22 +1,20 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/forms/Field';
 import { Button } from '@/components/ui/Button';
+import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { BOOKING_STATUS_BADGES } from '@/features/bookings/BookingStatusBadge';
 import type { EnquiryDetail } from '@/features/inbox/queries';
-import { DIVISION_LABELS } from '@/features/models/divisions';
+import { formatDivisionAndCity } from '@/features/models/divisions';
 import { ModelPickerSheet } from '@/features/models/ModelPickerSheet';
 import { ModelRow } from '@/features/models/ModelRow';
 import type { ModelSummary } from '@/features/models/queries';
 import { formatDay } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 import type { ConversionFormValues } from './conversion-form-schema';
 
 /** The enquiry's models as checkboxes, and any others that staff add. */
@@ -49,7 +47,7 @@ export function ModelsField({ enquiry }: { enquiry: EnquiryDetail }): ReactNode 
       <View>
         {models.map((model) => {
           const isSelected = selectedIds.includes(model.id);
-          const Icon = isSelected ? CircleCheck : Circle;
+
           return (
             <Touchable
               key={model.id}
@@ -59,8 +57,8 @@ export function ModelsField({ enquiry }: { enquiry: EnquiryDetail }): ReactNode 
             >
               <ModelRow
                 model={model}
-                subtitle={joinDetails(DIVISION_LABELS[model.division], model.city)}
-                accessory={<Icon size={24} color={isSelected ? colors.accent : colors.textMuted} />}
+                subtitle={formatDivisionAndCity(model)}
+                accessory={<SelectionMark isSelected={isSelected} />}
               >
                 {bookingsOnChosenDays
                   .filter(({ modelId }) => modelId === model.id)

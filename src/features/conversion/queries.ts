@@ -1,11 +1,8 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { BOOKING_WRITE_RESOURCES } from '@/features/bookings/queries';
 import type { ClientChoice } from '@/features/bookings/shoot-form-schema';
 import type { EnquiryDetail } from '@/features/inbox/queries';
 import type { ApiClient } from '@/services/api/client';
-import type { Result, Schemas } from '@/services/api/types';
-import { useApi, useServices } from '@/services/context';
-import { invalidateResources } from '@/services/realtime';
+import { useApi } from '@/services/context';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -34,16 +31,4 @@ export function useMatchingClient(
       : skipToken,
     gcTime: 0,
   });
-}
-
-/** Online only: a queued conversion could lose to another booker long after it seemed saved. */
-export function useConvertEnquiry(
-  enquiryId: string,
-): (conversion: Schemas['Conversion']) => Promise<Result<'post', '/enquiries/{id}/convert'>> {
-  const { api, queryClient } = useServices();
-  return async (body) => {
-    const result = await api.post('/enquiries/{id}/convert', { params: { id: enquiryId }, body });
-    invalidateResources(queryClient, [...BOOKING_WRITE_RESOURCES, 'clients']);
-    return result;
-  };
 }

@@ -1,15 +1,13 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Heart from 'lucide-react-native/icons/heart';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Sheet } from '@/components/ui/Sheet';
-import { colors } from '@/constants/theme';
 import { ModelRow } from '@/features/models/ModelRow';
 import { useShortlistStore } from '@/stores/shortlist';
-import type { EnquiryModel } from './form-schema';
+import type { EnquiryModel } from './enquiry-form-schema';
 
 interface AddModelsSheetProps {
   selectedModels: EnquiryModel[];
@@ -26,31 +24,39 @@ function listCandidates(selectedModels: EnquiryModel[]): EnquiryModel[] {
   return [...selectedModels, ...shortlistedModels];
 }
 
-export function AddModelsSheet({ selectedModels, onToggle, onClose }: AddModelsSheetProps): ReactNode {
+export function AddModelsSheet({
+  selectedModels,
+  onToggle,
+  onClose,
+}: AddModelsSheetProps): ReactNode {
   // Fixed on opening, so that rows do not move as they are toggled.
   const [candidates] = useState(() => listCandidates(selectedModels));
   const [hasModelsToAdd] = useState(candidates.length > selectedModels.length);
 
   return (
-    <Sheet title="Add from your shortlist" isOpen onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+    <Sheet
+      title="Add from your shortlist"
+      isOpen
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
       <View>
         {candidates.map((model) => (
           <ModelRow
             key={model.id}
             model={model}
             accessory={
-              selectedModels.some(({ id }) => id === model.id) ? (
-                <CircleCheck aria-label="Selected" size={24} color={colors.accent} />
-              ) : (
-                <Circle size={24} color={colors.ornament} />
-              )
+              <SelectionMark isSelected={selectedModels.some(({ id }) => id === model.id)} />
             }
             onPress={() => onToggle(model)}
           />
         ))}
       </View>
       {!hasModelsToAdd && (
-        <Notice icon={Heart} message="To add someone, tap their heart on the roster. We’ll keep what you’ve typed." />
+        <Notice
+          icon={Heart}
+          message="To add someone, tap their heart on the roster. We’ll keep what you’ve typed."
+        />
       )}
     </Sheet>
   );

@@ -17,7 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { getToday } from '@/utils/dates';
 import { EMPTY_SHOOT, getInitialValues, hasShootDetails, saveDraft } from './draft-store';
 import { EnquiryModelsField } from './EnquiryModelsField';
-import { enquiryFormSchema, type EnquiryModel } from './form-schema';
+import { enquiryFormSchema, type EnquiryModel } from './enquiry-form-schema';
 import { useSendEnquiry } from './use-send-enquiry';
 import { USAGE_OPTIONS } from './wording';
 
@@ -33,7 +33,12 @@ function ShootSection(): ReactNode {
         <TextField name="city" label="City" placeholder="Shoot city" autoCapitalize="words" />
       </EqualColumns>
       <ChoiceField name="usage" label="Usage" options={USAGE_OPTIONS} />
-      <TextField name="message" label="Message" placeholder="The brief, the brand and where the pictures will run" multiline />
+      <TextField
+        name="message"
+        label="Message"
+        placeholder="The brief, the brand and where the pictures will run"
+        multiline
+      />
       <TextField name="budgetNote" label="Budget" isOptional placeholder="A day rate or a range" />
     </Section>
   );
@@ -43,7 +48,13 @@ function ContactSection(): ReactNode {
   return (
     <Section title="About you">
       <TextField name="name" label="Name" autoComplete="name" autoCapitalize="words" />
-      <TextField name="company" label="Company" isOptional textContentType="organizationName" autoCapitalize="words" />
+      <TextField
+        name="company"
+        label="Company"
+        isOptional
+        textContentType="organizationName"
+        autoCapitalize="words"
+      />
       <TextField name="email" label="Email" {...EMAIL_INPUT} />
       <TextField name="phone" label="Phone" {...PHONE_INPUT} />
       <View>
@@ -93,9 +104,20 @@ export function EnquiryForm({ modelIdsParam, requestedModels }: EnquiryFormProps
   }
 
   return (
-    <FormScreen title={ENQUIRY_FORM_TITLE} submitLabel="Send enquiry" canLeaveFreely form={form} fieldNames={FIELD_NAMES} onSubmit={sendEnquiry}>
+    <FormScreen
+      title={ENQUIRY_FORM_TITLE}
+      submitLabel="Send enquiry"
+      canLeaveFreely
+      form={form}
+      fieldNames={FIELD_NAMES}
+      onSubmit={sendEnquiry}
+    >
       {isResumed && (
-        <Notice icon={History} message="We kept your unsent enquiry." action={{ label: 'Clear', onPress: clearShoot }} />
+        <Notice
+          icon={History}
+          message="We kept your unsent enquiry."
+          action={{ label: 'Clear', onPress: clearShoot }}
+        />
       )}
       <EnquiryModelsField />
       <ShootSection />

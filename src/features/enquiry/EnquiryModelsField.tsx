@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import { ModelThumbnail } from '@/features/models/ModelRow';
 import { AddModelsSheet } from './AddModelsSheet';
-import { toEnquiryModel, type EnquiryFormValues, type EnquiryModel } from './form-schema';
+import { toEnquiryModel, type EnquiryFormValues, type EnquiryModel } from './enquiry-form-schema';
 import { TILE_SIZE } from './model-tile';
 import { formatModelNames } from './wording';
 
@@ -35,14 +35,22 @@ export function EnquiryModelsField(): ReactNode {
     <Field label={formatModelNames(models) || 'Models'} error={error?.message} focusRef={ref}>
       <View style={styles.tiles}>
         {models.map((model) => (
-          <Touchable key={model.id} aria-label={`Remove ${model.displayName}`} onPress={() => toggleModel(model)}>
+          <Touchable
+            key={model.id}
+            aria-label={`Remove ${model.displayName}`}
+            onPress={() => toggleModel(model)}
+          >
             <ModelThumbnail model={model} width={TILE_SIZE.width} />
             <View style={styles.removeDisc}>
               <X size={14} color={colors.textPrimary} />
             </View>
           </Touchable>
         ))}
-        <Touchable aria-label="Add models" onPress={openSheet} style={[styles.addTile, error && styles.invalidTile]}>
+        <Touchable
+          aria-label="Add models"
+          onPress={openSheet}
+          style={[styles.addTile, error && styles.invalidTile]}
+        >
           <Plus size={18} color={colors.textSecondary} />
           <Text variant="badge" color="textSecondary">
             Add
@@ -50,7 +58,11 @@ export function EnquiryModelsField(): ReactNode {
         </Touchable>
       </View>
       {isSheetOpen && (
-        <AddModelsSheet selectedModels={models} onToggle={toggleModel} onClose={() => setIsSheetOpen(false)} />
+        <AddModelsSheet
+          selectedModels={models}
+          onToggle={toggleModel}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Field>
   );

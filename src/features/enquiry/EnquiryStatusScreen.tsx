@@ -14,7 +14,7 @@ import { spacing } from '@/constants/theme';
 import { getHomePath, useCurrentUser } from '@/stores/session';
 import { DELIVERY_TITLES, describeDelivery, describeRefusal } from './delivery-wording';
 import { EnquirySummary } from './EnquirySummary';
-import { toEnquiryInput } from './form-schema';
+import { toEnquiryInput } from './enquiry-form-schema';
 import { ModelFan } from './ModelFan';
 import { ReferenceCard } from './ReferenceCard';
 import { useEnquiryActions } from './use-enquiry-actions';

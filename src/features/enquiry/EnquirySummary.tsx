@@ -8,7 +8,7 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { Section } from '@/components/ui/SectionLabel';
 import { formatPhone } from '@/utils/field-schemas';
 import { joinDetails, joinNames } from '@/utils/text';
-import { toEnquiryInput, type ValidEnquiry } from './form-schema';
+import { toEnquiryInput, type ValidEnquiry } from './enquiry-form-schema';
 import { formatShoot } from './wording';
 
 /** Everything that the visitor entered. */
@@ -16,11 +16,24 @@ export function EnquirySummary({ values }: { values: ValidEnquiry }): ReactNode 
   const { models, message, budgetNote, name, company, email, phone } = values;
   return (
     <Section title="Your enquiry">
-      <DetailRow icon={Users} label={models.length === 1 ? 'Model' : 'Models'} value={joinNames(models.map((model) => model.displayName))} />
-      <DetailRow icon={CalendarDays} label="The shoot" value={formatShoot(toEnquiryInput(values))} />
+      <DetailRow
+        icon={Users}
+        label={models.length === 1 ? 'Model' : 'Models'}
+        value={joinNames(models.map((model) => model.displayName))}
+      />
+      <DetailRow
+        icon={CalendarDays}
+        label="The shoot"
+        value={formatShoot(toEnquiryInput(values))}
+      />
       <DetailRow icon={MessageSquareText} label="Message" value={message} />
       <DetailRow icon={Wallet} label="Budget" value={budgetNote} />
-      <DetailRow icon={User} label="From" value={joinDetails(name, company)} caption={`${email}\n${formatPhone(phone)}`} />
+      <DetailRow
+        icon={User}
+        label="From"
+        value={joinDetails(name, company)}
+        caption={`${email}\n${formatPhone(phone)}`}
+      />
     </Section>
   );
 }

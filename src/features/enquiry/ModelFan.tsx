@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { colors, PORTRAIT_ASPECT_RATIO } from '@/constants/theme';
-import type { EnquiryModel } from './form-schema';
+import type { EnquiryModel } from './enquiry-form-schema';
 import { getTileUrl } from './model-tile';
 
 /** Offsets are fractions of the front picture's width. */
@@ -41,7 +41,14 @@ export function ModelFan({ models, pictureWidth }: ModelFanProps): ReactNode {
         ];
         return (
           <View key={index} style={[styles.picture, { zIndex: layout.length - index, transform }]}>
-            <RemoteImage image={cover} previewUrl={getTileUrl(cover)} width={pictureWidth} height={height} radius={pictureWidth / 10 + 3} style={styles.outline} />
+            <RemoteImage
+              image={cover}
+              previewUrl={getTileUrl(cover)}
+              width={pictureWidth}
+              height={height}
+              radius={pictureWidth / 10 + 3}
+              style={styles.outline}
+            />
           </View>
         );
       })}

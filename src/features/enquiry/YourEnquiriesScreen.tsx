@@ -12,7 +12,7 @@ import { ModelThumbnail } from '@/features/models/ModelRow';
 import { formatTimeAgo } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { DELIVERY_BADGES } from './delivery-wording';
-import { toEnquiryInput } from './form-schema';
+import { toEnquiryInput } from './enquiry-form-schema';
 import { useVisitorEnquiries, type VisitorEnquiry } from './visitor-enquiries';
 import { formatModelNames, formatShoot } from './wording';
 
@@ -41,7 +41,11 @@ function VisitorEnquiryList(): ReactNode {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
       ListEmptyComponent={
-        <EmptyState icon={Send} title="No enquiries yet" message="Tap Enquire on a model’s profile. What you send from this phone is listed here." />
+        <EmptyState
+          icon={Send}
+          title="No enquiries yet"
+          message="Tap Enquire on a model’s profile. What you send from this phone is listed here."
+        />
       }
     />
   );

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { createPersistOptions } from '@/stores/persistence';
 import { getToday } from '@/utils/dates';
-import type { EnquiryFormValues, EnquiryModel } from './form-schema';
+import type { EnquiryFormValues, EnquiryModel } from './enquiry-form-schema';
 
 export const EMPTY_SHOOT = {
   dates: { dateFrom: '', dateTo: '' },
@@ -43,12 +43,21 @@ export function clearDraft(): void {
   }));
 }
 
-export function hasShootDetails({ dates, city, usage, message, budgetNote }: EnquiryFormValues): boolean {
+export function hasShootDetails({
+  dates,
+  city,
+  usage,
+  message,
+  budgetNote,
+}: EnquiryFormValues): boolean {
   return [dates.dateFrom, city, usage, message, budgetNote].some(Boolean);
 }
 
 /** Resumes the draft. Opened for other models, it keeps the text and takes `requestedModels`. */
-export function getInitialValues(modelIdsParam: string, requestedModels: EnquiryModel[]): EnquiryFormValues {
+export function getInitialValues(
+  modelIdsParam: string,
+  requestedModels: EnquiryModel[],
+): EnquiryFormValues {
   const { values, modelIdsParam: draftParam } = useDraftStore.getState();
   const keepsModels = draftParam === modelIdsParam && values.models.length > 0;
   return {

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { findKnownModel } from '@/features/models/queries';
 import { useApi } from '@/services/context';
-import { MAX_MODEL_COUNT, toEnquiryModel, type EnquiryModel } from './form-schema';
+import { MAX_MODEL_COUNT, toEnquiryModel, type EnquiryModel } from './enquiry-form-schema';
 
 /**
  * Resolves comma-separated ids, with a request only for those that the phone does not know. Models
@@ -12,7 +12,9 @@ export function useRequestedModels(modelIdsParam: string): EnquiryModel[] | unde
   const api = useApi();
   const queryClient = useQueryClient();
   const modelIds = [...new Set(modelIdsParam.split(',').filter(Boolean))];
-  const [knownModels] = useState(() => modelIds.flatMap((id) => findKnownModel(queryClient, id) ?? []));
+  const [knownModels] = useState(() =>
+    modelIds.flatMap((id) => findKnownModel(queryClient, id) ?? []),
+  );
   const ids = modelIds.filter((id) => !knownModels.some((model) => model.id === id));
   const query = useQuery({
     queryKey: ['models', 'requested', ids],

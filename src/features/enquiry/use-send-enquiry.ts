@@ -4,7 +4,7 @@ import { getErrorMessage } from '@/services/api/errors';
 import { useDevice } from '@/services/context';
 import { playHaptic } from '@/utils/haptics';
 import { clearDraft, useDraftStore } from './draft-store';
-import type { ValidEnquiry } from './form-schema';
+import type { ValidEnquiry } from './enquiry-form-schema';
 import { useQueueEnquiry } from './visitor-enquiries';
 
 /** Returns the form's submit handler. A visitor who has left the form meanwhile gets a toast. */

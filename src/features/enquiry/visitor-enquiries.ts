@@ -4,7 +4,7 @@ import type { QueueEntry } from '@/services/offline-queue/entries';
 import { useQueueEntries, useSubmitWrite } from '@/services/offline-queue/hooks';
 import type { WriteOutcome } from '@/services/offline-queue/offline-queue';
 import { getDeviceId } from '@/stores/preferences';
-import { toEnquiryInput, type ValidEnquiry } from './form-schema';
+import { toEnquiryInput, type ValidEnquiry } from './enquiry-form-schema';
 import { formatModelNames } from './wording';
 
 export type DeliveryStatus = 'waiting' | 'sent' | 'refused';

@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { ActionRow } from '@/components/ui/Row';
-import { useWriteFeedback } from '@/features/offline/use-write-feedback';
-import { getErrorMessage } from '@/services/api/errors';
-import { useSetEnquiryStatus, type InboxEnquiry, type SettableStatus } from './queries';
+import { useSetEnquiryStatus, type SettableStatus } from './mutations';
+import type { InboxEnquiry } from './queries';
 import { ENQUIRY_STATUS_BADGES } from './statuses';
 
 const STATUS_CHOICES: { status: SettableStatus; description: string }[] = [
@@ -19,15 +17,11 @@ const STATUS_CHOICES: { status: SettableStatus; description: string }[] = [
 /** The footer of an enquiry that is not converted yet. */
 export function EnquiryActions({ enquiry }: { enquiry: InboxEnquiry }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const showFeedback = useWriteFeedback();
-  const statusChange = useMutation({
-    mutationFn: useSetEnquiryStatus(enquiry),
-    onSuccess: (outcome) => showFeedback(outcome, 'Status changed'),
-  });
+  const statusChange = useSetEnquiryStatus(enquiry);
 
   return (
     <>
-      {statusChange.error && <Notice tone="danger" message={getErrorMessage(statusChange.error)} />}
+      <ErrorNotice error={statusChange.error} />
       <ActionRow
         leading={
           <Button

@@ -41,7 +41,7 @@ export function EnquiryDetails({ enquiry }: { enquiry: EnquiryDetail }): ReactNo
         <View style={styles.list}>
           <SectionLabel title={`Bookings · ${bookings.length}`} />
           {bookings.map((booking) => (
-            <BookingRow key={booking.id} booking={booking} hasDate detail={booking.title} />
+            <BookingRow key={booking.id} booking={booking} showsDate detail={booking.title} />
           ))}
         </View>
       )}

@@ -2,14 +2,10 @@ import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react
 import type { PagedQuery } from '@/components/ui/QueryList';
 import type { Query, Schemas } from '@/services/api/types';
 import { useApi } from '@/services/context';
-import { useSubmitWrite } from '@/services/offline-queue/hooks';
-import type { WriteOutcome } from '@/services/offline-queue/offline-queue';
 import { CURSOR_PAGING, PERSISTED_QUERY } from '@/services/query-client';
-import { ENQUIRY_STATUS_BADGES } from './statuses';
 
 export type InboxEnquiry = Schemas['InboxEnquiry'];
 export type EnquiryDetail = Schemas['EnquiryDetail'];
-export type SettableStatus = NonNullable<Schemas['EnquiryUpdate']['status']>;
 type EnquiryFilters = Pick<Query<'get', '/enquiries'>, 'status' | 'search'>;
 
 export const enquiryKeys = {
@@ -35,16 +31,4 @@ export function useEnquiry(enquiryId: string): UseQueryResult<EnquiryDetail> {
     queryKey: enquiryKeys.detail(enquiryId),
     queryFn: ({ signal }) => api.get('/enquiries/{id}', { params: { id: enquiryId }, signal }),
   });
-}
-
-export function useSetEnquiryStatus({ id, refCode }: InboxEnquiry): (status: SettableStatus) => Promise<WriteOutcome> {
-  const submitWrite = useSubmitWrite();
-  return (status) =>
-    submitWrite('patch', '/enquiries/{id}', {
-      params: { id },
-      body: { status },
-      label: `Mark enquiry ${refCode} as ${ENQUIRY_STATUS_BADGES[status].label.toLowerCase()}`,
-      recordIds: [id],
-      invalidates: ['enquiries', 'dashboard'],
-    });
 }

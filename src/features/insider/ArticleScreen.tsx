@@ -3,15 +3,16 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { navigateBack, StackHeader } from '@/components/ui/Header';
+import { navigateBack } from '@/components/ui/Header';
+import { OverlayHeader } from '@/components/ui/OverlayHeader';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { usePagedItems } from '@/components/ui/QueryList';
-import { getAvailableData, QueryView } from '@/components/ui/QueryView';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { getAvailableData } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
 import { ArticleRow } from './ArticleRow';
 import { ArticleSkeleton } from './ArticleSkeletons';
-import { ArticleTopBar } from './ArticleTopBar';
 import { ArticleView } from './ArticleView';
 import { useArticle, useArticles } from './queries';
 
@@ -55,28 +56,22 @@ export function ArticleScreen(): ReactNode {
     return (
       <Screen isFullBleed>
         <ArticleSkeleton />
-        <ArticleTopBar />
+        <OverlayHeader hasScrim />
       </Screen>
     );
   }
   return (
-    <Screen header={<StackHeader />}>
-      <ScrollContent>
-        <QueryView
-          query={query}
-          notFound={
-            <EmptyState
-              icon={Newspaper}
-              title="This story isn’t available"
-              message="It may have been taken down."
-              action={{ label: 'Go back', onPress: navigateBack }}
-            />
-          }
-        >
-          {() => null}
-        </QueryView>
-      </ScrollContent>
-    </Screen>
+    <QueryFallbackScreen
+      query={query}
+      notFound={
+        <EmptyState
+          icon={Newspaper}
+          title="This story isn’t available"
+          message="It may have been taken down."
+          action={{ label: 'Go back', onPress: navigateBack }}
+        />
+      }
+    />
   );
 }
 

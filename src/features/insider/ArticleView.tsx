@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Size } from '@/components/ui/image-source';
+import { OverlayHeader } from '@/components/ui/OverlayHeader';
 import { StaleDataNotice } from '@/components/ui/QueryStates';
 import { useContentBottomPadding } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -8,7 +9,6 @@ import { useQueryRefresh, type RefreshableQuery } from '@/components/ui/use-quer
 import { spacing } from '@/constants/theme';
 import { ArticleBody } from './ArticleBody';
 import { TitledCover } from './ArticleCover';
-import { ArticleTopBar } from './ArticleTopBar';
 import { formatDateline, formatHeadline, formatReadingTime } from './labels';
 import type { Article } from './types';
 
@@ -68,7 +68,7 @@ export function ArticleView({ article, query, accessory, children }: ArticleView
           {children}
         </View>
       </ScrollView>
-      <ArticleTopBar title={headline} isSolid={!isCoverVisible} accessory={accessory} />
+      <OverlayHeader hasScrim title={headline} isSolid={!isCoverVisible} accessory={accessory} />
     </>
   );
 }

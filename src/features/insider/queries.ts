@@ -1,14 +1,9 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import type { Query, Schemas } from '@/services/api/types';
+import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { PagedQuery } from '@/components/ui/QueryList';
+import type { Query } from '@/services/api/types';
 import { useApi } from '@/services/context';
 import { CURSOR_PAGING, PERSISTED_QUERY } from '@/services/query-client';
-import type { Article } from './types';
+import type { Article, ArticleSummary } from './types';
 
 type ArticleFilters = Pick<NonNullable<Query<'get', '/articles'>>, 'category' | 'published'>;
 
@@ -17,9 +12,7 @@ export const articleKeys = {
   detail: (articleId: string): unknown[] => ['articles', 'detail', articleId],
 };
 
-export function useArticles(
-  filters: ArticleFilters = {},
-): UseInfiniteQueryResult<InfiniteData<Schemas['ArticlePage']>> {
+export function useArticles(filters: ArticleFilters = {}): PagedQuery<ArticleSummary> {
   const api = useApi();
   return useInfiniteQuery({
     ...CURSOR_PAGING,

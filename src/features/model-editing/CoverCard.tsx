@@ -5,9 +5,8 @@ import { TitleBlock } from '@/components/ui/Header';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { colors, radii, spacing } from '@/constants/theme';
-import { DIVISION_LABELS } from '@/features/models/divisions';
+import { formatDivisionAndCity } from '@/features/models/divisions';
 import type { Model } from '@/features/models/queries';
-import { joinDetails } from '@/utils/text';
 
 const MAX_SCREEN_HEIGHT_RATIO = 0.37;
 
@@ -20,12 +19,7 @@ function useCoverSize(): { width: number; height: number } {
 /** The model's cover with their name over it, or the name alone without a cover. */
 export function CoverCard({ model }: { model: Model }): ReactNode {
   const size = useCoverSize();
-  const title = (
-    <TitleBlock
-      overline={joinDetails(DIVISION_LABELS[model.division], model.city)}
-      title={model.displayName}
-    />
-  );
+  const title = <TitleBlock overline={formatDivisionAndCity(model)} title={model.displayName} />;
   if (!model.cover) return title;
   return (
     <RemoteImage image={model.cover} {...size} radius={radii.card}>

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { navigateBack, StackHeader } from '@/components/ui/Header';
-import { getAvailableData, QueryView } from '@/components/ui/QueryView';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { navigateBack } from '@/components/ui/Header';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
+import { getAvailableData } from '@/components/ui/QueryView';
 import { useModel, type Model } from '@/features/models/queries';
 import { useQueuedChanges } from '@/features/offline/use-queued-changes';
 import { useWriteFeedback } from '@/features/offline/use-write-feedback';
@@ -51,11 +51,5 @@ export function ModelEditor({ modelId, ...props }: EditorProps & { modelId: stri
   const query = useModel(modelId);
   const model = getAvailableData(query);
   if (model) return <ModelForm {...props} model={model} />;
-  return (
-    <Screen header={<StackHeader title={props.title} />}>
-      <ScrollContent query={query}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </ScrollContent>
-    </Screen>
-  );
+  return <QueryFallbackScreen query={query} title={props.title} />;
 }

@@ -3,6 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { StackHeader } from '@/components/ui/Header';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
@@ -15,7 +16,6 @@ import { useWriteFeedback } from '@/features/offline/use-write-feedback';
 import { AboutSection } from '@/features/profile/AboutSection';
 import { StatsSection } from '@/features/profile/StatsSection';
 import { ModelAccountSection } from '@/features/team/ModelAccountSection';
-import { getErrorMessage } from '@/services/api/errors';
 import { CoverCard, CoverCardSkeleton } from './CoverCard';
 import { useUpdateModel } from './mutations';
 import { PortfolioRow, PublicProfileRow } from './ProfileRows';
@@ -34,7 +34,7 @@ function ModelOverview({ model }: { model: Model }): ReactNode {
   return (
     <>
       <CoverCard model={model} />
-      {updateModel.error && <Notice tone="danger" message={getErrorMessage(updateModel.error)} />}
+      <ErrorNotice error={updateModel.error} />
       {isPublished && !model.cover && (
         <Notice tone="accent" message="Visitors see no photo until you add and approve one." />
       )}

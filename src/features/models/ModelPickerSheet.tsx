@@ -1,16 +1,13 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryList, usePagedItems } from '@/components/ui/QueryList';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Sheet } from '@/components/ui/Sheet';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
-import { colors } from '@/constants/theme';
-import { joinDetails } from '@/utils/text';
 import { useDebouncedValue } from '@/utils/use-debounced-value';
-import { DIVISION_LABELS } from './divisions';
+import { formatDivisionAndCity } from './divisions';
 import { ModelRow } from './ModelRow';
 import { useModels, type ModelSummary } from './queries';
 
@@ -59,14 +56,8 @@ export function ModelPickerSheet({
         renderItem={({ item: model }) => (
           <ModelRow
             model={model}
-            subtitle={joinDetails(DIVISION_LABELS[model.division], model.city)}
-            accessory={
-              selectedIds.includes(model.id) ? (
-                <CircleCheck aria-label="Selected" size={24} color={colors.accent} />
-              ) : (
-                <Circle size={24} color={colors.ornament} />
-              )
-            }
+            subtitle={formatDivisionAndCity(model)}
+            accessory={<SelectionMark isSelected={selectedIds.includes(model.id)} />}
             onPress={() => onPressModel(model)}
           />
         )}

@@ -1,5 +1,6 @@
 import type { Option } from '@/components/ui/Chip';
 import type { Schemas } from '@/services/api/types';
+import { joinDetails } from '@/utils/text';
 
 export type Division = Schemas['Division'];
 
@@ -18,4 +19,9 @@ export const DIVISION_OPTIONS: Option<Division>[] = Object.entries(DIVISION_LABE
 export function getBustLabel(division: Division | undefined): string {
   if (division === 'women') return 'Bust';
   return division === 'men' ? 'Chest' : 'Bust/chest';
+}
+
+/** "Women · Mumbai" */
+export function formatDivisionAndCity({ division, city }: Schemas['ModelSummary']): string {
+  return joinDetails(DIVISION_LABELS[division], city);
 }

@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import type { Query, Result, Schemas } from '@/services/api/types';
 import { useApi } from '@/services/context';
-import { CURSOR_PAGING, PERSISTED_QUERY } from '@/services/query-client';
+import { CURSOR_PAGING, findListedItem, PERSISTED_QUERY } from '@/services/query-client';
 import { useShortlistStore } from '@/stores/shortlist';
 
 export type Model = Schemas['Model'];
@@ -48,13 +48,11 @@ export function findKnownModel(
   queryClient: QueryClient,
   modelId: string,
 ): ModelSummary | undefined {
-  const profile = queryClient.getQueryData<Model>(modelKeys.detail(modelId));
-  if (profile) return profile;
-  const listedModels = queryClient
-    .getQueriesData<ModelPages>({ queryKey: modelKeys.lists })
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
-  const shortlistedModels = useShortlistStore.getState().items.map((item) => item.model);
-  return [...listedModels, ...shortlistedModels].find((model) => model.id === modelId);
+  return (
+    queryClient.getQueryData<Model>(modelKeys.detail(modelId)) ??
+    findListedItem<ModelSummary>(queryClient, modelKeys.lists, modelId) ??
+    useShortlistStore.getState().items.find((item) => item.modelId === modelId)?.model
+  );
 }
 
 export function useKnownModel(modelId: string): ModelSummary | undefined {

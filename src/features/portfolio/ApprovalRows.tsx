@@ -17,7 +17,7 @@ import { formatCount, joinDetails } from '@/utils/text';
 import { MediaPreview } from './MediaPreview';
 import type { Media, PendingMediaGroup } from './queries';
 import { useHasUnsentWrite } from './use-has-unsent-write';
-import { useMediaWrites } from './use-media-writes';
+import { useMediaWrites } from './mutations';
 
 export function ApprovalGroupHeader({ model, media }: PendingMediaGroup): ReactNode {
   const writes = useMediaWrites(model);

@@ -16,7 +16,7 @@ import { spacing } from '@/constants/theme';
 import { describeItem } from '@/features/media-viewer/media-labels';
 import { MediaPreview } from './MediaPreview';
 import type { Media } from './queries';
-import type { MediaWrites } from './use-media-writes';
+import type { MediaWrites } from './mutations';
 
 const STATUS_NOTICES = {
   pending: {

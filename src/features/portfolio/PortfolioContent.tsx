@@ -13,7 +13,7 @@ import { formatCount } from '@/utils/text';
 import { DraftSheet } from './DraftSheet';
 import { MediaSheet } from './MediaSheet';
 import { PortfolioGrid } from './PortfolioGrid';
-import type { MediaWrites } from './use-media-writes';
+import type { MediaWrites } from './mutations';
 import { useOrderedMedia } from './use-ordered-media';
 
 interface PortfolioContentProps {

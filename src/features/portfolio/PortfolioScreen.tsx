@@ -17,7 +17,7 @@ import { useMediaAdder } from '@/features/uploads/use-media-adder';
 import { useCurrentUser } from '@/stores/session';
 import { PortfolioContent } from './PortfolioContent';
 import { PortfolioSkeleton } from './PortfolioGrid';
-import { useMediaWrites } from './use-media-writes';
+import { useMediaWrites } from './mutations';
 
 const { maxMediaCount } = UPLOAD_LIMITS;
 

@@ -4,7 +4,7 @@ import type { Schemas } from '@/services/api/types';
 import { useQueueEntries } from '@/services/offline-queue/hooks';
 import { moveItem, sortByIds } from './media-order';
 import type { Media } from './queries';
-import { MEDIA_ORDER_PATH, type MediaWrites } from './use-media-writes';
+import { MEDIA_ORDER_PATH, type MediaWrites } from './mutations';
 
 interface OrderedMedia {
   items: Media[];

@@ -1,12 +1,13 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Section } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { useOpenLink } from '@/components/ui/use-open-link';
 import type { Model } from '@/features/models/queries';
 
 export function AboutSection({ model: { bio, instagram } }: { model: Model }): ReactNode {
+  const openLink = useOpenLink();
   if (!bio && !instagram) return null;
   return (
     <Section title="About">
@@ -17,7 +18,7 @@ export function AboutSection({ model: { bio, instagram } }: { model: Model }): R
             icon={AtSign}
             title={instagram}
             subtitle="Instagram"
-            onPress={() => Linking.openURL(`https://www.instagram.com/${instagram}/`)}
+            onPress={() => openLink(`https://www.instagram.com/${instagram}/`)}
           />
         </MenuGroup>
       ) : null}

@@ -6,11 +6,10 @@ import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { describeItem, formatPosition } from '@/features/media-viewer/media-labels';
-import { DIVISION_LABELS } from '@/features/models/divisions';
+import { formatDivisionAndCity } from '@/features/models/divisions';
 import type { ModelSummary } from '@/features/models/queries';
 import { getGridLayout } from '@/features/roster/grid-layout';
 import type { Schemas } from '@/services/api/types';
-import { joinDetails } from '@/utils/text';
 import { HeroSlide } from './HeroSlide';
 
 const LONG_NAME_LENGTH = 18;
@@ -98,7 +97,7 @@ export function HeroGallery({
         style={styles.caption}
       >
         <Text variant="overline" color="accent">
-          {joinDetails(DIVISION_LABELS[model.division], model.city)}
+          {formatDivisionAndCity(model)}
         </Text>
         <View style={styles.nameRow}>
           <Text

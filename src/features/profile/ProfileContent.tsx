@@ -20,7 +20,7 @@ import { getGalleryItems } from './gallery-items';
 import { HeroGallery, type HeroGalleryHandle } from './HeroGallery';
 import { layOutMosaic } from './mosaic-layout';
 import { MosaicRowView } from './MosaicRowView';
-import { PROFILE_HEADER_HEIGHT, ProfileHeader } from './ProfileHeader';
+import { OVERLAY_HEADER_HEIGHT, OverlayHeader } from '@/components/ui/OverlayHeader';
 import { StatsSection } from './StatsSection';
 
 // The distance from the bottom of the gallery to the middle of the name.
@@ -50,7 +50,7 @@ export function ProfileContent({ summary, query }: ProfileContentProps): ReactNo
   const { width } = useWindowDimensions();
   const heroHeight = useHeroHeight();
   const solidHeaderOffset =
-    heroHeight - NAME_OFFSET - PROFILE_HEADER_HEIGHT - useSafeAreaInsets().top;
+    heroHeight - NAME_OFFSET - OVERLAY_HEADER_HEIGHT - useSafeAreaInsets().top;
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useQueryRefresh(query);
   const heroRef = useRef<HeroGalleryHandle>(null);
@@ -120,8 +120,8 @@ export function ProfileContent({ summary, query }: ProfileContentProps): ReactNo
           <View style={styles.footer}>{model && <AboutSection model={model} />}</View>
         }
       />
-      <ProfileHeader
-        name={summary.displayName}
+      <OverlayHeader
+        title={summary.displayName}
         isSolid={isHeaderSolid}
         accessory={<ShareModelButton model={summary} isOverPhoto={!isHeaderSolid} />}
       />

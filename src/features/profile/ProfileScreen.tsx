@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { navigateBack, StackHeader } from '@/components/ui/Header';
+import { OverlayHeader } from '@/components/ui/OverlayHeader';
 import { LoadErrorState } from '@/components/ui/QueryStates';
 import { ActionRow } from '@/components/ui/Row';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
@@ -14,7 +15,6 @@ import { useKnownModel, useModel } from '@/features/models/queries';
 import { hasStatus } from '@/services/api/errors';
 import { useCurrentUser } from '@/stores/session';
 import { ProfileContent, StatsSkeleton, useHeroHeight } from './ProfileContent';
-import { ProfileHeader } from './ProfileHeader';
 
 function ProfileSkeleton(): ReactNode {
   return (
@@ -23,7 +23,7 @@ function ProfileSkeleton(): ReactNode {
       <View style={styles.stats}>
         <StatsSkeleton />
       </View>
-      <ProfileHeader name="" isSolid={false} />
+      <OverlayHeader />
     </Screen>
   );
 }

@@ -3,16 +3,16 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
-import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { spacing } from '@/constants/theme';
-import { getErrorMessage } from '@/services/api/errors';
 import { useDevice } from '@/services/context';
 import { LEAD_TIME_OPTIONS } from './lead-times';
-import { useReminderSettings, useUpdateReminderSettings } from './queries';
+import { useUpdateReminderSettings } from './mutations';
+import { useReminderSettings } from './queries';
 import { ReminderPermissionNotice } from './ReminderPermissionNotice';
 
 export function ReminderSettingsSection(): ReactNode {
@@ -68,7 +68,7 @@ export function ReminderSettingsSection(): ReactNode {
           )}
         </MenuGroup>
       </View>
-      {update.error && <Notice tone="danger" message={getErrorMessage(update.error)} />}
+      <ErrorNotice error={update.error} />
     </Section>
   );
 }

@@ -1,13 +1,10 @@
-import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { NotificationPermission } from '@/device/notifications';
-import type { Schemas } from '@/services/api/types';
+import { useQueuedChanges } from '@/features/offline/use-queued-changes';
 import { useServices } from '@/services/context';
-import { useQueueEntries, useSubmitWrite } from '@/services/offline-queue/hooks';
 import { useCurrentUser } from '@/stores/session';
 import type { ReminderSettings } from './expected-reminders';
-
-type SettingsUpdate = Schemas['UserSettingsUpdate'];
 
 const PERMISSION_KEY = ['notification-permission'];
 
@@ -26,28 +23,9 @@ export function useCurrentUserRefresh(): void {
 
 /** The account's settings with its unsent changes applied, since reminders must follow them offline. */
 export function useReminderSettings(): ReminderSettings {
-  const { remindersOn = false, reminderLeadMin = 0 } = useCurrentUser() ?? {};
-  const unsentUpdates = useQueueEntries(
-    ({ request, status }) => request.path === '/me' && status !== 'rejected',
-  ).map(({ request }) => request.body as SettingsUpdate);
-  return Object.assign({ remindersOn, reminderLeadMin }, ...unsentUpdates);
-}
-
-export function useUpdateReminderSettings(): UseMutationResult<void, Error, SettingsUpdate> {
-  const { session } = useServices();
-  const user = useCurrentUser();
-  const submitWrite = useSubmitWrite();
-  return useMutation({
-    mutationFn: async (body: SettingsUpdate) => {
-      const outcome = await submitWrite('patch', '/me', {
-        body,
-        label: 'Change reminder settings',
-        recordIds: user ? [user.id] : [],
-        invalidates: ['users'],
-      });
-      if (outcome.status === 'sent') session.updateUser(outcome.data);
-    },
-  });
+  const { id = '', remindersOn = false, reminderLeadMin = 0 } = useCurrentUser() ?? {};
+  const getQueuedChanges = useQueuedChanges('/me');
+  return { remindersOn, reminderLeadMin, ...getQueuedChanges(id) };
 }
 
 interface PermissionState {

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
-import { DIVISION_LABELS } from '@/features/models/divisions';
+import { formatDivisionAndCity } from '@/features/models/divisions';
 import { ModelThumbnail } from '@/features/models/ModelRow';
 import type { ModelSummary } from '@/features/models/queries';
 import { useMeasurementUnit } from '@/stores/preferences';
@@ -49,7 +49,7 @@ export function ShortlistRow({ model, onRemove }: ShortlistRowProps): ReactNode 
           </Text>
           <Text variant="caption" color="textSecondary">
             {model.published
-              ? `${joinDetails(DIVISION_LABELS[model.division], model.city)}\n${formatMeasurements(model, unit)}`
+              ? `${formatDivisionAndCity(model)}\n${formatMeasurements(model, unit)}`
               : 'No longer on our roster'}
           </Text>
           {!model.published && <Badge label="Unavailable" />}

@@ -12,7 +12,7 @@ import type { ModelSummary } from '@/features/models/queries';
 import { useServices } from '@/services/context';
 import { emailSchema } from '@/utils/field-schemas';
 import { playHaptic } from '@/utils/haptics';
-import { useInvalidateTeam } from './queries';
+import { useInvalidateTeam } from './mutations';
 import { ROLE_LABELS, type Role } from './roles';
 
 const ROLES = ['talent', 'staff', 'admin'] as const;
@@ -40,7 +40,11 @@ interface InvitationFormProps {
   onSent: () => void;
 }
 
-export function InvitationForm({ initialRole, fixedModel, onSent }: InvitationFormProps): ReactNode {
+export function InvitationForm({
+  initialRole,
+  fixedModel,
+  onSent,
+}: InvitationFormProps): ReactNode {
   const { api, device } = useServices();
   const invalidateTeam = useInvalidateTeam();
   const form = useForm({
@@ -72,7 +76,12 @@ export function InvitationForm({ initialRole, fixedModel, onSent }: InvitationFo
         </ModelRow>
       ) : (
         <>
-          <ChoiceField name="role" label="Role" options={ROLE_OPTIONS} hint={ROLE_DESCRIPTIONS[selectedRole]} />
+          <ChoiceField
+            name="role"
+            label="Role"
+            options={ROLE_OPTIONS}
+            hint={ROLE_DESCRIPTIONS[selectedRole]}
+          />
           {selectedRole === 'talent' && <ModelField name="model" label="Model" />}
         </>
       )}

@@ -11,7 +11,7 @@ import { describeInvitationExpiry, getInvitationBadge } from './account-status';
 import { AccountRow } from './AccountRow';
 import { useInvitations, type Invitation } from './queries';
 import { ROLE_LABELS } from './roles';
-import type { TeamActions } from './use-team-actions';
+import type { TeamActions } from './mutations';
 
 export function InvitationList({ actions }: { actions: TeamActions }): ReactNode {
   const [selectedInvitation, setSelectedInvitation] = useState<Invitation | null>(null);
@@ -26,14 +26,21 @@ export function InvitationList({ actions }: { actions: TeamActions }): ReactNode
         renderItem={({ item: invitation }) => (
           <AccountRow
             account={invitation}
-            caption={joinDetails(ROLE_LABELS[invitation.role], describeInvitationExpiry(invitation))}
+            caption={joinDetails(
+              ROLE_LABELS[invitation.role],
+              describeInvitationExpiry(invitation),
+            )}
             badge={invitation.expired ? getInvitationBadge(invitation) : undefined}
             onPress={() => setSelectedInvitation(invitation)}
           />
         )}
         skeleton={<RowsSkeleton hasThumbnails />}
         emptyState={
-          <EmptyState icon={MailOpen} title="No open invitations" message="Invite someone, and they’ll be listed here until they accept." />
+          <EmptyState
+            icon={MailOpen}
+            title="No open invitations"
+            message="Invite someone, and they’ll be listed here until they accept."
+          />
         }
       />
       {selectedInvitation && (

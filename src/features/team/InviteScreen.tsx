@@ -1,22 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { navigateBack, StackHeader } from '@/components/ui/Header';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { navigateBack } from '@/components/ui/Header';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { useModel } from '@/features/models/queries';
 import { AdminGuard } from './AdminGuard';
 import { InvitationForm } from './InvitationForm';
 
 function ModelInvitationForm({ modelId }: { modelId: string }): ReactNode {
   const query = useModel(modelId);
-  if (query.data) return <InvitationForm initialRole="talent" fixedModel={query.data} onSent={navigateBack} />;
-  return (
-    <Screen header={<StackHeader />}>
-      <ScrollContent>
-        <QueryView query={query}>{() => null}</QueryView>
-      </ScrollContent>
-    </Screen>
-  );
+  if (query.data)
+    return <InvitationForm initialRole="talent" fixedModel={query.data} onSent={navigateBack} />;
+  return <QueryFallbackScreen query={query} />;
 }
 
 function showInvitations(): void {
@@ -30,7 +24,10 @@ export function InviteScreen(): ReactNode {
       {modelId ? (
         <ModelInvitationForm modelId={modelId} />
       ) : (
-        <InvitationForm initialRole={role === 'talent' ? 'talent' : 'staff'} onSent={showInvitations} />
+        <InvitationForm
+          initialRole={role === 'talent' ? 'talent' : 'staff'}
+          onSent={showInvitations}
+        />
       )}
     </AdminGuard>
   );

@@ -15,7 +15,7 @@ import { describeJoinDate } from './account-status';
 import { AccountRow } from './AccountRow';
 import { useTeamMembers, type TeamMember } from './queries';
 import { ROLE_LABELS, type Role } from './roles';
-import type { TeamActions } from './use-team-actions';
+import type { TeamActions } from './mutations';
 
 const ROLE_BADGES: Partial<Record<Role, BadgeProps>> = {
   staff: { label: ROLE_LABELS.staff },
@@ -43,7 +43,11 @@ export function MemberList({ roles, actions }: { roles: Role[]; actions: TeamAct
 
   return (
     <>
-      <SearchBox value={searchText} onChange={setSearchText} placeholder="Search by name or email" />
+      <SearchBox
+        value={searchText}
+        onChange={setSearchText}
+        placeholder="Search by name or email"
+      />
       <QueryList
         query={query}
         rows={usePagedItems(query)}
@@ -52,9 +56,17 @@ export function MemberList({ roles, actions }: { roles: Role[]; actions: TeamAct
         skeleton={<RowsSkeleton hasThumbnails />}
         emptyState={
           search ? (
-            <EmptyState icon={SearchX} title="No one matches" message="Check the spelling, or look under Invited." />
+            <EmptyState
+              icon={SearchX}
+              title="No one matches"
+              message="Check the spelling, or look under Invited."
+            />
           ) : (
-            <EmptyState icon={UsersRound} title="No one has joined yet" message="People appear here once they accept an invitation." />
+            <EmptyState
+              icon={UsersRound}
+              title="No one has joined yet"
+              message="People appear here once they accept an invitation."
+            />
           )
         }
       />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/SectionLabel';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
@@ -15,17 +16,25 @@ import { getErrorMessage } from '@/services/api/errors';
 import { useCurrentUser } from '@/stores/session';
 import { describeInvitationExpiry, describeJoinDate, getInvitationBadge } from './account-status';
 import { useModelAccount, type ModelAccount } from './queries';
-import { useTeamActions } from './use-team-actions';
+import { useTeamActions } from './mutations';
 
 function describeAccount(
   { user, invitation }: ModelAccount,
   isAdmin: boolean,
 ): { title: string; caption: string; badge?: BadgeProps } {
   if (user) {
-    return { title: user.email, caption: describeJoinDate(user), badge: { label: 'Active', tone: 'success' } };
+    return {
+      title: user.email,
+      caption: describeJoinDate(user),
+      badge: { label: 'Active', tone: 'success' },
+    };
   }
   if (invitation) {
-    return { title: invitation.email, caption: describeInvitationExpiry(invitation), badge: getInvitationBadge(invitation) };
+    return {
+      title: invitation.email,
+      caption: describeInvitationExpiry(invitation),
+      badge: getInvitationBadge(invitation),
+    };
   }
   return {
     title: 'No account yet',
@@ -35,20 +44,41 @@ function describeAccount(
   };
 }
 
-function AdminActions({ modelId, user, invitation }: ModelAccount & { modelId: string }): ReactNode {
+function AdminActions({
+  modelId,
+  user,
+  invitation,
+}: ModelAccount & { modelId: string }): ReactNode {
   const actions = useTeamActions();
-  const buttonProps = { variant: 'secondary', isCompact: true, isDisabled: actions.isPending, style: styles.fill } as const;
+  const buttonProps = {
+    variant: 'secondary',
+    isCompact: true,
+    isDisabled: actions.isPending,
+    style: styles.fill,
+  } as const;
   return (
     <>
-      {actions.errorMessage && <Notice tone="danger" message={actions.errorMessage} />}
+      <ErrorNotice error={actions.error} />
       <View style={styles.row}>
         {user && (
-          <Button {...buttonProps} label="Remove account" onPress={() => void actions.removeMember({ ...user, role: 'talent' })} />
+          <Button
+            {...buttonProps}
+            label="Remove account"
+            onPress={() => void actions.removeMember({ ...user, role: 'talent' })}
+          />
         )}
         {invitation && (
           <>
-            <Button {...buttonProps} label="Resend" onPress={() => actions.resendInvitation(invitation)} />
-            <Button {...buttonProps} label="Revoke" onPress={() => void actions.revokeInvitation(invitation)} />
+            <Button
+              {...buttonProps}
+              label="Resend"
+              onPress={() => actions.resendInvitation(invitation)}
+            />
+            <Button
+              {...buttonProps}
+              label="Revoke"
+              onPress={() => void actions.revokeInvitation(invitation)}
+            />
           </>
         )}
         {!user && !invitation && (
@@ -91,7 +121,12 @@ export function ModelAccountSection({ modelId }: { modelId: string }): ReactNode
   function renderContent(): ReactNode {
     if (query.data) return <AccountCard modelId={modelId} account={query.data} />;
     if (query.error) {
-      return <Notice message={getErrorMessage(query.error)} action={{ label: 'Retry', onPress: () => void query.refetch() }} />;
+      return (
+        <Notice
+          message={getErrorMessage(query.error)}
+          action={{ label: 'Retry', onPress: () => void query.refetch() }}
+        />
+      );
     }
     return (
       <Skeleton>

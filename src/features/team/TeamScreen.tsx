@@ -3,15 +3,15 @@ import MailPlus from 'lucide-react-native/icons/mail-plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { StackHeader } from '@/components/ui/Header';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import { AdminGuard } from './AdminGuard';
 import { InvitationList } from './InvitationList';
 import { MemberList } from './MemberList';
-import { useTeamActions } from './use-team-actions';
+import { useTeamActions } from './mutations';
 
 const GROUPS = [
   { value: 'staff', label: 'Staff' },
@@ -24,7 +24,10 @@ export function TeamScreen(): ReactNode {
   const actions = useTeamActions();
 
   function openInviteForm(): void {
-    router.push({ pathname: '/staff/invite', params: { role: group === 'talent' ? 'talent' : 'staff' } });
+    router.push({
+      pathname: '/staff/invite',
+      params: { role: group === 'talent' ? 'talent' : 'staff' },
+    });
   }
 
   return (
@@ -33,18 +36,25 @@ export function TeamScreen(): ReactNode {
         header={<StackHeader title="Team and invitations" />}
         footer={
           <>
-            {actions.errorMessage && <Notice tone="danger" message={actions.errorMessage} />}
+            <ErrorNotice error={actions.error} />
             <Button label="Invite someone" icon={MailPlus} onPress={openInviteForm} />
           </>
         }
       >
         <View style={styles.groups}>
-          <SegmentedControl options={GROUPS} value={group} onChange={(value) => router.setParams({ group: value })} />
+          <SegmentedControl
+            options={GROUPS}
+            value={group}
+            onChange={(value) => router.setParams({ group: value })}
+          />
         </View>
         {group === 'invited' ? (
           <InvitationList actions={actions} />
         ) : (
-          <MemberList roles={group === 'talent' ? ['talent'] : ['staff', 'admin']} actions={actions} />
+          <MemberList
+            roles={group === 'talent' ? ['talent'] : ['staff', 'admin']}
+            actions={actions}
+          />
         )}
       </Screen>
     </AdminGuard>

@@ -1,20 +1,22 @@
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { PagedQuery } from '@/components/ui/QueryList';
 import type { Query, Schemas } from '@/services/api/types';
-import { useApi, useServices } from '@/services/context';
+import { useApi } from '@/services/context';
 import { CURSOR_PAGING } from '@/services/query-client';
-import { invalidateResources } from '@/services/realtime';
 
 export type TeamMember = Schemas['TeamMember'];
 export type Invitation = Schemas['Invitation'];
 export type ModelAccount = Schemas['ModelAccount'];
 
-export function useTeamMembers(filters: Omit<Query<'get', '/users'>, 'cursor'>): PagedQuery<TeamMember> {
+export function useTeamMembers(
+  filters: Omit<Query<'get', '/users'>, 'cursor'>,
+): PagedQuery<TeamMember> {
   const api = useApi();
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     queryKey: ['users', 'list', filters],
-    queryFn: ({ pageParam, signal }) => api.get('/users', { query: { ...filters, cursor: pageParam }, signal }),
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/users', { query: { ...filters, cursor: pageParam }, signal }),
   });
 }
 
@@ -23,7 +25,8 @@ export function useInvitations(): PagedQuery<Invitation> {
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     queryKey: ['invitations', 'list'],
-    queryFn: ({ pageParam, signal }) => api.get('/invitations', { query: { cursor: pageParam }, signal }),
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/invitations', { query: { cursor: pageParam }, signal }),
   });
 }
 
@@ -33,9 +36,4 @@ export function useModelAccount(modelId: string): UseQueryResult<ModelAccount> {
     queryKey: ['users', 'model', modelId],
     queryFn: ({ signal }) => api.get('/models/{id}/account', { params: { id: modelId }, signal }),
   });
-}
-
-export function useInvalidateTeam(): () => void {
-  const { queryClient } = useServices();
-  return () => invalidateResources(queryClient, ['users', 'invitations']);
 }

@@ -38,11 +38,11 @@ export function UploadQueueProvider({ children }: { children: ReactNode }): Reac
 
   useEffect(() => {
     if (!userId) return undefined;
-    const resumeWhen = (isReady: boolean): void => {
+    const resumeIfReady = (isReady: boolean): void => {
       if (isReady) void queue.resume();
     };
-    const unsubscribeNetwork = onlineManager.subscribe(resumeWhen);
-    const unsubscribeFocus = focusManager.subscribe(resumeWhen);
+    const unsubscribeNetwork = onlineManager.subscribe(resumeIfReady);
+    const unsubscribeFocus = focusManager.subscribe(resumeIfReady);
     void queue.resume();
     return () => {
       unsubscribeNetwork();

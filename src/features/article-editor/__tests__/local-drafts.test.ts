@@ -1,4 +1,4 @@
-import { EMPTY_CONTENT, toFormValues } from '../conversion';
+import { EMPTY_CONTENT, toFormValues } from '../article-content';
 import { deleteAccountLocalDrafts, storeLocalDraft, useLocalDraftStore } from '../local-drafts';
 
 test('deleting an account’s drafts keeps those of other accounts', async () => {

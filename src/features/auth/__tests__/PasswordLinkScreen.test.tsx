@@ -3,7 +3,7 @@ import { buildSession, buildUser } from '@test/factories/users';
 import { createProblem } from '@test/fakes/api';
 import { getContractProperties } from '@test/openapi';
 import { renderApp } from '@test/render-app';
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../form-schemas';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../auth-form-schemas';
 
 const talent = buildUser('talent');
 const url = '/accept-invitation?token=abc';

@@ -1,8 +1,13 @@
+import { buildEnquiry } from '@test/factories/enquiries';
+import { buildModel } from '@test/factories/models';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildUser } from '@test/factories/users';
 import { createPage } from '@test/fakes/api';
 import { renderApp } from '@test/render-app';
-import { ENQUIRY } from './enquiry';
+
+const ENQUIRY = buildEnquiry({
+  models: [buildModel(), buildModel({ id: 'tara', displayName: 'Tara Pillai' })],
+});
 
 function renderConversion({ enquiry = ENQUIRY, clients = [] } = {}) {
   return renderApp({

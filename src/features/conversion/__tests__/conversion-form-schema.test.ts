@@ -1,3 +1,5 @@
+import { buildEnquiry } from '@test/factories/enquiries';
+import { buildModel } from '@test/factories/models';
 import { getContractProperties } from '@test/openapi';
 import {
   conversionFormSchema,
@@ -6,7 +8,10 @@ import {
   toConversion,
   toConversionFormValues,
 } from '../conversion-form-schema';
-import { ENQUIRY } from './enquiry';
+
+const ENQUIRY = buildEnquiry({
+  models: [buildModel(), buildModel({ id: 'tara', displayName: 'Tara Pillai' })],
+});
 
 const studioNeel = { id: 'neel', company: 'Studio Neel' };
 

@@ -1,6 +1,6 @@
 import { buildEnquiryFormValues } from '@test/factories/enquiries';
 import { getContractProperties } from '@test/openapi';
-import { enquiryFormSchema, MAX_MODEL_COUNT } from '../form-schema';
+import { enquiryFormSchema, MAX_MODEL_COUNT } from '../enquiry-form-schema';
 
 const contract = getContractProperties('EnquiryInput');
 
@@ -30,11 +30,14 @@ test.each([
   expect(getInvalidFields({ [field]: value })).toEqual([field]);
 });
 
-test.each(['name', 'company', 'city', 'budgetNote', 'message'])('%s has the contract’s maximum length', (field) => {
-  const { maxLength } = contract[field].anyOf?.[0] ?? contract[field];
+test.each(['name', 'company', 'city', 'budgetNote', 'message'])(
+  '%s has the contract’s maximum length',
+  (field) => {
+    const { maxLength } = contract[field].anyOf?.[0] ?? contract[field];
 
-  expect(enquiryFormSchema.shape[field].maxLength).toBe(maxLength);
-});
+    expect(enquiryFormSchema.shape[field].maxLength).toBe(maxLength);
+  },
+);
 
 test('the message has the contract’s minimum length', () => {
   expect(enquiryFormSchema.shape.message.minLength).toBe(contract.message.minLength);

@@ -39,6 +39,10 @@ export function toEnquiryModel({ id, displayName, cover }: EnquiryModel): Enquir
   return { id, displayName, cover };
 }
 
-export function toEnquiryInput({ models, dates, ...fields }: ValidEnquiry): Schemas['EnquiryInput'] {
+export function toEnquiryInput({
+  models,
+  dates,
+  ...fields
+}: ValidEnquiry): Schemas['EnquiryInput'] {
   return { ...fields, ...dates, modelIds: models.map((model) => model.id) };
 }

@@ -5,7 +5,7 @@ import {
   splitListItems,
   type ArticleFormValues,
   type BlockValues,
-} from './form-schema';
+} from './article-form-schema';
 import { formatMarkup, parseMarkup } from './markup';
 
 /** The part of an article that the form edits, as the API takes it. */

@@ -6,7 +6,10 @@ import type { Schemas } from '@/services/api/types';
 import { useSubmitWrite } from '@/services/offline-queue/hooks';
 import { formatDay } from '@/utils/dates';
 import { toBookingInput, type BookingFormOutput } from './booking-form-schema';
-import { BOOKING_WRITE_RESOURCES, type Booking } from './queries';
+import type { Booking } from './queries';
+
+/** The resources that a write to a booking makes stale. */
+export const BOOKING_WRITE_RESOURCES = ['bookings', 'enquiries', 'dashboard'];
 
 interface BookingUpdate {
   changes: Schemas['BookingChanges'];

@@ -1,7 +1,12 @@
 import { getContractProperties } from '@test/openapi';
 import type { ArticleBlock } from '@/features/insider/types';
-import { EMPTY_CONTENT, toArticleContent, toFormValues } from '../conversion';
-import { articleFormSchema, createBlock, MAX_BLOCK_COUNT, type BlockValues } from '../form-schema';
+import { EMPTY_CONTENT, toArticleContent, toFormValues } from '../article-content';
+import {
+  articleFormSchema,
+  createBlock,
+  MAX_BLOCK_COUNT,
+  type BlockValues,
+} from '../article-form-schema';
 
 function convertBlocks(blocks: BlockValues[]): ArticleBlock[] {
   return toArticleContent({ ...toFormValues(EMPTY_CONTENT), blocks }).body;

@@ -4,7 +4,9 @@ import { emailSchema } from '@/utils/field-schemas';
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 128;
 
-const passwordSchema = z.string().max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer`);
+const passwordSchema = z
+  .string()
+  .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer`);
 
 export const credentialsSchema = z.object({
   email: emailSchema,
@@ -12,5 +14,8 @@ export const credentialsSchema = z.object({
 });
 
 export const newPasswordFormSchema = z.object({
-  password: passwordSchema.min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`),
+  password: passwordSchema.min(
+    MIN_PASSWORD_LENGTH,
+    `Use at least ${MIN_PASSWORD_LENGTH} characters`,
+  ),
 });

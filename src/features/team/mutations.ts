@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
-import { getErrorMessage } from '@/services/api/errors';
 import { useServices } from '@/services/context';
+import { invalidateResources } from '@/services/realtime';
 import { playHaptic } from '@/utils/haptics';
-import { useInvalidateTeam, type Invitation, type TeamMember } from './queries';
+import type { Invitation, TeamMember } from './queries';
 
 export interface TeamActions {
   resendInvitation(invitation: Invitation): void;
@@ -11,12 +11,17 @@ export interface TeamActions {
   removeMember(member: Pick<TeamMember, 'id' | 'email' | 'role'>): Promise<void>;
   isPending: boolean;
   /** Why the last action failed. */
-  errorMessage: string | null;
+  error: Error | null;
 }
 
 interface TeamRequest {
   send(): Promise<unknown>;
   successMessage: string;
+}
+
+export function useInvalidateTeam(): () => void {
+  const { queryClient } = useServices();
+  return () => invalidateResources(queryClient, ['users', 'invitations']);
 }
 
 /** An admin's actions on accounts and invitations. They need a connection and are never queued. */
@@ -36,7 +41,7 @@ export function useTeamActions(): TeamActions {
 
   return {
     isPending,
-    errorMessage: error && getErrorMessage(error),
+    error,
 
     resendInvitation({ id, email }) {
       mutate({
@@ -59,7 +64,8 @@ export function useTeamActions(): TeamActions {
     },
 
     async removeMember({ id, email, role }) {
-      const retainedData = role === 'talent' ? 'Their profile, portfolio and bookings stay' : 'Their work stays';
+      const retainedData =
+        role === 'talent' ? 'Their profile, portfolio and bookings stay' : 'Their work stays';
       const isConfirmed = await askConfirmation({
         title: 'Remove this account?',
         message: `${email} will be signed out at once and will need a new invitation to come back. ${retainedData} with the agency.`,

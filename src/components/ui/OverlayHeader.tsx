@@ -1,33 +1,47 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BackButton } from '@/components/ui/Header';
-import { Text } from '@/components/ui/Text';
+import { BackButton } from './Header';
+import { Text } from './Text';
 import { colors, MOTION_DURATION_MS, sizes, spacing } from '@/constants/theme';
 
-export const PROFILE_HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
+export const OVERLAY_HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
-interface ProfileHeaderProps {
-  name: string;
-  /** True once the name in the gallery has scrolled under the header. */
-  isSolid: boolean;
+interface OverlayHeaderProps {
+  title?: string;
+  /** Hides the content that scrolls under the header, and shows `title`. */
+  isSolid?: boolean;
+  /** Darkens the photo behind the status bar, unless the photo has its own scrim. */
+  hasScrim?: boolean;
   accessory?: ReactNode;
 }
 
-/** Floats over the gallery, then takes over the model's name. */
-export function ProfileHeader({ name, isSolid, accessory }: ProfileHeaderProps): ReactNode {
+/** The header of a full-bleed screen that starts with a photo. */
+export function OverlayHeader({
+  title,
+  isSolid = false,
+  hasScrim,
+  accessory,
+}: OverlayHeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isSolid ? 1 : 0, { duration: MOTION_DURATION_MS }),
   }));
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+      {hasScrim && (
+        <LinearGradient
+          colors={[colors.scrim, colors.canvasClear]}
+          style={[StyleSheet.absoluteFill, styles.passThrough]}
+        />
+      )}
       <Animated.View style={[styles.background, !isSolid && styles.passThrough, fadeStyle]} />
       <BackButton isOverPhoto={!isSolid} />
-      <Animated.View aria-hidden={!isSolid} style={[styles.name, styles.passThrough, fadeStyle]}>
+      <Animated.View aria-hidden={!isSolid} style={[styles.title, styles.passThrough, fadeStyle]}>
         <Text role="heading" variant="heading" numberOfLines={1}>
-          {name}
+          {isSolid && title}
         </Text>
       </Animated.View>
       {accessory}
@@ -48,7 +62,13 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  background: { position: 'absolute', inset: 0, backgroundColor: colors.canvas },
+  background: {
+    position: 'absolute',
+    inset: 0,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.canvas,
+  },
   passThrough: { pointerEvents: 'none' },
-  name: { flex: 1 },
+  title: { flex: 1 },
 });
