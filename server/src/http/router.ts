@@ -1,4 +1,5 @@
 import express, { Router, type Request, type RequestHandler, type Response } from 'express';
+import { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import { authenticate } from '../modules/auth/sessions.js';
 import type { Caller, Role } from './caller.js';
@@ -61,8 +62,9 @@ export function createRouter(routes: Route[], dependencies: Dependencies): Route
   for (const route of routes) {
     const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
     const bodyParsers: RequestHandler[] = route.body ? [parseJson] : [];
+    const compiledRoute = { ...route, result: route.result && z.compile(route.result) };
     router[route.method](expressPath, ...bodyParsers, (request, response) =>
-      runRoute(route, dependencies, request, response),
+      runRoute(compiledRoute, dependencies, request, response),
     );
   }
   return router;

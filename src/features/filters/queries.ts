@@ -22,7 +22,7 @@ export function useModelCount(filters: ModelFilters): UseQueryResult<number> {
     queryKey: ['models', 'count', filters],
     queryFn: async ({ signal }) => {
       const page = await api.get('/models', { query: { ...filters, limit: 1 }, signal });
-      return page.totalCount;
+      return page.totalCount ?? 0;
     },
     placeholderData: keepPreviousData,
   });

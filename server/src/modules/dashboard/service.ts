@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, ne, or, sql } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import type { Caller } from '../../http/caller.js';
 import { getLocalDate } from '../../time/time-zones.js';
@@ -17,13 +17,11 @@ export async function getDashboard(caller: Caller, dependencies: Dependencies): 
   const now = clock.now();
   const today = getLocalDate(now, config.agencyTimeZone);
   const isToday = eq(bookings.callDate, today);
-  const isRunningOvernight = and(
-    eq(bookings.callDate, sql`${today}::date - 1`),
-    gt(bookings.wrapTime, now),
-  );
+  // Yesterday's bookings count while they run overnight. The range lets the index bound the scan.
   const isOnSet = and(
     inArray(bookings.status, ['confirmed', 'completed']),
-    or(isToday, isRunningOvernight),
+    between(bookings.callDate, sql`${today}::date - 1`, today),
+    or(isToday, gt(bookings.wrapTime, now)),
   );
 
   const [

@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { prepareOnce } from '../../db/prepare-once.js';
 import { models } from '../models/table.js';
 import { media } from './table.js';
 
@@ -7,10 +8,12 @@ import { media } from './table.js';
 export const isPublicCondition = and(eq(media.status, 'approved'), eq(models.published, true));
 
 export async function isMediaPublic(database: Database, mediaId: string): Promise<boolean> {
-  const rows = await database
-    .select({ id: media.id })
-    .from(media)
-    .innerJoin(models, eq(models.id, media.modelId))
-    .where(and(eq(media.id, mediaId), isPublicCondition));
+  const rows = await prepareOnce(database, 'find_public_media', () =>
+    database
+      .select({ id: media.id })
+      .from(media)
+      .innerJoin(models, eq(models.id, media.modelId))
+      .where(and(eq(media.id, sql.placeholder('mediaId')), isPublicCondition)),
+  ).execute({ mediaId });
   return rows.length > 0;
 }

@@ -39,7 +39,19 @@ describe('GET /models', () => {
 
     const ids = [...firstPage.body.items, ...lastPage.body.items].map((model) => model.id);
     expect(new Set(ids).size).toBe(3);
-    expect(lastPage.body).toMatchObject({ nextCursor: null, totalCount: 3 });
+    expect(lastPage.body.nextCursor).toBeNull();
+  });
+
+  test('sends the count of every page with the first page only', async () => {
+    for (let index = 0; index < 3; index += 1) await insertModel(server);
+
+    const firstPage = await server.visitor.get('/models').query({ limit: 2 });
+    const lastPage = await server.visitor
+      .get('/models')
+      .query({ limit: 2, cursor: firstPage.body.nextCursor });
+
+    expect(firstPage.body.totalCount).toBe(3);
+    expect(lastPage.body).not.toHaveProperty('totalCount');
   });
 
   test('selects models by ids', async () => {

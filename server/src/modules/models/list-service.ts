@@ -1,5 +1,7 @@
 import { and, eq, inArray, like, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Database } from '../../db/database.js';
+import { prepareOnce } from '../../db/prepare-once.js';
 import type { Dependencies } from '../../dependencies.js';
 import { isStaff, type Caller } from '../../http/caller.js';
 import { createTextSchema, idSchema } from '../../http/field-schemas.js';
@@ -7,7 +9,7 @@ import { decodeCursor, toPage } from '../../http/pagination.js';
 import { toContainsPattern } from '../../text/search.js';
 import { buildCastingCondition } from './filter-service.js';
 import type { ModelListQuery, ModelPage } from './schemas.js';
-import { selectModelSummaries, toModelSummary } from './summaries.js';
+import { modelSummaryColumn, toModelSummary, type ModelSummaryRow } from './summaries.js';
 import { models } from './table.js';
 
 const sortKeySchema = z.tuple([createTextSchema(1000), idSchema]);
@@ -27,10 +29,34 @@ function buildFilterCondition(query: ModelListQuery): SQL | undefined {
   );
 }
 
-function buildCursorCondition(cursor: string | undefined): SQL | undefined {
-  if (!cursor) return undefined;
-  const [searchName, id] = decodeCursor(cursor, sortKeySchema);
-  return sql`(${models.searchName}, ${models.id}) > (${searchName}, ${id})`;
+const cursorCondition = sql`(${models.searchName}, ${models.id}) >
+  (${sql.placeholder('searchName')}, ${sql.placeholder('id')})`;
+
+function buildPageQuery(caller: Caller | null, database: Database, query: ModelListQuery) {
+  const condition = and(buildVisibilityCondition(caller), buildFilterCondition(query));
+  const totalCount = query.cursor ? sql<null>`null` : database.$count(models, condition);
+  return database
+    .select({ summary: modelSummaryColumn, totalCount })
+    .from(models)
+    .where(and(condition, query.cursor ? cursorCondition : undefined))
+    .orderBy(models.searchName, models.id)
+    .limit(sql.placeholder('rowLimit'));
+}
+
+/** A visitor's unfiltered browsing is most of the traffic and has few forms, so it is prepared. */
+function selectPageRows(
+  caller: Caller | null,
+  database: Database,
+  query: ModelListQuery,
+): Promise<{ summary: ModelSummaryRow; totalCount: number | null }[]> {
+  const { division = 'all', cursor, limit, ...filters } = query;
+  const [searchName, id] = cursor ? decodeCursor(cursor, sortKeySchema) : [];
+  const buildQuery = () => buildPageQuery(caller, database, query);
+  const isBrowsing = caller === null && Object.keys(filters).length === 0;
+  const pageQuery = isBrowsing
+    ? prepareOnce(database, `browse_${division}_${cursor ? 'next' : 'first'}_page`, buildQuery)
+    : buildQuery();
+  return pageQuery.execute({ searchName, id, rowLimit: limit + 1 });
 }
 
 export async function listModels(
@@ -38,17 +64,12 @@ export async function listModels(
   dependencies: Dependencies,
   query: ModelListQuery,
 ): Promise<ModelPage> {
-  const condition = and(buildVisibilityCondition(caller), buildFilterCondition(query));
-  const pageCondition = and(condition, buildCursorCondition(query.cursor));
-  const [rows, totalCount] = await Promise.all([
-    selectModelSummaries(dependencies, pageCondition, query.limit + 1),
-    dependencies.database.$count(models, condition),
-  ]);
+  const rows = await selectPageRows(caller, dependencies.database, query);
   const page = toPage(
     rows,
     query.limit,
-    (row) => [row.searchName, row.id],
-    (row) => toModelSummary(dependencies, row),
+    ({ summary }) => [summary.searchName, summary.id],
+    ({ summary }) => toModelSummary(dependencies, summary),
   );
-  return { ...page, totalCount };
+  return query.cursor ? page : { ...page, totalCount: rows[0]?.totalCount ?? 0 };
 }

@@ -76,7 +76,9 @@ export const modelListQuerySchema = pageQuerySchema.extend({
   eyes: filterValuesSchema,
 });
 
-export const modelPageSchema = createPageSchema(modelSummarySchema).extend({ totalCount: z.int() });
+export const modelPageSchema = createPageSchema(modelSummarySchema).extend({
+  totalCount: z.int().optional().meta({ description: 'Sent with the first page only.' }),
+});
 
 const boundsSchema = z.object({ min: z.number(), max: z.number() }).meta({ id: 'Bounds' });
 

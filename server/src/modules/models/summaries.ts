@@ -1,6 +1,8 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
+import { buildJsonObject } from '../../db/json.js';
+import { prepareOnce } from '../../db/prepare-once.js';
 import type { Dependencies } from '../../dependencies.js';
-import { toMediaImage, type MediaImageRow } from '../media/mapping.js';
+import { mediaImageColumns, toMediaImage, type MediaImageRow } from '../media/mapping.js';
 import { media } from '../media/table.js';
 import type { ModelSummary } from './schemas.js';
 import { models } from './table.js';
@@ -10,7 +12,20 @@ export interface ModelSummaryRow extends Omit<ModelSummary, 'cover'> {
   cover: MediaImageRow | null;
 }
 
-const summaryColumns = {
+const approvedImage = sql`
+  select ${buildJsonObject(mediaImageColumns)} from ${media} where ${media.status} = 'approved'`;
+
+/** The chosen cover or, without one, the first approved photo. */
+const coverColumn = sql<MediaImageRow | null>`case
+  when ${models.coverMediaId} is not null
+    then (${approvedImage} and ${media.id} = ${models.coverMediaId})
+  else (
+    ${approvedImage} and ${media.modelId} = ${models.id} and ${media.kind} = 'photo'
+    order by ${media.order} limit 1
+  ) end`;
+
+/** For a query from `models`. */
+export const modelSummaryColumn: SQL<ModelSummaryRow> = buildJsonObject({
   id: models.id,
   displayName: models.displayName,
   searchName: models.searchName,
@@ -21,36 +36,8 @@ const summaryColumns = {
   hipsCm: models.hipsCm,
   city: models.city,
   published: models.published,
-  cover: {
-    storagePath: media.storagePath,
-    width: media.width,
-    height: media.height,
-    variantWidths: media.variantWidths,
-    thumbHash: media.thumbHash,
-  },
-};
-
-/** The chosen cover or, without one, the first approved photo. */
-const coverId = sql`coalesce(${models.coverMediaId}, (
-  select photo.id from ${media} photo
-  where photo.model_id = ${models.id} and photo.status = 'approved' and photo.kind = 'photo'
-  order by photo."order" limit 1
-))`;
-
-/** Selects models in roster order, each with its cover. */
-export function selectModelSummaries(
-  { database }: Dependencies,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<ModelSummaryRow[]> {
-  return database
-    .select(summaryColumns)
-    .from(models)
-    .leftJoin(media, and(eq(media.id, coverId), eq(media.status, 'approved')))
-    .where(condition)
-    .orderBy(models.searchName, models.id)
-    .limit(limit);
-}
+  cover: coverColumn,
+});
 
 export function toModelSummary(dependencies: Dependencies, row: ModelSummaryRow): ModelSummary {
   return { ...row, cover: row.cover && toMediaImage(dependencies, row.cover, row.published) };
@@ -64,9 +51,16 @@ export async function loadModelSummaries(
   dependencies: Dependencies,
   modelIds: string[],
 ): Promise<(modelId: string) => ModelSummary> {
-  const ids = [...new Set(modelIds)];
-  const rows = await selectModelSummaries(dependencies, inArray(models.id, ids), ids.length);
-  const summaries = new Map(rows.map((row) => [row.id, toModelSummary(dependencies, row)]));
+  const { database } = dependencies;
+  const rows = await prepareOnce(database, 'load_model_summaries', () =>
+    database
+      .select({ summary: modelSummaryColumn })
+      .from(models)
+      .where(sql`${models.id} = any(${sql.placeholder('modelIds')})`),
+  ).execute({ modelIds });
+  const summaries = new Map(
+    rows.map(({ summary }) => [summary.id, toModelSummary(dependencies, summary)]),
+  );
   return (modelId) => {
     const summary = summaries.get(modelId);
     if (!summary) throw new Error(`No summary was loaded for modelId ${modelId}`);
