@@ -4,8 +4,8 @@ import { bookings } from '../../src/modules/bookings/table.js';
 import { buildCheckInRow } from '../../src/modules/checkins/service.js';
 import { checkIns } from '../../src/modules/checkins/table.js';
 import { models } from '../../src/modules/models/table.js';
+import { MINUTE_MS } from '../../src/time/durations.js';
 
-const MINUTE_MS = 60_000;
 const METRES_PER_DEGREE_OF_LATITUDE = 111_195;
 
 interface Arrival {

@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { getOnlyRow } from '../../src/db/database.js';
 import type { Dependencies } from '../../src/dependencies.js';
-import { DAY_MS, INVITATION_LIFETIME_DAYS } from '../../src/modules/invitations/links.js';
+import { INVITATION_LIFETIME_DAYS } from '../../src/modules/invitations/links.js';
 import { invitations } from '../../src/modules/invitations/table.js';
 import { models } from '../../src/modules/models/table.js';
+import { DAY_MS } from '../../src/time/durations.js';
 
 /** Adds one open and one expired invitation. Resending one prints a working link. */
 export async function seedInvitations({ database, clock }: Dependencies): Promise<void> {

@@ -5,11 +5,11 @@ import { ingestMedia, type MediaSource } from '../../src/modules/media/ingest.js
 import { media, type MediaRow } from '../../src/modules/media/table.js';
 import { models } from '../../src/modules/models/table.js';
 import { normalizeSearchText } from '../../src/text/search.js';
+import { HOUR_MS } from '../../src/time/durations.js';
 import { seedAccount } from './accounts.js';
 import { ARTWORK_DIRECTORY, readSeedPicture, readSeedPictures } from './pictures.js';
 import { SEED_MODELS, TALENT_MODEL_NAME, type SeedModel } from './roster.js';
 
-const HOUR_MS = 60 * 60 * 1000;
 const APPROVED_AGE_HOURS = 30 * 24;
 const VIDEO_INDEX = 2;
 

@@ -1,3 +1,5 @@
+import { formatCount } from '../text/format.js';
+
 export interface FieldError {
   field: string;
   message: string;
@@ -38,6 +40,6 @@ export function createForbiddenError(): ApiError {
 export function createRateLimitError(reason: string, retryAfterMs: number): ApiError {
   const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / 1000));
   const minuteCount = Math.ceil(retryAfterSeconds / 60);
-  const delay = minuteCount === 1 ? '1 minute' : `${minuteCount} minutes`;
+  const delay = formatCount(minuteCount, 'minute');
   return new ApiError(429, `${reason} Try again in ${delay}.`, { retryAfterSeconds });
 }

@@ -23,7 +23,7 @@ import { BlockList } from './BlockList';
 import { useLocalDrafts } from './local-drafts';
 import { PhotoField } from './PhotoField';
 import { useArticleEditor, type EditorSession, type SaveAction } from './use-article-editor';
-import { useFormattingToolbar } from './use-formatting-toolbar';
+import { useMarkupToolbar } from './use-markup-toolbar';
 import { useIsUploadingPhoto } from './use-photo-upload';
 
 const CATEGORY_OPTIONS = Object.entries(CATEGORY_LABELS).map(([value, label]) => ({
@@ -43,7 +43,7 @@ export function ArticleForm({
   const editor = useArticleEditor(session);
   const { form, article } = editor;
   const { errors } = useFormState({ control: form.control });
-  const { toolbar, linkSheet, setTarget } = useFormattingToolbar();
+  const { toolbar, linkSheet, setTarget } = useMarkupToolbar();
   const [pendingAction, setPendingAction] = useState<SaveAction>();
   const isBusy = useIsUploadingPhoto(articleId) || pendingAction !== undefined;
   const hasUnsavedChanges = useLocalDrafts((drafts) =>

@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { createTextSchema } from '@/utils/field-schemas';
 
 export const MAX_BLOCK_COUNT = 200;
-export const MAX_LIST_ITEM_COUNT = 100;
-export const MAX_CAPTION_LENGTH = 300;
+const MAX_LIST_ITEM_COUNT = 100;
+const MAX_CAPTION_LENGTH = 300;
 
 /** A list has one item on each line that is not blank. */
 export function splitListItems(text: string): string[] {

@@ -25,7 +25,7 @@ const numberTextSchema = z.string().transform(parseDecimal);
 const optionalLengthSchema = numberTextSchema.pipe(lengthSchema.nullable());
 
 /** The fields that talent may edit. */
-export const profileFormSchema = z.object({
+const profileFormSchema = z.object({
   heightCm: numberTextSchema.pipe(lengthSchema),
   bustCm: optionalLengthSchema,
   waistCm: optionalLengthSchema,

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useQueryRefresh } from '@/components/ui/use-query-refresh';
 import { useModel } from '@/features/models/queries';
 import { PendingChangesNotice } from '@/features/offline/PendingChangesNotice';
-import { useDrafts } from '@/features/uploads/hooks';
+import { useUploadDrafts } from '@/features/uploads/hooks';
 import { UPLOAD_LIMITS } from '@/features/uploads/prepare-media';
 import { useMediaAdder } from '@/features/uploads/use-media-adder';
 import { useCurrentUser } from '@/stores/session';
@@ -29,7 +29,7 @@ interface PortfolioScreenProps {
 function PortfolioScreen({ modelId, canReview }: PortfolioScreenProps): ReactNode {
   const query = useModel(modelId);
   const model = getAvailableData(query);
-  const drafts = useDrafts(modelId);
+  const drafts = useUploadDrafts(modelId);
   const writes = useMediaWrites({ id: modelId, displayName: model?.displayName ?? '' });
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const adder = useMediaAdder(modelId, () => scrollRef.current?.scrollToEnd());

@@ -7,7 +7,7 @@ import { getImageFileName, type Draft } from './drafts';
 import { useUploadQueue } from './UploadQueueProvider';
 
 /** The current account's drafts for a model, oldest first. */
-export function useDrafts(modelId: string): Draft[] {
+export function useUploadDrafts(modelId: string): Draft[] {
   const userId = useCurrentUser()?.id;
   return useStore(
     useUploadQueue().draftStore,

@@ -15,7 +15,10 @@ const trimmedTextSchema = createTextSchema(MAX_SPAN_LENGTH);
 const spanTextSchema = z
   .string()
   .min(1)
-  .max(MAX_SPAN_LENGTH, { error: `Keep each block to ${MAX_SPAN_LENGTH} characters or fewer`, abort: true })
+  .max(MAX_SPAN_LENGTH, {
+    error: `Keep each block to ${MAX_SPAN_LENGTH} characters or fewer`,
+    abort: true,
+  })
   .refine((text) => trimmedTextSchema.safeParse(text).success, 'Remove the unreadable characters');
 
 const linkSchema = createTextSchema(MAX_LINK_LENGTH).refine(
@@ -52,5 +55,4 @@ export const bodySchema = z
   .array(blockSchema)
   .max(MAX_BLOCK_COUNT, `An article can have up to ${MAX_BLOCK_COUNT} blocks`);
 
-export type ArticleSpan = z.infer<typeof spanSchema>;
 export type ArticleBlock = z.infer<typeof blockSchema>;

@@ -3,9 +3,8 @@ import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createArticlePhoto, insertArticle } from '../../../test/factories/articles.js';
 import { useTestServer } from '../../../test/support/test-server.js';
+import { DAY_MS } from '../../time/durations.js';
 import { deleteUnusedImagesJob } from './jobs.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const server = useTestServer();
 let staff: Awaited<ReturnType<typeof server.signIn>>;
@@ -14,7 +13,10 @@ beforeEach(async () => {
   staff = await server.signIn('staff');
 });
 
-async function uploadImage(articleId: string, content?: Buffer): Promise<Awaited<ReturnType<typeof staff.post>>> {
+async function uploadImage(
+  articleId: string,
+  content?: Buffer,
+): Promise<Awaited<ReturnType<typeof staff.post>>> {
   const file = content ?? (await createArticlePhoto());
   return staff.post(`/articles/${articleId}/images`).attach('file', file, 'photo.jpg');
 }
@@ -41,7 +43,9 @@ describe('POST /articles/{id}/images', () => {
 
   test('locates an off-centre subject', async () => {
     const { id } = await insertArticle(server);
-    const photo = await sharp({ create: { width: 40, height: 200, channels: 3, background: '#d9966b' } })
+    const photo = await sharp({
+      create: { width: 40, height: 200, channels: 3, background: '#d9966b' },
+    })
       .extend({ left: 240, right: 20, background: '#222222' })
       .jpeg()
       .toBuffer();
@@ -76,7 +80,10 @@ describe('POST /articles/{id}/images', () => {
 
     const { body } = await uploadImage(id, Buffer.from('call sheet'));
 
-    expect(body).toMatchObject({ status: 422, detail: expect.stringContaining('JPEG, PNG or WebP') });
+    expect(body).toMatchObject({
+      status: 422,
+      detail: expect.stringContaining('JPEG, PNG or WebP'),
+    });
   });
 
   test('stores nothing for an unknown article', async () => {
@@ -109,7 +116,10 @@ describe('deleteUnusedImagesJob', () => {
   test('keeps a draft’s cover and body images', async () => {
     const { id, coverImageId } = await insertArticle(server, { published: false });
     const { body: image } = await uploadImage(id);
-    await staff.patch(`/articles/${id}`).send({ body: [{ type: 'image', imageId: image.id, caption: '' }] }).expect(200);
+    await staff
+      .patch(`/articles/${id}`)
+      .send({ body: [{ type: 'image', imageId: image.id, caption: '' }] })
+      .expect(200);
 
     await runCleanUpAfter(31);
 

@@ -1,5 +1,6 @@
 import { eq, lte } from 'drizzle-orm';
 import type { Job } from '../../jobs/job.js';
+import { MINUTE_MS } from '../../time/durations.js';
 import { invitationJobs } from '../invitations/jobs.js';
 import { users } from '../users/table.js';
 import { composeResetMail, RESET_LIFETIME_MINUTES } from './mails.js';
@@ -16,7 +17,7 @@ export const sendPasswordResetJob: Job<{ email: string }> = {
     await database.insert(passwordResets).values({
       tokenHash: hashSecretToken(token),
       userId: user.id,
-      expiresAt: new Date(clock.now().getTime() + RESET_LIFETIME_MINUTES * 60 * 1000),
+      expiresAt: new Date(clock.now().getTime() + RESET_LIFETIME_MINUTES * MINUTE_MS),
     });
     await mailer.send(composeResetMail(config.publicUrl, email, token));
   },

@@ -2,14 +2,13 @@ import { describe, expect, test } from 'vitest';
 import { PASSWORD, signInWithPassword } from '../../../test/factories/users.js';
 import { countStatuses } from '../../../test/support/concurrency.js';
 import { useTestServer } from '../../../test/support/test-server.js';
+import { DAY_MS, MINUTE_MS } from '../../time/durations.js';
 import { users } from '../users/table.js';
 import { deleteExpiredTokensJob } from './jobs.js';
 import { hashPassword } from './passwords.js';
 import { startUserSession } from './sessions.js';
 import { sessions } from './table.js';
 
-const MINUTE_MS = 60 * 1000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const EMAIL = 'booker@example.com';
 
 const server = useTestServer();
@@ -77,7 +76,9 @@ describe('POST /auth/login', () => {
   test('stores only the hash of the refresh token', async () => {
     const { refreshToken } = await server.signIn('staff');
 
-    expect(JSON.stringify(await server.database.select().from(sessions))).not.toContain(refreshToken);
+    expect(JSON.stringify(await server.database.select().from(sessions))).not.toContain(
+      refreshToken,
+    );
   });
 
   test('starts no session if the password changed during verification', async () => {
@@ -139,7 +140,9 @@ describe('sessions', () => {
 
     await deleteExpiredTokensJob.run(server, undefined);
 
-    expect(await server.database.select().from(sessions)).toMatchObject([{ userId: activeStaff.user.id }]);
+    expect(await server.database.select().from(sessions)).toMatchObject([
+      { userId: activeStaff.user.id },
+    ]);
   });
 });
 
@@ -147,7 +150,10 @@ describe('POST /auth/logout', () => {
   test('invalidates both tokens at once', async () => {
     const staff = await server.signIn('staff');
 
-    await server.visitor.post('/auth/logout').send({ refreshToken: staff.refreshToken }).expect(204);
+    await server.visitor
+      .post('/auth/logout')
+      .send({ refreshToken: staff.refreshToken })
+      .expect(204);
 
     expect((await staff.get('/me')).status).toBe(401);
     expect((await refreshSession(staff)).status).toBe(401);

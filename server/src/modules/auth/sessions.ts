@@ -4,14 +4,15 @@ import { getOnlyRow, type Executor } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Caller } from '../../http/caller.js';
 import { createUnauthorizedError } from '../../http/errors.js';
+import { DAY_MS, MINUTE_MS } from '../../time/durations.js';
 import { toUser } from '../users/mapping.js';
 import { users, type UserRow } from '../users/table.js';
 import type { Session } from './schemas.js';
 import { generateSecretToken, hashSecretToken } from './secret-tokens.js';
 import { sessions } from './table.js';
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
-const SESSION_IDLE_LIFETIME_MS = 60 * 24 * 60 * 60 * 1000;
+const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const SESSION_IDLE_LIFETIME_MS = 60 * DAY_MS;
 
 type SessionDependencies = Pick<Dependencies, 'clock' | 'config'> & { database: Executor };
 

@@ -80,7 +80,7 @@ function buildCalendarAttachment(
 function composeBookingMail(dependencies: Dependencies, notice: AddressedNotice): Mail {
   const { kind, booking, email, company } = notice;
   const { subject, heading, paragraph } = WORDING[kind];
-  const isGoingAhead = kind === 'confirmed' || kind === 'moved';
+  const isConfirmed = kind === 'confirmed' || kind === 'moved';
   const mapUrl = `https://www.google.com/maps/search/?api=1&query=${booking.lat},${booking.lng}`;
   const mail = composeMail({
     to: email,
@@ -92,9 +92,9 @@ function composeBookingMail(dependencies: Dependencies, notice: AddressedNotice)
       { label: 'Call', value: formatDayAndTime(booking.callTime, booking.timeZone) },
       { label: 'Wrap', value: formatDayAndTime(booking.wrapTime, booking.timeZone) },
       { label: 'Location', value: `${booking.locationName}\n${booking.address}` },
-      ...(isGoingAhead ? listInstructions(booking) : []),
+      ...(isConfirmed ? listInstructions(booking) : []),
     ],
-    action: isGoingAhead ? { label: 'Open in Maps', url: mapUrl } : undefined,
+    action: isConfirmed ? { label: 'Open in Maps', url: mapUrl } : undefined,
     footnote: `Questions? Write to ${dependencies.config.agencyEmail}.`,
   });
   // An option was never sent as an event, so there is none to cancel.

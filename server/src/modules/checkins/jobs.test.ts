@@ -3,10 +3,9 @@ import { describe, expect, test } from 'vitest';
 import { insertBooking } from '../../../test/factories/bookings.js';
 import { insertCheckIn } from '../../../test/factories/check-ins.js';
 import { useTestServer } from '../../../test/support/test-server.js';
+import { DAY_MS } from '../../time/durations.js';
 import { bookings } from '../bookings/table.js';
 import { completeBookingsJob } from './jobs.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const server = useTestServer();
 

@@ -1,11 +1,11 @@
+import { MINUTE_MS } from '../../time/durations.js';
 import type { CheckInFlag, ReviewReason } from './schemas.js';
 
-const MINUTE_MS = 60_000;
 const EARTH_RADIUS_M = 6_371_008.8;
 
-export const SITE_RADIUS_M = 300;
+const SITE_RADIUS_M = 300;
 export const WINDOW_LEAD_MS = 60 * MINUTE_MS;
-export const MAX_DELIVERY_DELAY_MS = 15 * MINUTE_MS;
+const MAX_DELIVERY_DELAY_MS = 15 * MINUTE_MS;
 /** How far a device's clock may run ahead of the server's before `at` counts as the future. */
 export const MAX_CLOCK_SKEW_MS = MINUTE_MS / 2;
 
@@ -14,7 +14,7 @@ interface Coordinates {
   lng: number;
 }
 
-interface ReviewFacts {
+interface ReviewInput {
   flag: CheckInFlag;
   mocked: boolean;
   at: Date;
@@ -42,7 +42,7 @@ export function getFlag(distanceM: number | null): CheckInFlag {
 }
 
 /** A check-in with no review reason is accepted automatically. */
-export function getReviewReasons({ flag, mocked, at, receivedAt }: ReviewFacts): ReviewReason[] {
+export function getReviewReasons({ flag, mocked, at, receivedAt }: ReviewInput): ReviewReason[] {
   const reasons: ReviewReason[] = [];
   if (flag !== 'ok') reasons.push(flag);
   if (mocked) reasons.push('mocked');

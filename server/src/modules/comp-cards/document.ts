@@ -9,14 +9,14 @@ import type { PrintPhoto } from './print-photo.js';
 import { drawText, type TextStyle } from './typography.js';
 
 // Cards are printed, so they are dark on white where the app is light on dark.
-const INK_COLOR = brandColors.canvas;
+const TEXT_COLOR = brandColors.canvas;
 const MUTED_COLOR = '#625D68';
 const ACCENT_COLOR = '#A8620A';
 const RULE_COLOR = '#DDD8D0';
 
 const LABEL: TextStyle = { font: 'mono.ttf', size: 7, color: MUTED_COLOR, letterSpacing: 0.12 };
 const OVERLINE: TextStyle = { ...LABEL, size: 7.5, color: ACCENT_COLOR };
-const SERIF: TextStyle = { font: 'serif.ttf', size: 14, color: INK_COLOR };
+const SERIF: TextStyle = { font: 'serif.ttf', size: 14, color: TEXT_COLOR };
 const DETAIL: TextStyle = { font: 'sans.ttf', size: 9, color: MUTED_COLOR };
 
 const LOGO_VIEW_BOX = { width: 64, height: 80 };
@@ -117,7 +117,7 @@ function drawContactDetails(document: PDFKit.PDFDocument, agency: CompCardConten
     document,
     contactDetails,
     { ...contactBox, align: 'right' },
-    { ...DETAIL, color: INK_COLOR },
+    { ...DETAIL, color: TEXT_COLOR },
   );
 }
 

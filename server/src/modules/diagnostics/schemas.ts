@@ -16,5 +16,3 @@ export const errorReportSchema = z
     appVersion: z.string().regex(/^[\w.+-]{1,32}$/),
   })
   .meta({ id: 'ErrorReport' });
-
-export type ErrorReport = z.infer<typeof errorReportSchema>;

@@ -40,7 +40,7 @@ export async function listEnquiries(
     )
     .orderBy(desc(enquiries.createdAt), desc(enquiries.id))
     .limit(query.limit + 1);
-  const getModel = await loadModelSummaries(
+  const getModelSummary = await loadModelSummaries(
     dependencies,
     rows.flatMap((row) => row.modelIds),
   );
@@ -48,7 +48,7 @@ export async function listEnquiries(
     rows,
     query.limit,
     (row) => [row.createdAt, row.id],
-    (row) => ({ ...toEnquiry(row), models: row.modelIds.map(getModel) }),
+    (row) => ({ ...toEnquiry(row), models: row.modelIds.map(getModelSummary) }),
   );
 }
 
@@ -81,7 +81,7 @@ export async function getEnquiry(
 ): Promise<EnquiryDetail> {
   const [row] = await dependencies.database.select().from(enquiries).where(eq(enquiries.id, id));
   if (!row) throw createNotFoundError('enquiry');
-  const [getModel, ownBookings, otherBookings] = await Promise.all([
+  const [getModelSummary, ownBookings, otherBookings] = await Promise.all([
     loadModelSummaries(dependencies, row.modelIds),
     loadBookings(caller, dependencies, {
       condition: eq(bookings.enquiryId, id),
@@ -91,7 +91,7 @@ export async function getEnquiry(
   ]);
   return {
     ...toEnquiry(row),
-    models: row.modelIds.map(getModel),
+    models: row.modelIds.map(getModelSummary),
     bookings: ownBookings,
     otherBookings,
   };

@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import type { Config } from '../../config.js';
 import { composeMail } from '../../mail/compose.js';
 import type { Mail } from '../../mail/mailer.js';
+import { formatCount, joinNames } from '../../text/format.js';
 import type { ModelSummary } from '../models/schemas.js';
 import type { EnquiryRow } from './table.js';
 
@@ -13,8 +14,6 @@ const USAGE_LABELS: Record<EnquiryRow['usage'], string> = {
   campaign: 'Campaign',
   other: 'Other',
 };
-
-const listFormat = new Intl.ListFormat('en-IN');
 
 function formatShootDates({ dateFrom, dateTo }: EnquiryRow): string {
   return [...new Set([dateFrom, dateTo])]
@@ -27,9 +26,9 @@ function formatPublicNames(models: ModelSummary[]): string {
   const names = models.filter((model) => model.published).map((model) => model.displayName);
   const hiddenCount = models.length - names.length;
   if (hiddenCount > 0) {
-    names.push(`${hiddenCount} ${hiddenCount === 1 ? 'model' : 'models'} no longer on our roster`);
+    names.push(`${formatCount(hiddenCount, 'model')} no longer on our roster`);
   }
-  return listFormat.format(names);
+  return joinNames(names);
 }
 
 /** The recipient is unverified, so this holds none of the sender's text and cannot carry spam. */
@@ -67,7 +66,7 @@ export function composeStaffMail(to: string, enquiry: EnquiryRow, models: ModelS
       { label: 'Reference', value: enquiry.refCode },
       { label: 'From', value: [enquiry.name, enquiry.company].filter(Boolean).join(', ') },
       { label: 'Contact', value: `${enquiry.email} · ${phone}` },
-      { label: 'Models', value: listFormat.format(models.map((model) => model.displayName)) },
+      { label: 'Models', value: joinNames(models.map((model) => model.displayName)) },
       { label: 'Dates', value: formatShootDates(enquiry) },
       { label: 'Shoot', value: `${USAGE_LABELS[enquiry.usage]} · ${enquiry.city}` },
       ...(enquiry.budgetNote ? [{ label: 'Budget', value: enquiry.budgetNote }] : []),

@@ -1,6 +1,7 @@
 import { lte } from 'drizzle-orm';
 import type { Job } from '../../jobs/job.js';
-import { DAY_MS, issueInvitationLink } from './links.js';
+import { DAY_MS } from '../../time/durations.js';
+import { issueInvitationLink } from './links.js';
 import { composeInvitationMail } from './mails.js';
 import { invitations } from './table.js';
 

@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import type { Clock } from '../../time/clock.js';
+import { DAY_MS } from '../../time/durations.js';
 import { generateSecretToken, hashSecretToken } from '../auth/secret-tokens.js';
 import { invitations, type InvitationRow } from './table.js';
 
 export const INVITATION_PAGE_PATH = '/accept-invitation';
 export const INVITATION_LIFETIME_DAYS = 7;
-export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export type LinkDependencies = Pick<Dependencies, 'database' | 'clock' | 'config'>;
 
@@ -25,5 +25,7 @@ export async function issueInvitationLink(
     .set({ tokenHash: hashSecretToken(token), expiresAt: getInvitationExpiry(clock) })
     .where(eq(invitations.id, invitationId))
     .returning();
-  return invitation && { invitation, url: `${config.publicUrl}${INVITATION_PAGE_PATH}?token=${token}` };
+  return (
+    invitation && { invitation, url: `${config.publicUrl}${INVITATION_PAGE_PATH}?token=${token}` }
+  );
 }

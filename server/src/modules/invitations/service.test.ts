@@ -5,8 +5,8 @@ import { PASSWORD } from '../../../test/factories/users.js';
 import { countStatuses } from '../../../test/support/concurrency.js';
 import { getMailedToken } from '../../../test/support/mailed-links.js';
 import { useTestServer } from '../../../test/support/test-server.js';
+import { DAY_MS } from '../../time/durations.js';
 import { deleteExpiredInvitationsJob } from './jobs.js';
-import { DAY_MS } from './links.js';
 import { invitations } from './table.js';
 
 const EMAIL = 'tara@example.com';
@@ -80,7 +80,9 @@ describe('POST /auth/invite', () => {
   test('queues no token in the job payload', async () => {
     const { body } = await sendInvitation();
 
-    const { rows } = await server.database.$client.query('select payload from graphile_worker._private_jobs');
+    const { rows } = await server.database.$client.query(
+      'select payload from graphile_worker._private_jobs',
+    );
     expect(rows).toEqual([{ payload: { invitationId: body.id } }]);
   });
 });
@@ -103,7 +105,9 @@ describe('POST /auth/invite-accept', () => {
 
     await acceptInvitation(token).expect(200);
 
-    const { body } = await server.visitor.post('/auth/login').send({ email: EMAIL, password: PASSWORD });
+    const { body } = await server.visitor
+      .post('/auth/login')
+      .send({ email: EMAIL, password: PASSWORD });
     expect(body.user).toMatchObject({ email: EMAIL, role: 'talent', modelId });
   });
 
@@ -208,7 +212,10 @@ describe('GET /models/{id}/account', () => {
   test('is empty for a model without an account', async () => {
     const { id } = await insertModel(server);
 
-    expect((await admin.get(`/models/${id}/account`)).body).toEqual({ user: null, invitation: null });
+    expect((await admin.get(`/models/${id}/account`)).body).toEqual({
+      user: null,
+      invitation: null,
+    });
   });
 
   test('returns the open invitation', async () => {

@@ -33,8 +33,8 @@ function toInvitation(row: InvitationRow, model: ModelSummary | null, clock: Clo
 }
 
 async function loadInvitation(dependencies: Dependencies, row: InvitationRow): Promise<Invitation> {
-  const getModel = await loadLinkedModels(dependencies, [row]);
-  return toInvitation(row, getModel(row), dependencies.clock);
+  const getLinkedModel = await loadLinkedModels(dependencies, [row]);
+  return toInvitation(row, getLinkedModel(row), dependencies.clock);
 }
 
 async function assertEmailAvailable(transaction: Transaction, email: string): Promise<void> {
@@ -42,7 +42,10 @@ async function assertEmailAvailable(transaction: Transaction, email: string): Pr
     throw createFieldError('email', 'This email already has an account');
   }
   if (await transaction.$count(invitations, eq(invitations.email, email))) {
-    throw createFieldError('email', 'This email already has an invitation. Resend or revoke that one.');
+    throw createFieldError(
+      'email',
+      'This email already has an invitation. Resend or revoke that one.',
+    );
   }
 }
 
@@ -54,7 +57,10 @@ async function assertModelAvailable(transaction: Transaction, modelId: string): 
     throw createFieldError('modelId', 'This model already has an account');
   }
   if (await transaction.$count(invitations, eq(invitations.modelId, modelId))) {
-    throw createFieldError('modelId', 'This model already has an invitation. Resend or revoke that one.');
+    throw createFieldError(
+      'modelId',
+      'This model already has an invitation. Resend or revoke that one.',
+    );
   }
 }
 
@@ -109,17 +115,20 @@ export async function listInvitations(
     .where(cursor ? gt(invitations.email, decodeEmailCursor(cursor)) : undefined)
     .orderBy(invitations.email)
     .limit(limit + 1);
-  const getModel = await loadLinkedModels(dependencies, rows);
+  const getLinkedModel = await loadLinkedModels(dependencies, rows);
   return toPage(
     rows,
     limit,
     (row) => [row.email],
-    (row) => toInvitation(row, getModel(row), dependencies.clock),
+    (row) => toInvitation(row, getLinkedModel(row), dependencies.clock),
   );
 }
 
 /** Mails a new link. The earlier one stops working at once. */
-export async function resendInvitation(dependencies: Dependencies, id: string): Promise<Invitation> {
+export async function resendInvitation(
+  dependencies: Dependencies,
+  id: string,
+): Promise<Invitation> {
   const row = await dependencies.database.transaction(async (transaction) => {
     const [invitation] = await transaction
       .update(invitations)

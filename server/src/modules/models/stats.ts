@@ -3,7 +3,7 @@ import type { Model, ModelSummary } from './schemas.js';
 const CM_PER_INCH = 2.54;
 const INCHES_PER_FOOT = 12;
 
-export const DIVISION_LABELS: Record<Model['division'], string> = {
+const DIVISION_LABELS: Record<Model['division'], string> = {
   women: 'Women',
   men: 'Men',
   talent: 'Talent',

@@ -1,6 +1,7 @@
 import type { Response } from 'express';
 import type { Config } from '../../config.js';
 import { sendPage } from '../../http/page.js';
+import { formatCount, joinNames } from '../../text/format.js';
 import { html, type Html } from '../../text/html.js';
 import type { ModelSummary } from '../models/schemas.js';
 import { formatDivisionAndCity, listMeasurements } from '../models/stats.js';
@@ -15,13 +16,11 @@ import {
 
 const MAX_NAMES_IN_DESCRIPTION = 4;
 
-const listFormatter = new Intl.ListFormat('en-IN');
-
 /** "Meher Sethi, Tara Pillai and 3 more" */
 function describeModels(models: ModelSummary[]): string {
   const names = models.slice(0, MAX_NAMES_IN_DESCRIPTION).map((model) => model.displayName);
   const remainingCount = models.length - names.length;
-  return listFormatter.format(remainingCount > 0 ? [...names, `${remainingCount} more`] : names);
+  return joinNames(remainingCount > 0 ? [...names, `${remainingCount} more`] : names);
 }
 
 function renderCard(model: ModelSummary, index: number): Html {
@@ -46,7 +45,7 @@ export function sendShortlistPage(
   config: Config,
   models: ModelSummary[],
 ): void {
-  const modelCount = models.length === 1 ? '1 model' : `${models.length} models`;
+  const modelCount = formatCount(models.length, 'model');
   const title = `A shortlist of ${modelCount}`;
   const description = describeModels(models);
   const query = `?ids=${models.map((model) => model.id).join(',')}`;

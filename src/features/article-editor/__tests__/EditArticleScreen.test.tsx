@@ -1,3 +1,4 @@
+import { pressButton } from '@test/interactions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildArticle, buildArticleImage } from '@test/factories/articles';
 import { buildUser } from '@test/factories/users';
@@ -29,11 +30,6 @@ async function openEditor(
   });
   await screen.findByLabelText('Headline');
   return app;
-}
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function saveChanges({ api }: App): Promise<Record<string, unknown>> {
@@ -137,7 +133,7 @@ describe('unsaved writing', () => {
     expect(await screen.findByText(/A colleague has edited/)).toBeOnTheScreen();
   });
 
-  test('leaves the phone once it is saved', async () => {
+  test('is deleted from the phone once it is saved', async () => {
     const app = await openEditor();
     fireEvent.changeText(screen.getByLabelText(FIRST_BLOCK), 'Rewritten');
 

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/interactions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAssignment, buildAudition } from '@test/factories/auditions';
 import { buildModel } from '@test/factories/models';
@@ -12,10 +13,6 @@ async function renderStaffApp(url, routes) {
     routes: { 'GET /auditions/bridal': buildAudition(), ...routes },
   });
   return api;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function waitForBodies(api, route) {

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '@test/interactions';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildBooking } from '@test/factories/bookings';
 import { buildUser } from '@test/factories/users';
 import { createProblem } from '@test/fakes/api';
@@ -13,10 +14,6 @@ function renderBooking(values, patchReply) {
     user: buildUser('staff'),
     routes: { 'GET /bookings/festive': booking, [PATCH_ROUTE]: patchReply ?? booking },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('shows the rate in lakhs', async () => {

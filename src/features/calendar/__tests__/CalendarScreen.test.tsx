@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '@test/interactions';
+import { screen } from '@testing-library/react-native';
 import { buildBooking } from '@test/factories/bookings';
 import { buildUser } from '@test/factories/users';
 import { createPage, createProblem } from '@test/fakes/api';
@@ -20,10 +21,6 @@ function renderCalendar(bookings, { url = '/talent', routes = {} } = {}) {
     user: buildUser('talent'),
     routes: { 'GET /bookings': listBookings, ...routes },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => startClockAt('2027-02-10T10:00:00+05:30'));

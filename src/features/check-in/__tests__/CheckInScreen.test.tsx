@@ -125,7 +125,7 @@ describe('offline', () => {
     return app;
   }
 
-  async function reconnect({ api, services }) {
+  async function restoreConnection({ api, services }) {
     api.isOffline = false;
     await act(() => services.offlineQueue.flush());
   }
@@ -140,7 +140,7 @@ describe('offline', () => {
     const app = await queueCheckIn();
     jest.setSystemTime(new Date('2027-02-13T09:00:00+05:30'));
 
-    await reconnect(app);
+    await restoreConnection(app);
 
     expect((await waitForSentBody(app.api)).at).toMatch(/^2027-02-12T00:3/);
   });
@@ -149,7 +149,7 @@ describe('offline', () => {
     const app = await queueCheckIn();
     app.api.on('POST /checkins', createProblem(422, 'Your phone’s clock is ahead.'));
 
-    await reconnect(app);
+    await restoreConnection(app);
 
     expect(await screen.findByText(/wasn’t saved. Your phone’s clock is ahead/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Check in' })).toBeEnabled();

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/interactions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { buildEnquiry, buildEnquiryFormValues } from '@test/factories/enquiries';
@@ -28,12 +29,6 @@ async function renderForm(url = FORM_URL) {
 function renderFilledForm(values = {}) {
   saveDraft(buildEnquiryFormValues(values), 'meher');
   return renderForm();
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  // A handler that awaits a confirmation stays pending, so its promise is not returned to `act`.
-  await act(async () => void fireEvent.press(button));
 }
 
 async function queueEnquiry() {

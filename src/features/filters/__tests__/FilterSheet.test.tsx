@@ -1,3 +1,4 @@
+import { pressButton } from '@test/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildModel } from '@test/factories/models';
 import { createPage } from '@test/fakes/api';
@@ -28,10 +29,6 @@ const routes = {
     eyes: [],
   },
 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openSheet() {
   const app = await renderApp({ routes });

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/interactions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildMedia, buildModel } from '@test/factories/models';
 import { buildUser } from '@test/factories/users';
@@ -6,10 +7,6 @@ import { renderApp } from '@test/render-app';
 
 const user = buildUser('staff');
 const meher = buildModel();
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 test('the visibility filter lists only unpublished models', async () => {
   const zoya = buildModel({ id: 'zoya', displayName: 'Zoya Mirza', published: false });
@@ -62,7 +59,7 @@ describe('the edit form', () => {
   }
 
   async function saveAndGetBody(api) {
-    pressButton('Save changes');
+    await pressButton('Save changes');
     await waitFor(() => expect(api.getRequests('PATCH /models/meher')).toHaveLength(1));
     return api.getRequests('PATCH /models/meher')[0].body;
   }
@@ -90,7 +87,7 @@ describe('the edit form', () => {
     await openForm(createProblem(422, errors[0].message, { errors }));
 
     fireEvent.changeText(screen.getByLabelText('Instagram'), 'two words');
-    pressButton('Save changes');
+    await pressButton('Save changes');
 
     expect(await screen.findByText('Enter a handle like @name')).toBeOnTheScreen();
     expect(screen.getByLabelText('Instagram')).toHaveDisplayValue('two words');

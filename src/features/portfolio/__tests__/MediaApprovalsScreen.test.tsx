@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '@test/interactions';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildMedia, buildModel } from '@test/factories/models';
 import { buildUser } from '@test/factories/users';
 import { createPage } from '@test/fakes/api';
@@ -14,11 +15,6 @@ function createQueue(...mediaIds) {
 
 function openQueue(routes) {
   return renderApp({ url: '/staff/media-approvals', user: buildUser('staff'), routes });
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 test.each([

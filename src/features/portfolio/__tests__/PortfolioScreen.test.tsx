@@ -1,3 +1,4 @@
+import { pressButton } from '@test/interactions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildMedia, buildModel } from '@test/factories/models';
 import { buildUser } from '@test/factories/users';
@@ -19,11 +20,6 @@ async function openPortfolio({ role = 'talent', media = PORTFOLIO, routes = {} }
   });
   await screen.findByRole('button', { name: 'Add photos or videos' });
   return app;
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function runTileAction(label, actionName = 'activate') {

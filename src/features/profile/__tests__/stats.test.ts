@@ -13,7 +13,7 @@ test.each([
   expect(getLabelRows({ division })[0][1]).toBe(expectedLabel);
 });
 
-test('missing values leave no holes', () => {
+test('missing values are omitted', () => {
   expect(getLabelRows({ bustCm: null, shoeEu: null })).toEqual([
     ['Height', 'Waist', 'Hips'],
     ['Hair', 'Eyes'],

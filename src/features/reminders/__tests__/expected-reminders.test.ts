@@ -50,7 +50,7 @@ test('there are none while reminders are off', () => {
   expect(getTriggerTimes([buildBooking()], { remindersOn: false })).toEqual([]);
 });
 
-test('a reminder whose time has come is left out, though the call is still ahead', () => {
+test('a reminder whose trigger time has passed is omitted, even before the call', () => {
   expect(getTriggerTimes([buildBooking()], {}, Date.parse('2027-02-12T05:30:00+05:30'))).toEqual(
     [],
   );

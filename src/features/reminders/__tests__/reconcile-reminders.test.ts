@@ -14,7 +14,7 @@ test('a reminder that is no longer expected is cancelled', async () => {
   expect(await notifications.getScheduledIds()).toEqual(['b']);
 });
 
-test('a moved reminder replaces its earlier self', async () => {
+test('a rescheduled reminder replaces the one with its id', async () => {
   const notifications = new FakeNotifications();
   await reconcileReminders(notifications, [buildReminder('a', 1000)]);
 

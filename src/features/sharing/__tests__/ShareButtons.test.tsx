@@ -1,14 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '@test/interactions';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildModel } from '@test/factories/models';
 import { buildUser } from '@test/factories/users';
 import { renderApp } from '@test/render-app';
 import { Linking } from 'react-native';
 import { addToShortlist } from '@/stores/shortlist';
 import { MAX_SHARED_MODELS } from '../links';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('on the profile', () => {
   function openProfile(values = {}, user = undefined) {

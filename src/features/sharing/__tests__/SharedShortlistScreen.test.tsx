@@ -53,7 +53,7 @@ test('skips a truncated id', async () => {
   expect(await screen.findByText('Someone picked 1 model for you.')).toBeOnTheScreen();
 });
 
-test('a link without ids leads nowhere', async () => {
+test('a link without ids shows the not-found screen', async () => {
   await openLink([]);
 
   expect(await screen.findByText('This link leads nowhere')).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildModel } from '@test/factories/models';
 import { buildUser } from '@test/factories/users';
@@ -16,10 +17,6 @@ const invitation = {
   expired: true,
   createdAt: '2027-01-01T00:00:00.000Z',
 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('staff see a permission message instead of the team', async () => {
   await renderApp({ url: '/staff/team', user: staff });

@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { insertLink, type SelectedText } from './formatting';
-import { FormattingToolbar } from './FormattingToolbar';
+import { MarkupToolbar } from './MarkupToolbar';
 import { LinkSheet } from './LinkSheet';
 import type { MarkupTargetRef } from './MarkupInput';
 
-interface FormattingControls {
+interface MarkupControls {
   /** Present while a markup input is being edited. */
   toolbar: ReactNode;
   linkSheet: ReactNode;
@@ -13,7 +13,7 @@ interface FormattingControls {
   setTarget(targetRef: MarkupTargetRef | null): void;
 }
 
-export function useFormattingToolbar(): FormattingControls {
+export function useMarkupToolbar(): MarkupControls {
   const [targetRef, setTarget] = useState<MarkupTargetRef | null>(null);
   // The link sheet takes the focus, so the selection is captured when it opens.
   const [pendingLink, setPendingLink] = useState<{
@@ -41,7 +41,7 @@ export function useFormattingToolbar(): FormattingControls {
   return {
     setTarget,
     toolbar: targetRef && (
-      <FormattingToolbar targetRef={targetRef} onAddLink={openLinkSheet} onDone={finishEditing} />
+      <MarkupToolbar targetRef={targetRef} onAddLink={openLinkSheet} onDone={finishEditing} />
     ),
     linkSheet: pendingLink && (
       <LinkSheet

@@ -10,17 +10,13 @@ import { toggleEmphasis } from './formatting';
 import type { Emphasis } from './markup';
 import type { MarkupTargetRef } from './MarkupInput';
 
-interface FormattingToolbarProps {
+interface MarkupToolbarProps {
   targetRef: MarkupTargetRef;
   onAddLink: () => void;
   onDone: () => void;
 }
 
-export function FormattingToolbar({
-  targetRef,
-  onAddLink,
-  onDone,
-}: FormattingToolbarProps): ReactNode {
+export function MarkupToolbar({ targetRef, onAddLink, onDone }: MarkupToolbarProps): ReactNode {
   function applyEmphasis(emphasis: Emphasis): void {
     const target = targetRef.current;
     target?.setSelectedText(toggleEmphasis(target.getSelectedText(), emphasis));
