@@ -27,6 +27,37 @@ const ACCESSED_API_REASONS = {
   SystemBootTime: ['35F9.1'],
 };
 
+/** Android permissions that the template or a library's manifest adds and that the app never uses. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  // The system photo picker needs no storage permission.
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  // expo-secure-store: biometric unlocking.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // expo-notifications: push messages and launcher badge counts.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+  // expo-application, which expo-notifications depends on: the install referrer.
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
 /** Expo sets NODE_ENV to "production" whenever it bundles a release. */
 function getApiUrl(): string | undefined {
   const apiUrl = process.env.API_URL?.trim().replace(/\/+$/, '');
@@ -82,12 +113,7 @@ const config: ExpoConfig = {
     // A restored backup would copy cached bookings and unsent writes to another phone.
     allowBackup: false,
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    // The system photo picker needs no storage permission.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   plugins: [
     'expo-router',

@@ -64,6 +64,8 @@ export function startSynchronization(services: AppServices): () => void {
     queryClient.clear();
     followAccount();
   });
+  // By default, NetInfo on iOS polls a Google server to test reachability, which the app never reads.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   const unsubscribeNetwork = NetInfo.addEventListener(({ isConnected }) => {
     onlineManager.setOnline(isConnected !== false);
     if (isConnected) void offlineQueue.flush();

@@ -1,63 +1,14 @@
-import dayjs from 'dayjs';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ComponentProps, type ReactNode } from 'react';
-import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
-import { colors, radii, sizes, typography } from '@/constants/theme';
-import { DATE_FORMAT, formatDateRange } from '@/utils/dates';
+import { useState, type ReactNode } from 'react';
+import { formatDateRange } from '@/utils/dates';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
+import { DatePicker } from './DatePicker';
 import type { PickerControls } from './PickerField';
 
 /** Calendar dates; both are empty until chosen. */
 export interface DateRange {
   dateFrom: string;
   dateTo: string;
-}
-
-const label = { ...typography.body, color: colors.textPrimary };
-const headerLabel = { ...typography.heading, color: colors.textPrimary };
-const selection = { backgroundColor: colors.textPrimary, borderRadius: radii.control };
-const selectionLabel = { ...typography.bodyStrong, color: colors.canvas };
-const navigationButton = {
-  width: sizes.touchTarget,
-  height: sizes.touchTarget,
-  alignItems: 'center',
-  justifyContent: 'center',
-} as const;
-
-const CALENDAR_PROPS = {
-  firstDayOfWeek: 1,
-  weekdaysFormat: 'min',
-  components: {
-    IconPrev: <ChevronLeft size={sizes.icon} color={colors.textPrimary} />,
-    IconNext: <ChevronRight size={sizes.icon} color={colors.textPrimary} />,
-  },
-  styles: {
-    button_prev: navigationButton,
-    button_next: navigationButton,
-    month_selector_label: headerLabel,
-    year_selector_label: headerLabel,
-    weekday_label: { ...typography.overline, color: colors.textMuted },
-    day_label: label,
-    month_label: label,
-    year_label: label,
-    today_label: { ...typography.bodyStrong, color: colors.accent },
-    disabled_label: { color: colors.ornament },
-    selected: selection,
-    selected_label: selectionLabel,
-    selected_month: selection,
-    selected_month_label: selectionLabel,
-    selected_year: selection,
-    selected_year_label: selectionLabel,
-    range_fill: { backgroundColor: colors.borderStrong },
-    range_middle: { backgroundColor: 'transparent' },
-    range_middle_label: label,
-  },
-} satisfies Partial<ComponentProps<typeof DateTimePicker>>;
-
-function toCalendarDate(date: DateType): string {
-  return date ? dayjs(date).format(DATE_FORMAT) : '';
 }
 
 interface DateSheetProps<Value> extends PickerControls<Value> {
@@ -74,15 +25,15 @@ export function DateSheet({
 }: DateSheetProps<string>): ReactNode {
   return (
     <Sheet title={title} isOpen onClose={onClose}>
-      <DateTimePicker
-        {...CALENDAR_PROPS}
-        mode="single"
-        minDate={minDate}
-        date={value || undefined}
-        onChange={({ date }) => onSelect(toCalendarDate(date))}
-      />
+      <DatePicker dateFrom={value} dateTo={value} minDate={minDate} onPressDate={onSelect} />
     </Sheet>
   );
+}
+
+/** A first date starts a range, a second completes it in either direction, and a third starts again. */
+function addDateToRange({ dateFrom, dateTo }: DateRange, date: string): DateRange {
+  if (!dateFrom || dateTo) return { dateFrom: date, dateTo: '' };
+  return date < dateFrom ? { dateFrom: date, dateTo: dateFrom } : { dateFrom, dateTo: date };
 }
 
 export function DateRangeSheet({
@@ -93,8 +44,8 @@ export function DateRangeSheet({
   onClose,
 }: DateSheetProps<DateRange>): ReactNode {
   const [range, setRange] = useState(value);
-  // One tap chooses a single day; a second extends the range.
-  const dateTo = range.dateTo || range.dateFrom;
+  const { dateFrom } = range;
+  const dateTo = range.dateTo || dateFrom;
   return (
     <Sheet
       title={title}
@@ -103,24 +54,18 @@ export function DateRangeSheet({
       footer={
         <Button
           label={
-            range.dateFrom
-              ? `Use ${formatDateRange(range.dateFrom, dateTo)}`
-              : 'Tap the first and last day'
+            dateFrom ? `Use ${formatDateRange(dateFrom, dateTo)}` : 'Tap the first and last day'
           }
-          isDisabled={!range.dateFrom}
-          onPress={() => onSelect({ dateFrom: range.dateFrom, dateTo })}
+          isDisabled={!dateFrom}
+          onPress={() => onSelect({ dateFrom, dateTo })}
         />
       }
     >
-      <DateTimePicker
-        {...CALENDAR_PROPS}
-        mode="range"
+      <DatePicker
+        dateFrom={dateFrom}
+        dateTo={dateTo}
         minDate={minDate}
-        startDate={range.dateFrom || undefined}
-        endDate={range.dateTo || undefined}
-        onChange={({ startDate, endDate }) =>
-          setRange({ dateFrom: toCalendarDate(startDate), dateTo: toCalendarDate(endDate) })
-        }
+        onPressDate={(date) => setRange(addDateToRange(range, date))}
       />
     </Sheet>
   );

@@ -1,11 +1,23 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { createContext, use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+} from 'react';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
 import { Text } from '../ui/Text';
 
 /** Scrolls the enclosing form to a field's view. */
-export const ScrollToFieldContext = createContext<((view: View) => void) | null>(null);
+export const ScrollToFieldContext = createContext<((view: View, animated: boolean) => void) | null>(
+  null,
+);
 
 export interface FieldLabelProps {
   label: string;
@@ -15,8 +27,10 @@ export interface FieldLabelProps {
 
 interface FieldProps extends FieldLabelProps {
   error?: string;
-  /** react-hook-form's `field.ref`, for a control that cannot take keyboard focus. */
+  /** react-hook-form's `field.ref`. Its `focus` scrolls the whole field into view. */
   focusRef?: Ref<{ focus(): void }>;
+  /** The input that then takes keyboard focus. Without one, the keyboard closes. */
+  inputRef?: RefObject<TextInput | null>;
   children: ReactNode;
 }
 
@@ -39,16 +53,25 @@ export function Field({
   hint,
   error,
   focusRef,
+  inputRef,
   children,
 }: FieldProps): ReactNode {
   const viewRef = useRef<View>(null);
   const scrollToField = use(ScrollToFieldContext);
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
   useImperativeHandle(focusRef, () => ({
-    focus() {
-      Keyboard.dismiss();
-      if (viewRef.current) scrollToField?.(viewRef.current);
-    },
+    focus: () => setFocusRequestCount((count) => count + 1),
   }));
+
+  // `focus` is called before the error renders, so an effect scrolls once the error has a layout.
+  useEffect(() => {
+    if (focusRequestCount === 0) return;
+    const input = inputRef?.current;
+    // KeyboardAwareScrollView measures an input as it gains focus, so that scroll is not animated.
+    if (viewRef.current) scrollToField?.(viewRef.current, !input);
+    if (input) input.focus();
+    else Keyboard.dismiss();
+  }, [focusRequestCount, inputRef, scrollToField]);
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.field}>

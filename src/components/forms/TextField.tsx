@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { Input, type InputProps } from '../ui/Input';
 import { Field, type FieldLabelProps } from './Field';
@@ -34,15 +35,23 @@ export function TextField({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ name });
+  const inputRef = useRef<TextInput>(null);
   const nextFieldProps: InputProps = {
     enterKeyHint: 'next',
     submitBehavior: 'submit',
     onSubmitEditing: () => KeyboardController.setFocusTo('next'),
   };
   return (
-    <Field label={label} isOptional={isOptional} hint={hint} error={error?.message}>
+    <Field
+      label={label}
+      isOptional={isOptional}
+      hint={hint}
+      error={error?.message}
+      focusRef={ref}
+      inputRef={inputRef}
+    >
       <Input
-        ref={ref}
+        ref={inputRef}
         aria-label={label}
         value={value}
         onChangeText={onChange}

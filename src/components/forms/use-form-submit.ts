@@ -4,6 +4,14 @@ import { AccessibilityInfo } from 'react-native';
 import { ApiError, getErrorMessage } from '@/services/api/errors';
 import { playHaptic } from '@/utils/haptics';
 
+const INVALID_FORM_MESSAGE = 'Some details need correcting.';
+
+/** iOS has no live regions, so the outcome is announced. */
+function reportFailure(message: string): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  playHaptic('error');
+}
+
 export interface FormSubmitOptions<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   /** Receives the validated values. A thrown error is shown in the form and the input is kept. */
@@ -31,8 +39,7 @@ export function useFormSubmit<Values extends FieldValues, Output>({
       form.setError(name, { message }, { shouldFocus: index === 0 }),
     );
     if (fieldErrors.length === 0) form.setError('root', { message: getErrorMessage(error) });
-    AccessibilityInfo.announceForAccessibility(getErrorMessage(error));
-    playHaptic('error');
+    reportFailure(getErrorMessage(error));
   }
 
   return async () => {
@@ -41,7 +48,7 @@ export function useFormSubmit<Values extends FieldValues, Output>({
     isSubmitting.current = true;
     await form.handleSubmit(
       (values) => onSubmit(values).catch(showError),
-      () => playHaptic('error'),
+      () => reportFailure(INVALID_FORM_MESSAGE),
     )();
     isSubmitting.current = false;
   };

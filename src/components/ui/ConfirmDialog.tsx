@@ -1,5 +1,13 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '@/constants/theme';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -36,6 +44,13 @@ function ConfirmDialog({
   isDestructive = true,
   answer,
 }: OpenQuestion): ReactNode {
+  const insets = useSafeAreaInsets();
+
+  // Screen readers do not announce an overlay as they do a Modal.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title} ${message}`);
+  }, [title, message]);
+
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       answer(false);
@@ -49,15 +64,15 @@ function ConfirmDialog({
       role="alertdialog"
       aria-modal
       onAccessibilityEscape={() => answer(false)}
-      style={styles.backdrop}
+      style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <View style={styles.dialog}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text color="textSecondary" style={styles.message}>
-          {message}
-        </Text>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.question}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </ScrollView>
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
@@ -100,10 +115,11 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
     backgroundColor: colors.backdrop,
   },
   dialog: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: 400,
     gap: spacing.sm,
@@ -113,5 +129,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  message: { marginBottom: spacing.md },
+  question: { gap: spacing.sm, paddingBottom: spacing.md },
 });

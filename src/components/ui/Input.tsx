@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -8,6 +9,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, fonts, radii, sizes, spacing, typography } from '@/constants/theme';
+
+// Android paints the selection in exactly this colour, whereas iOS makes it translucent.
+const SELECTION_COLOR = Platform.OS === 'android' ? colors.accentBorder : colors.accent;
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -41,7 +45,9 @@ export function Input({
       <TextInput
         keyboardAppearance="dark"
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        selectionColor={SELECTION_COLOR}
+        cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
         maxFontSizeMultiplier={2}
         style={[styles.input, props.multiline && styles.multiline, style]}
         onFocus={(event) => {

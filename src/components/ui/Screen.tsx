@@ -1,12 +1,16 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
+import { useBottomClearance } from './use-bottom-clearance';
 import { useQueryRefresh, type RefreshableQuery } from './use-query-refresh';
 
 /** The height that the floating tab bar covers; 0 outside a tab root. */
 export const TabBarHeightContext = createContext(0);
+
+/** The height of the pinned footer above an open keyboard; 0 without a footer. */
+export const FooterHeightContext = createContext(0);
 
 export const ContentBottomPaddingContext = createContext<number>(spacing.xl);
 
@@ -28,19 +32,25 @@ export function Screen({ header, footer, isFullBleed, children }: ScreenProps): 
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(TabBarHeightContext);
   const coveredHeight = tabBarHeight || insets.bottom;
-  const footerPadding = tabBarHeight
-    ? tabBarHeight + spacing.md
-    : Math.max(insets.bottom, spacing.md);
+  const bottomClearance = useBottomClearance();
+  const footerPadding = tabBarHeight ? tabBarHeight + spacing.md : bottomClearance;
+  const keyboardOverlap = footerPadding - spacing.md;
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <View style={[styles.screen, !isFullBleed && { paddingTop: insets.top }]}>
       {header}
       <ContentBottomPaddingContext value={spacing.xl + (footer ? 0 : coveredHeight)}>
-        <View style={styles.body}>{children}</View>
+        <FooterHeightContext value={footer ? footerHeight : 0}>
+          <View style={styles.body}>{children}</View>
+        </FooterHeightContext>
       </ContentBottomPaddingContext>
       {footer ? (
         <KeyboardStickyView
-          offset={{ opened: footerPadding - spacing.md }}
+          offset={{ opened: keyboardOverlap }}
+          onLayout={({ nativeEvent }) =>
+            setFooterHeight(nativeEvent.layout.height - keyboardOverlap)
+          }
           style={[
             styles.footer,
             !tabBarHeight && styles.ruledFooter,

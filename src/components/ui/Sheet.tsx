@@ -1,12 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '@/constants/theme';
 import { IconButton } from './IconButton';
 import { ContentBottomPaddingContext } from './Screen';
 import { Text } from './Text';
+import { useBottomClearance } from './use-bottom-clearance';
 
 interface SheetProps {
   title: string;
@@ -28,6 +30,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const bottomClearance = useBottomClearance();
   if (!isOpen) return null;
   return (
     <Modal
@@ -37,47 +40,50 @@ export function Sheet({
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.backdrop, { paddingTop: insets.top + spacing.lg }]}
-      >
-        <Pressable
-          aria-hidden
-          accessible={false}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            isFullHeight && styles.fullHeight,
-            { paddingBottom: Math.max(insets.bottom, spacing.md) },
-          ]}
+      {/* On Android, a Modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={spacing.md - bottomClearance}
+          style={[styles.backdrop, { paddingTop: insets.top + spacing.lg }]}
         >
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.fullHeight}>
-              {title}
-            </Text>
-            <IconButton icon={X} label="Close" onPress={onClose} />
+          <Pressable
+            aria-hidden
+            accessible={false}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              isFullHeight && styles.fullHeight,
+              { paddingBottom: bottomClearance },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="heading" style={styles.fullHeight}>
+                {title}
+              </Text>
+              <IconButton icon={X} label="Close" onPress={onClose} />
+            </View>
+            {isFullHeight ? (
+              <ContentBottomPaddingContext value={spacing.lg}>
+                <View style={styles.fullHeight}>{children}</View>
+              </ContentBottomPaddingContext>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
-          {isFullHeight ? (
-            <ContentBottomPaddingContext value={spacing.lg}>
-              <View style={styles.fullHeight}>{children}</View>
-            </ContentBottomPaddingContext>
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type StyleProp,
+  type TextStyle,
+} from 'react-native';
 import { colors, typography, type ColorName } from '@/constants/theme';
 
 type Variant = keyof typeof typography;
@@ -15,6 +21,25 @@ const MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
   badge: 1.5,
 };
 
+// The Unicode blocks from Devanagari to Malayalam, which the phone draws in a fallback font.
+const INDIC_SCRIPT_PATTERN = /[\u0900-\u0D7F]/;
+const INDIC_LINE_HEIGHT_RATIO = 1.5;
+
+function hasIndicScript(children: ReactNode): boolean {
+  return Children.toArray(children).some(
+    (child) => typeof child === 'string' && INDIC_SCRIPT_PATTERN.test(child),
+  );
+}
+
+/** A tight line height clips vowel signs, and letter spacing separates joined letters. */
+function getIndicStyle(style: StyleProp<TextStyle>): TextStyle {
+  const { fontSize = 0, lineHeight = 0 } = StyleSheet.flatten(style);
+  return {
+    lineHeight: Math.max(lineHeight, Math.ceil(fontSize * INDIC_LINE_HEIGHT_RATIO)),
+    letterSpacing: 0,
+  };
+}
+
 export interface TextProps extends NativeTextProps {
   variant?: Variant;
   color?: ColorName;
@@ -28,10 +53,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
+  const textStyle = [typography[variant], { color: colors[color], textAlign: align }, style];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[textStyle, hasIndicScript(props.children) && getIndicStyle(textStyle)]}
       {...props}
     />
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { addMonths, formatMonth } from './months';
+import { addMonths, formatMonth } from '@/utils/months';
 
 interface CalendarHeaderProps {
   overline: string;

@@ -7,12 +7,12 @@ import { Section } from '@/components/ui/SectionLabel';
 import { PendingChangesNotice } from '@/features/offline/PendingChangesNotice';
 import { ReminderPermissionNotice } from '@/features/reminders/ReminderPermissionNotice';
 import { DATE_FORMAT } from '@/utils/dates';
+import { getMonth } from '@/utils/months';
 import { useNow } from '@/utils/use-now';
 import { BookingCard } from './BookingCard';
 import { CalendarHeader } from './CalendarHeader';
 import { DayBookings } from './DayBookings';
 import { MonthGrid } from './MonthGrid';
-import { getMonth } from './months';
 import { useBookingsCovering, useSchedule } from './queries';
 import {
   describeNextCall,

@@ -11,7 +11,7 @@ import type { Query, Schemas } from '@/services/api/types';
 import { useApi, useServices } from '@/services/context';
 import { PERSISTED_QUERY } from '@/services/query-client';
 import { addDays, getToday } from '@/utils/dates';
-import { getLastDate, getMonth } from './months';
+import { getLastDate, getMonth } from '@/utils/months';
 
 const PAGE_SIZE = 100;
 // A night shoot in a time zone behind the phone's can still be running two dates after its call.

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type { Booking } from '@/features/bookings/queries';
 import { addDays, DATE_FORMAT, formatDay, formatTime, isInOtherTimeZone } from '@/utils/dates';
-import { getMonth } from './months';
+import { getMonth } from '@/utils/months';
 
 /** Groups by the date at the shoot, which can differ from the phone's date. */
 export function groupByCallDate(bookings: Booking[]): Record<string, Booking[]> {

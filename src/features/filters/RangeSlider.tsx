@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { colors, radii, sizes } from '@/constants/theme';
 
@@ -67,51 +67,48 @@ export function RangeSlider({
     .onStart(({ x }) => moveThumb(findNearestThumb(x), toValue(x)));
 
   return (
-    // On Android, a Modal is outside the app's own gesture root.
-    <GestureHandlerRootView style={styles.root}>
-      <GestureDetector gesture={Gesture.Race(drag, tap)}>
+    <GestureDetector gesture={Gesture.Race(drag, tap)}>
+      <View
+        collapsable={false}
+        style={styles.slider}
+        onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width - THUMB_SIZE)}
+      >
+        <View style={styles.track} />
         <View
-          collapsable={false}
-          style={styles.slider}
-          onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width - THUMB_SIZE)}
-        >
-          <View style={styles.track} />
+          style={[
+            styles.selection,
+            {
+              left: toOffset(values.min) + THUMB_SIZE / 2,
+              width: toOffset(values.max) - toOffset(values.min),
+            },
+            values.max - values.min < span && styles.narrowedSelection,
+          ]}
+        />
+        {(['min', 'max'] as const).map((thumb) => (
           <View
-            style={[
-              styles.selection,
-              {
-                left: toOffset(values.min) + THUMB_SIZE / 2,
-                width: toOffset(values.max) - toOffset(values.min),
-              },
-              values.max - values.min < span && styles.narrowedSelection,
-            ]}
+            key={thumb}
+            accessible
+            // iOS maps `role="slider"` to no trait, so VoiceOver could not adjust it.
+            accessibilityRole="adjustable"
+            aria-label={`${THUMB_LABELS[thumb]} ${label}`}
+            aria-valuetext={formatValue(values[thumb])}
+            accessibilityActions={ADJUST_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              moveThumb(
+                thumb,
+                values[thumb] + (nativeEvent.actionName === 'increment' ? step : -step),
+              )
+            }
+            style={[styles.thumb, { left: toOffset(values[thumb]) }]}
           />
-          {(['min', 'max'] as const).map((thumb) => (
-            <View
-              key={thumb}
-              accessible
-              role="slider"
-              aria-label={`${THUMB_LABELS[thumb]} ${label}`}
-              aria-valuetext={formatValue(values[thumb])}
-              accessibilityActions={ADJUST_ACTIONS}
-              onAccessibilityAction={({ nativeEvent }) =>
-                moveThumb(
-                  thumb,
-                  values[thumb] + (nativeEvent.actionName === 'increment' ? step : -step),
-                )
-              }
-              style={[styles.thumb, { left: toOffset(values[thumb]) }]}
-            />
-          ))}
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+        ))}
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { height: sizes.touchTarget },
-  slider: { flex: 1, justifyContent: 'center' },
+  slider: { height: sizes.touchTarget, justifyContent: 'center' },
   track: {
     height: TRACK_HEIGHT,
     marginHorizontal: THUMB_SIZE / 2,

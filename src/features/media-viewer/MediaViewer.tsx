@@ -14,6 +14,7 @@ import {
 import { IconButton } from '@/components/ui/IconButton';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Text } from '@/components/ui/Text';
+import { useBottomClearance } from '@/components/ui/use-bottom-clearance';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/types';
 import { describeItem, formatPosition } from './media-labels';
@@ -40,6 +41,7 @@ interface MediaViewerProps {
 export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const bottomClearance = useBottomClearance();
   const galleryRef = useRef<GalleryRefType>(null);
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const [zoomedIndex, setZoomedIndex] = useState<number>();
@@ -47,15 +49,22 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps):
   const [activeVideo, setActiveVideo] = useState<ActiveVideo | null>(null);
   const [isMuted, setIsMuted] = useState(false);
   const pullDistance = useSharedValue(0);
+  // Gallery keeps the first `onVerticalPull`, so that worklet cannot read `activeIndex`.
+  const sharedActiveIndex = useSharedValue(initialIndex);
   const activeItem = items[activeIndex];
 
   const closeViewer = (): void => onClose(activeIndex);
+
+  function handleIndexChange(index: number): void {
+    setActiveIndex(index);
+    sharedActiveIndex.set(index);
+  }
 
   function handleVerticalPull({ translateY, released, velocityY }: VerticalPullOptions): void {
     'worklet';
     pullDistance.set(Math.abs(translateY));
     if (released && (translateY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY))
-      scheduleOnRN(closeViewer);
+      scheduleOnRN(onClose, sharedActiveIndex.get());
   }
 
   const fadeStyle = useAnimatedStyle(() => ({
@@ -105,7 +114,7 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps):
           gap={spacing.lg}
           maxScale={MAX_ZOOM_SCALE}
           tapOnEdgeToItem={false}
-          onIndexChange={setActiveIndex}
+          onIndexChange={handleIndexChange}
           onZoomBegin={setZoomedIndex}
           onTap={() => setAreControlsVisible((areVisible) => !areVisible)}
           onVerticalPull={handleVerticalPull}
@@ -116,9 +125,7 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps):
             <Text variant="overline">{formatPosition(activeIndex, items.length)}</Text>
           </View>
         </Animated.View>
-        <Animated.View
-          style={[styles.bottomBar, { bottom: Math.max(insets.bottom, spacing.md) }, controlsStyle]}
-        >
+        <Animated.View style={[styles.bottomBar, { bottom: bottomClearance }, controlsStyle]}>
           {activeVideo && activeVideo.url === activeItem?.url && (
             <VideoControls
               {...activeVideo}

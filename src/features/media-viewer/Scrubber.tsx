@@ -37,7 +37,7 @@ export function Scrubber({ positionSec, durationSec, onSeek }: ScrubberProps): R
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label="Video position"
       aria-valuetext={`${formatDuration(positionSec)} of ${formatDuration(durationSec)}`}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -2,14 +2,18 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TabBarHeightContext } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useBottomClearance } from '@/components/ui/use-bottom-clearance';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
 const MAX_BADGE_COUNT = 99;
+// VoiceOver announces tabs only inside a `tabbar`, a role that Android rejects.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+// A floating bar may enter the margin above iOS's home indicator.
+const INSET_OVERLAP = Platform.OS === 'ios' ? 10 : 0;
 
 interface Tab {
   /** The route's file name. */
@@ -56,7 +60,7 @@ function TabButton({
 
 /** A tab navigator with the floating tab bar. */
 export function RoleTabs({ tabs }: { tabs: Tab[] }): ReactNode {
-  const bottomOffset = Math.max(useSafeAreaInsets().bottom - 10, spacing.md);
+  const bottomOffset = Math.max(useBottomClearance() - INSET_OVERLAP, spacing.md);
 
   function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     return (
@@ -66,7 +70,7 @@ export function RoleTabs({ tabs }: { tabs: Tab[] }): ReactNode {
           locations={[0, 0.6]}
           style={[styles.fade, { height: bottomOffset + sizes.tabBar }]}
         />
-        <View role="tablist" style={[styles.bar, { bottom: bottomOffset }]}>
+        <View accessibilityRole={TAB_BAR_ROLE} style={[styles.bar, { bottom: bottomOffset }]}>
           {state.routes.map((route, index) => {
             const tab = tabs.find(({ name }) => name === route.name);
             const selectTab = (): void => {

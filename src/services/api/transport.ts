@@ -38,6 +38,7 @@ export function createTransport(baseUrl: string): Transport {
   });
 
   return async (request, { accessToken, signal } = {}) => {
+    const startedAt = Date.now();
     const response = await http
       .request({
         method: request.method,
@@ -52,7 +53,9 @@ export function createTransport(baseUrl: string): Transport {
       })
       .catch((error: unknown) => {
         if (isCancel(error) || !isAxiosError(error)) throw error;
-        throw new NetworkError(error.code === AxiosError.ETIMEDOUT);
+        // React Native on Android reports an expired timeout as a network error.
+        const hasExpired = Date.now() - startedAt >= REQUEST_TIMEOUT_MS;
+        throw new NetworkError(error.code === AxiosError.ETIMEDOUT || hasExpired);
       });
     return readResponse(response.status, response.data);
   };

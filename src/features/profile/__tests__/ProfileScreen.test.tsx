@@ -85,7 +85,7 @@ test('Mute silences the player', async () => {
 test('a screen reader can step through the video', async () => {
   const player = await openVideo();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

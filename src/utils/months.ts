@@ -1,4 +1,4 @@
-import { DATE_FORMAT, getToday, parseWallClock } from '@/utils/dates';
+import { DATE_FORMAT, getToday, parseWallClock } from './dates';
 
 /** A month is written `2027-02`. */
 export function getMonth(date: string): string {
