@@ -8,6 +8,8 @@ function findChromium(): string {
   return process.env.CHROMIUM_PATH ?? execFileSync('sh', ['-c', command]).toString().trim();
 }
 
+const launchOptions = { executablePath: findChromium() };
+
 export default defineConfig({
   outputDir: 'output/playwright',
   fullyParallel: true,
@@ -24,7 +26,7 @@ export default defineConfig({
     timezoneId: 'Asia/Kolkata',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions,
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
@@ -34,6 +36,17 @@ export default defineConfig({
       testMatch: '*.screens.ts',
       timeout: 300_000,
       use: { deviceScaleFactor: Number(process.env.SCREEN_SCALE ?? 2) },
+    },
+    {
+      name: 'benchmarks',
+      testDir: 'benchmarks',
+      testMatch: '*.bench.ts',
+      timeout: 900_000,
+      use: {
+        deviceScaleFactor: 3,
+        // A phone sends no CORS preflight requests.
+        launchOptions: { ...launchOptions, args: ['--disable-web-security'] },
+      },
     },
   ],
   webServer: {

@@ -1,5 +1,7 @@
-import { expect } from '@playwright/test';
+import { expect, type APIRequestContext } from '@playwright/test';
 import accounts from '../../dev/accounts.json';
+
+type FetchOptions = Parameters<APIRequestContext['fetch']>[1];
 
 /** One test's own server and database. */
 export class Backend {
@@ -21,7 +23,7 @@ export class Backend {
   }
 
   /** Calls the API as a visitor or, with `role`, as that seeded account, and expects success. */
-  async callApi(role, method, path, options = {}) {
+  async callApi(role, method, path, options: FetchOptions = {}) {
     const authorization = role && {
       Authorization: `Bearer ${(await this.logIn(role)).accessToken}`,
     };

@@ -4,7 +4,14 @@ import { Phone } from './phone';
 
 export { expect };
 
-export const test = baseTest.extend({
+interface Fixtures {
+  seed: string;
+  backend: Backend;
+  phone: Phone;
+  secondPhone: Phone;
+}
+
+export const test = baseTest.extend<Fixtures>({
   seed: ['agency', { option: true }],
 
   backend: async ({ request, seed }, use) => {

@@ -16,13 +16,16 @@ import {
   hasDatabase,
   replaceDatabaseName,
 } from './databases.js';
+import { seedLargeAgency } from './seed/large-agency.js';
 import { runSeed, seedAgency, seedStaff } from './seed/seed.js';
 import { FakeClock } from './stand-ins/fake-clock.js';
 import { InMemoryMailer } from './stand-ins/in-memory-mailer.js';
 
 const HOST_PORT = Number(process.env.E2E_PORT);
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('../../dev/dist', import.meta.url));
-const SEEDS = { agency: seedAgency, empty: seedStaff };
+const SEEDS = { agency: seedAgency, empty: seedStaff, large: seedLargeAgency };
+
+type SeedName = keyof typeof SEEDS;
 
 interface Instance {
   server: RunningServer;
@@ -30,6 +33,7 @@ interface Instance {
   mailer: InMemoryMailer;
 }
 
+const templates = new Map<SeedName, Promise<Config>>();
 const instances = new Map<string, Instance>();
 
 function createConfig(name: string): Config {
@@ -48,21 +52,26 @@ async function deleteData(config: Config): Promise<void> {
   await rm(config.mediaDirectory, { recursive: true, force: true });
 }
 
-async function createTemplates(): Promise<void> {
-  for (const [name, seed] of Object.entries(SEEDS)) {
-    const config = createConfig(name);
-    if (process.env.E2E_REUSE_SEED && (await hasDatabase(config.databaseUrl))) continue;
-    await deleteData(config);
-    await createEmptyDatabase(config.databaseUrl);
-    await mkdir(config.mediaDirectory, { recursive: true });
-    await migrateDatabase(config.databaseUrl);
-    await runSeed(config, seed);
-  }
+async function createTemplate(seedName: SeedName): Promise<Config> {
+  const config = createConfig(seedName);
+  if (process.env.E2E_REUSE_SEED && (await hasDatabase(config.databaseUrl))) return config;
+  await deleteData(config);
+  await createEmptyDatabase(config.databaseUrl);
+  await mkdir(config.mediaDirectory, { recursive: true });
+  await migrateDatabase(config.databaseUrl);
+  await runSeed(config, SEEDS[seedName]);
+  return config;
 }
 
-async function startInstance(seedName: string): Promise<{ id: string; apiUrl: string }> {
+function ensureTemplate(seedName: SeedName): Promise<Config> {
+  const template = templates.get(seedName) ?? createTemplate(seedName);
+  templates.set(seedName, template);
+  return template;
+}
+
+async function startInstance(seedName: SeedName): Promise<{ id: string; apiUrl: string }> {
   const id = randomUUID().slice(0, 8);
-  const [config, template] = [createConfig(id), createConfig(seedName)];
+  const [config, template] = [createConfig(id), await ensureTemplate(seedName)];
   await copyDatabase(config.databaseUrl, template.databaseUrl);
   await cp(template.mediaDirectory, config.mediaDirectory, { recursive: true });
   const [clock, mailer] = [new FakeClock(), new InMemoryMailer()];
@@ -79,7 +88,9 @@ function getInstance(id: string): Instance {
   return instance;
 }
 
-await createTemplates();
+// Only the benchmarks use the large seed, so it is built on first use.
+await ensureTemplate('agency');
+await ensureTemplate('empty');
 
 const app = express().use(express.json());
 app.post('/instances', async ({ body }, response) => {
