@@ -16,7 +16,7 @@ import { healthRoutes } from './modules/health/routes.js';
 import { invitationRoutes } from './modules/invitations/routes.js';
 import { legalRoutes } from './modules/legal/routes.js';
 import { mediaRoutes } from './modules/media/routes.js';
-import { modelEditRoutes } from './modules/models/edit-routes.js';
+import { modelWriteRoutes } from './modules/models/write-routes.js';
 import { modelRoutes } from './modules/models/routes.js';
 import { shareRoutes } from './modules/share/routes.js';
 import { timeZoneRoutes } from './modules/time-zones/routes.js';
@@ -42,7 +42,7 @@ export const routes: Route[] = [
   ...invitationRoutes,
   ...legalRoutes,
   ...mediaRoutes,
-  ...modelEditRoutes,
+  ...modelWriteRoutes,
   ...shareRoutes,
   ...timeZoneRoutes,
   ...userRoutes,

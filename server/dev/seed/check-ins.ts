@@ -1,7 +1,7 @@
 import { and, desc, eq, inArray, lt, ne } from 'drizzle-orm';
 import type { Dependencies } from '../../src/dependencies.js';
 import { bookings } from '../../src/modules/bookings/table.js';
-import { buildCheckInRow } from '../../src/modules/checkins/service.js';
+import { buildCheckInRow } from '../../src/modules/checkins/write-service.js';
 import { checkIns } from '../../src/modules/checkins/table.js';
 import { models } from '../../src/modules/models/table.js';
 import { MINUTE_MS } from '../../src/time/durations.js';

@@ -1,13 +1,13 @@
 import type { Dependencies } from '../../src/dependencies.js';
 import { computeCheckCharacter } from '../../src/modules/clients/gstin.js';
-import type { NewClient } from '../../src/modules/clients/schemas.js';
+import type { ClientInput } from '../../src/modules/clients/schemas.js';
 import { createClient } from '../../src/modules/clients/service.js';
 
 function buildGstin(payload: string): string {
   return payload + computeCheckCharacter(payload);
 }
 
-const CLIENTS: NewClient[] = [
+const CLIENTS: ClientInput[] = [
   {
     company: 'Studio Neel',
     contactName: 'Ananya Kapoor',

@@ -1,9 +1,18 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { createFieldError } from './errors.js';
+import { idSchema } from './field-schemas.js';
 
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
+}
+
+/** The columns that order a list, and the schema of their values in a cursor. */
+export interface SortKey {
+  columns: PgColumn[];
+  schema: z.ZodType<unknown[]>;
 }
 
 export const pageQuerySchema = z.object({
@@ -20,6 +29,10 @@ export function createPageSchema<Item extends z.ZodType>(
 /** A cursor key that holds an instant. PostgreSQL refuses year 0 and very long fractions. */
 export const instantKeySchema = z.iso.datetime({ precision: 3 }).regex(/^[12]/);
 
+export function createInstantSortKey(instantColumn: PgColumn, idColumn: PgColumn): SortKey {
+  return { columns: [instantColumn, idColumn], schema: z.tuple([instantKeySchema, idSchema]) };
+}
+
 /** Decodes the sort key that `toPage` encoded. */
 export function decodeCursor<Key extends z.ZodType>(cursor: string, keySchema: Key): z.output<Key> {
   try {
@@ -27,6 +40,18 @@ export function decodeCursor<Key extends z.ZodType>(cursor: string, keySchema: K
   } catch {
     throw createFieldError('cursor', 'This list has changed. Pull down to refresh it.');
   }
+}
+
+/** Matches the rows after `cursor` in a list that is ordered by `columns`, all in one direction. */
+export function buildCursorCondition(
+  cursor: string | undefined,
+  { columns, schema }: SortKey,
+  direction: 'asc' | 'desc',
+): SQL | undefined {
+  if (!cursor) return undefined;
+  const values = decodeCursor(cursor, schema);
+  // Drizzle renders an array as a parenthesised list, which makes this a row comparison.
+  return direction === 'asc' ? sql`${columns} > ${values}` : sql`${columns} < ${values}`;
 }
 
 /** Builds a page from up to `limit + 1` rows; the extra row shows that another page exists. */

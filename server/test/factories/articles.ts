@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import type { Dependencies } from '../../src/dependencies.js';
 import type { ArticleBlock } from '../../src/modules/articles/body-schema.js';
-import { createArticle, updateArticle } from '../../src/modules/articles/edit-service.js';
+import { createArticle, updateArticle } from '../../src/modules/articles/write-service.js';
 import { addArticleImage } from '../../src/modules/articles/image-service.js';
 import type { ArticleChanges } from '../../src/modules/articles/schemas.js';
 
@@ -10,7 +10,9 @@ export function buildParagraph(text: string): ArticleBlock {
 }
 
 export function createArticlePhoto(): Promise<Buffer> {
-  return sharp({ create: { width: 120, height: 80, channels: 3, background: 'teal' } }).jpeg().toBuffer();
+  return sharp({ create: { width: 120, height: 80, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
 }
 
 /** Inserts a published article with a stored cover. */

@@ -1,8 +1,8 @@
 import type { Dependencies } from '../../src/dependencies.js';
-import type { Client, NewClient } from '../../src/modules/clients/schemas.js';
+import type { Client, ClientInput } from '../../src/modules/clients/schemas.js';
 import { createClient } from '../../src/modules/clients/service.js';
 
-export function buildClient(values: Partial<NewClient> = {}): NewClient {
+export function buildClient(values: Partial<ClientInput> = {}): ClientInput {
   return {
     company: 'Studio Neel',
     contactName: 'Ananya Kapoor',
@@ -14,7 +14,7 @@ export function buildClient(values: Partial<NewClient> = {}): NewClient {
 
 export function insertClient(
   { database }: Pick<Dependencies, 'database'>,
-  values: Partial<NewClient> = {},
+  values: Partial<ClientInput> = {},
 ): Promise<Client> {
   return createClient(database, buildClient(values));
 }

@@ -6,7 +6,7 @@ import type { WriteOutcome } from '@/services/offline-queue/offline-queue';
 import type { InboxEnquiry } from './queries';
 import { ENQUIRY_STATUS_BADGES } from './statuses';
 
-export type SettableStatus = NonNullable<Schemas['EnquiryUpdate']['status']>;
+export type SettableStatus = NonNullable<Schemas['EnquiryChanges']['status']>;
 
 export function useSetEnquiryStatus({
   id,

@@ -2,10 +2,17 @@ import { z } from 'zod';
 import { idParamsSchema } from '../../http/field-schemas.js';
 import { defineRoute } from '../../http/route.js';
 import { filePartSchema, MAX_PHOTO_BYTES, receiveUpload } from '../../http/uploads.js';
-import { createArticle, deleteArticle, updateArticle } from './edit-service.js';
+import { createArticle, deleteArticle, updateArticle } from './write-service.js';
 import { addArticleImage } from './image-service.js';
-import { articleChangesSchema, articleImageSchema, articleListQuerySchema, articlePageSchema, articleSchema, newArticleSchema } from './schemas.js';
-import { getArticle, listArticles } from './service.js';
+import {
+  articleChangesSchema,
+  articleImageSchema,
+  articleListQuerySchema,
+  articlePageSchema,
+  articleSchema,
+  articleInputSchema,
+} from './schemas.js';
+import { getArticle, listArticles } from './read-service.js';
 
 export const articleRoutes = [
   defineRoute({
@@ -34,7 +41,7 @@ export const articleRoutes = [
     method: 'post',
     path: '/articles',
     access: 'staff',
-    body: newArticleSchema,
+    body: articleInputSchema,
     result: articleSchema,
     status: 201,
     async handle({ caller, dependencies, body }) {

@@ -18,18 +18,21 @@ const articleFieldsSchema = z.object({
 });
 
 /** An article starts as a draft: publishing needs a cover, which is uploaded to an existing article. */
-export const newArticleSchema = articleFieldsSchema
+export const articleInputSchema = articleFieldsSchema
   .pick({ title: true, category: true, body: true })
   .extend({ id: idSchema.optional() })
-  .meta({ id: 'NewArticle' });
+  .meta({ id: 'ArticleInput' });
 
 export const articleChangesSchema = articleFieldsSchema.partial().meta({ id: 'ArticleChanges' });
 
 export const articleImageSchema = imageSchema
   .extend({
     id: z.string(),
-    focalX: z.number()
-      .meta({ description: 'The subject’s horizontal position, from 0 to 1, which a crop keeps in view.' }),
+    focalX: z
+      .number()
+      .meta({
+        description: 'The subject’s horizontal position, from 0 to 1, which a crop keeps in view.',
+      }),
   })
   .meta({ id: 'ArticleImage' });
 
@@ -64,6 +67,6 @@ export const articlePageSchema = createPageSchema(articleSummarySchema).meta({ i
 export type Article = z.infer<typeof articleSchema>;
 export type ArticleImage = z.infer<typeof articleImageSchema>;
 export type ArticleSummary = z.infer<typeof articleSummarySchema>;
-export type NewArticle = z.infer<typeof newArticleSchema>;
+export type ArticleInput = z.infer<typeof articleInputSchema>;
 export type ArticleChanges = z.infer<typeof articleChangesSchema>;
 export type ArticleListQuery = z.infer<typeof articleListQuerySchema>;

@@ -1,13 +1,13 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Executor, Transaction } from '../../db/database.js';
+import type { Executor } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { isStaff, type Caller } from '../../http/caller.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/errors.js';
 import { idSchema } from '../../http/field-schemas.js';
 import { decodeCursor, toPage, type Page } from '../../http/pagination.js';
+import { assertModelsExist } from '../models/assertions.js';
 import { loadModelSummaries } from '../models/summaries.js';
-import { models } from '../models/table.js';
 import { enqueueAuditionMails } from './mails.js';
 import { buildAssignmentAccessCondition, lockAudition } from './rows.js';
 import {
@@ -37,16 +37,6 @@ async function findAssignmentRow(
     .from(assignments)
     .where(and(eq(assignments.id, assignmentId), buildAssignmentAccessCondition(caller)));
   return row;
-}
-
-/** Throws a 422 for `field` unless each of the distinct `modelIds` exists. */
-export async function assertModelsExist(
-  transaction: Transaction,
-  modelIds: string[],
-  field: string,
-): Promise<void> {
-  const modelCount = await transaction.$count(models, inArray(models.id, modelIds));
-  if (modelCount < modelIds.length) throw createFieldError(field, 'Choose models from the roster.');
 }
 
 export async function listAssignments(
@@ -85,7 +75,7 @@ export async function createAssignment(
   const row = await dependencies.database.transaction(async (transaction) => {
     const audition = await lockAudition(transaction, input.auditionId);
     if (!audition) throw createFieldError('auditionId', 'This audition has been deleted.');
-    await assertModelsExist(transaction, [input.modelId], 'modelId');
+    await assertModelsExist(transaction, 'modelId', [input.modelId]);
 
     const existingRows = await transaction
       .select()

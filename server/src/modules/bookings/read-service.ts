@@ -1,10 +1,16 @@
-import { and, count, desc, eq, gte, inArray, lte, max, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, lte, max, ne, or, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.js';
 import type { Caller } from '../../http/caller.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { idSchema } from '../../http/field-schemas.js';
-import { decodeCursor, instantKeySchema, toPage, type Page } from '../../http/pagination.js';
+import {
+  buildCursorCondition,
+  instantKeySchema,
+  toPage,
+  type Page,
+  type SortKey,
+} from '../../http/pagination.js';
 import { dateSchema } from '../../time/time-zones.js';
 import { buildOverlapCondition, loadBookings } from './load-bookings.js';
 import { resolveDaySchedules } from './schedule.js';
@@ -23,7 +29,10 @@ const MAX_LOCATION_COUNT = 200;
 /** Locations come from the latest bookings only, so the query's cost does not grow with history. */
 const LOCATION_SOURCE_BOOKING_COUNT = 2000;
 
-const sortKeySchema = z.tuple([dateSchema, instantKeySchema, idSchema]);
+const SORT_KEY: SortKey = {
+  columns: [bookings.callDate, bookings.callTime, bookings.id],
+  schema: z.tuple([dateSchema, instantKeySchema, idSchema]),
+};
 
 function buildFilterCondition(filters: BookingFilters): SQL | undefined {
   const { from, to, modelId, clientId, enquiryId, status } = filters;
@@ -37,21 +46,16 @@ function buildFilterCondition(filters: BookingFilters): SQL | undefined {
   );
 }
 
-function buildCursorCondition({ cursor, order }: BookingListQuery): SQL | undefined {
-  if (!cursor) return undefined;
-  const [callDate, callTime, id] = decodeCursor(cursor, sortKeySchema);
-  const rowKey = sql`(${bookings.callDate}, ${bookings.callTime}, ${bookings.id})`;
-  const cursorKey = sql`(${callDate}, ${callTime}, ${id})`;
-  return order === 'newest' ? sql`${rowKey} < ${cursorKey}` : sql`${rowKey} > ${cursorKey}`;
-}
-
 export async function listBookings(
   caller: Caller,
   dependencies: Dependencies,
   query: BookingListQuery,
 ): Promise<Page<Booking>> {
   const items = await loadBookings(caller, dependencies, {
-    condition: and(buildFilterCondition(query), buildCursorCondition(query)),
+    condition: and(
+      buildFilterCondition(query),
+      buildCursorCondition(query.cursor, SORT_KEY, query.order === 'newest' ? 'desc' : 'asc'),
+    ),
     limit: query.limit + 1,
     order: query.order,
   });

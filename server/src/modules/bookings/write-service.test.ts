@@ -43,7 +43,10 @@ describe('POST /bookings', () => {
   });
 
   test('lets a night shoot wrap the next day', async () => {
-    const { body } = await postBooking({ callTime: '2027-02-12T20:00', wrapTime: '2027-02-13T05:00' });
+    const { body } = await postBooking({
+      callTime: '2027-02-12T20:00',
+      wrapTime: '2027-02-13T05:00',
+    });
 
     expect(body).toMatchObject({ callDate: '2027-02-12', wrapTime: '2027-02-13T05:00:00+05:30' });
   });
@@ -97,7 +100,11 @@ describe('a shoot in New York', () => {
   const timeZone = 'America/New_York';
 
   test('changes offset when the clocks go forward during it', async () => {
-    const { body } = await postBooking({ timeZone, callTime: '2027-03-13T22:00', wrapTime: '2027-03-14T06:00' });
+    const { body } = await postBooking({
+      timeZone,
+      callTime: '2027-03-13T22:00',
+      wrapTime: '2027-03-14T06:00',
+    });
 
     expect(body).toMatchObject({
       callDate: '2027-03-13',
@@ -109,7 +116,11 @@ describe('a shoot in New York', () => {
   });
 
   test('cannot start in the hour that the clocks skip', async () => {
-    const { body } = await postBooking({ timeZone, callTime: '2027-03-14T02:30', wrapTime: '2027-03-14T09:00' });
+    const { body } = await postBooking({
+      timeZone,
+      callTime: '2027-03-14T02:30',
+      wrapTime: '2027-03-14T09:00',
+    });
 
     expect(body.errors).toEqual([
       { field: 'callTime', message: 'The clocks go forward that night and skip this time' },
@@ -130,7 +141,12 @@ describe('a shoot in New York', () => {
 });
 
 describe('PATCH /bookings/{id}', () => {
-  const ALLOWED_TRANSITIONS = ['option→confirmed', 'option→cancelled', 'confirmed→completed', 'confirmed→cancelled'];
+  const ALLOWED_TRANSITIONS = [
+    'option→confirmed',
+    'option→cancelled',
+    'confirmed→completed',
+    'confirmed→cancelled',
+  ];
   const transitions = BOOKING_STATUSES.flatMap((from) =>
     BOOKING_STATUSES.map((to) => {
       const isAllowed = from === to || ALLOWED_TRANSITIONS.includes(`${from}→${to}`);
@@ -138,13 +154,16 @@ describe('PATCH /bookings/{id}', () => {
     }),
   );
 
-  test.each(transitions)('answers $expectedStatus for $from to $to', async ({ from, to, expectedStatus }) => {
-    const booking = await insertBooking(server, { status: from });
+  test.each(transitions)(
+    'returns $expectedStatus for $from to $to',
+    async ({ from, to, expectedStatus }) => {
+      const booking = await insertBooking(server, { status: from });
 
-    const response = await patchBooking(booking, { status: to });
+      const response = await patchBooking(booking, { status: to });
 
-    expect(response.status).toBe(expectedStatus);
-  });
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
 
   test('keeps concurrent edits to different fields', async () => {
     const booking = await insertBooking(server);
@@ -159,7 +178,9 @@ describe('PATCH /bookings/{id}', () => {
   });
 
   test('refuses a call time after the stored wrap', async () => {
-    const { body } = await patchBooking(await insertBooking(server), { callTime: '2027-02-12T18:00' });
+    const { body } = await patchBooking(await insertBooking(server), {
+      callTime: '2027-02-12T18:00',
+    });
 
     expect(body.errors).toEqual([{ field: 'wrapTime', message: 'Wrap must be after call time' }]);
   });
@@ -209,7 +230,7 @@ describe('PATCH /bookings/{id}', () => {
     expect(response).toMatchObject({ status: 422, body: { errors: [{ field }] } });
   });
 
-  test('answers 404 for an unknown booking', async () => {
+  test('returns 404 for an unknown booking', async () => {
     expect((await patchBooking({ id: randomUUID() }, {})).status).toBe(404);
   });
 
@@ -224,7 +245,9 @@ describe('PATCH /bookings/{id}', () => {
 });
 
 test('the database refuses a wrap before call', async () => {
-  const error = await insertBooking(server, { wrapTime: '2027-02-12T06:00+05:30' }).catch((cause) => cause);
+  const error = await insertBooking(server, { wrapTime: '2027-02-12T06:00+05:30' }).catch(
+    (cause) => cause,
+  );
 
   expect(getViolatedConstraint(error)).toBe('bookings_wrap_after_call');
 });

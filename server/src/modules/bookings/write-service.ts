@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Caller } from '../../http/caller.js';
@@ -8,7 +8,7 @@ import { ApiError, createFieldError, createNotFoundError } from '../../http/erro
 import { toLocalTime } from '../../time/time-zones.js';
 import { checkIns } from '../checkins/table.js';
 import { clients } from '../clients/table.js';
-import { models } from '../models/table.js';
+import { assertModelsExist } from '../models/assertions.js';
 import { enqueueBookingMails } from './mails.js';
 import { getChangeNotices, getCreationNotices } from './notices.js';
 import { getBooking } from './read-service.js';
@@ -31,15 +31,6 @@ function assertStatusTransition(from: BookingStatus, to: BookingStatus): void {
       ? 'Confirm this option before marking it completed.'
       : `This booking is already ${from}, so it can’t be ${to === 'option' ? 'an option' : to}.`,
   );
-}
-
-export async function assertModelsExist(
-  transaction: Transaction,
-  field: string,
-  modelIds: string[],
-): Promise<void> {
-  const modelCount = await transaction.$count(models, inArray(models.id, modelIds));
-  if (modelCount < modelIds.length) throw createFieldError(field, 'Choose a model from the roster');
 }
 
 export async function assertClientExists(transaction: Transaction, id: string): Promise<void> {

@@ -8,7 +8,7 @@ import {
   checkInReviewSchema,
   checkInSchema,
 } from './schemas.js';
-import { createCheckIn, reviewCheckIn } from './service.js';
+import { createCheckIn, reviewCheckIn } from './write-service.js';
 
 export const checkInRoutes = [
   defineRoute({

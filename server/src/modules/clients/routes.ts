@@ -5,7 +5,7 @@ import {
   clientListQuerySchema,
   clientPageSchema,
   clientSchema,
-  newClientSchema,
+  clientInputSchema,
 } from './schemas.js';
 import { createClient, getClient, listClients, updateClient } from './service.js';
 
@@ -26,7 +26,7 @@ export const clientRoutes = [
     method: 'post',
     path: '/clients',
     access: 'staff',
-    body: newClientSchema,
+    body: clientInputSchema,
     result: clientSchema,
     status: 201,
     handle: ({ dependencies, body }) => createClient(dependencies.database, body),

@@ -19,9 +19,9 @@ const clientFieldsSchema = z.object({
   notes: createTextSchema(2000).optional(),
 });
 
-export const newClientSchema = clientFieldsSchema
+export const clientInputSchema = clientFieldsSchema
   .extend({ id: idSchema.optional() })
-  .meta({ id: 'NewClient' });
+  .meta({ id: 'ClientInput' });
 
 export const clientChangesSchema = clientFieldsSchema.partial().meta({ id: 'ClientChanges' });
 
@@ -41,6 +41,6 @@ export const clientListQuerySchema = pageQuerySchema.extend({ search: searchSche
 export const clientPageSchema = createPageSchema(clientSchema).meta({ id: 'ClientPage' });
 
 export type Client = z.infer<typeof clientSchema>;
-export type NewClient = z.infer<typeof newClientSchema>;
+export type ClientInput = z.infer<typeof clientInputSchema>;
 export type ClientChanges = z.infer<typeof clientChangesSchema>;
 export type ClientListQuery = z.infer<typeof clientListQuerySchema>;

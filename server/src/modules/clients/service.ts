@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, like, sql, type SQL } from 'drizzle-orm';
+import { and, eq, like } from 'drizzle-orm';
 import { z } from 'zod';
 import { getOnlyRow, type Executor } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { createTextSchema, idSchema } from '../../http/field-schemas.js';
-import { decodeCursor, toPage, type Page } from '../../http/pagination.js';
+import { buildCursorCondition, toPage, type Page, type SortKey } from '../../http/pagination.js';
 import { normalizeSearchText, toContainsPattern } from '../../text/search.js';
-import type { Client, ClientChanges, ClientListQuery, NewClient } from './schemas.js';
+import type { Client, ClientChanges, ClientListQuery, ClientInput } from './schemas.js';
 import { clients, type ClientRow } from './table.js';
 
-const sortKeySchema = z.tuple([createTextSchema(1000), idSchema]);
+const SORT_KEY: SortKey = {
+  columns: [clients.searchText, clients.id],
+  schema: z.tuple([createTextSchema(1000), idSchema]),
+};
 
 function toClient({ id, company, contactName, email, phone, gstin, notes }: ClientRow): Client {
   return { id, company, contactName, email, phone, gstin, notes };
@@ -18,12 +21,6 @@ function toClient({ id, company, contactName, email, phone, gstin, notes }: Clie
 
 function buildSearchText(client: Pick<Client, 'company' | 'contactName' | 'email'>): string {
   return normalizeSearchText(`${client.company} ${client.contactName} ${client.email}`);
-}
-
-function buildCursorCondition(cursor: string | undefined): SQL | undefined {
-  if (!cursor) return undefined;
-  const [searchText, id] = decodeCursor(cursor, sortKeySchema);
-  return sql`(${clients.searchText}, ${clients.id}) > (${searchText}, ${id})`;
 }
 
 export async function listClients(
@@ -34,7 +31,7 @@ export async function listClients(
   const rows = await database
     .select()
     .from(clients)
-    .where(and(searchCondition, buildCursorCondition(cursor)))
+    .where(and(searchCondition, buildCursorCondition(cursor, SORT_KEY, 'asc')))
     .orderBy(clients.searchText, clients.id)
     .limit(limit + 1);
   return toPage(rows, limit, (row) => [row.searchText, row.id], toClient);
@@ -49,7 +46,7 @@ export async function getClient(executor: Executor, clientId: string): Promise<C
 /** A replay with the same `id` returns the first record. `executor` may be a caller's transaction. */
 export async function createClient(
   executor: Executor,
-  { id = randomUUID(), ...fields }: NewClient,
+  { id = randomUUID(), ...fields }: ClientInput,
 ): Promise<Client> {
   await executor
     .insert(clients)

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { idSchema } from '../../http/field-schemas.js';
 import { initialStatusSchema, shootDetailsSchema, shootPlanSchema } from '../bookings/schemas.js';
-import { newClientSchema } from '../clients/schemas.js';
+import { clientInputSchema } from '../clients/schemas.js';
 
 const MAX_BOOKING_COUNT = 200;
 
@@ -10,7 +10,7 @@ export const conversionSchema = shootDetailsSchema
     ...shootPlanSchema.shape,
     status: initialStatusSchema.optional(),
     clientId: idSchema.optional().meta({ description: 'An existing client; or send `client`.' }),
-    client: newClientSchema.optional(),
+    client: clientInputSchema.optional(),
   })
   .refine(
     ({ days }) => new Set(days.map((day) => day.callTime.slice(0, 10))).size === days.length,

@@ -141,6 +141,6 @@ test.each([
   expect(await convert(values)).toMatchObject({ status: 422, body: { errors: [{ field }] } });
 });
 
-test('answers 404 for an unknown enquiry', async () => {
+test('returns 404 for an unknown enquiry', async () => {
   expect((await convert({}, randomUUID())).status).toBe(404);
 });

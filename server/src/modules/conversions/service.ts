@@ -9,12 +9,12 @@ import type { Booking } from '../bookings/schemas.js';
 import { bookings } from '../bookings/table.js';
 import {
   assertClientExists,
-  assertModelsExist,
   insertBookings,
   publishBookingChanges,
 } from '../bookings/write-service.js';
 import { createClient } from '../clients/service.js';
 import { enquiries } from '../enquiries/table.js';
+import { assertModelsExist } from '../models/assertions.js';
 import type { Conversion } from './schemas.js';
 
 /** The row lock makes a concurrent conversion wait, and then see the converted status. */

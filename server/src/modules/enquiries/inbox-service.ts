@@ -1,28 +1,25 @@
-import { and, between, desc, eq, inArray, like, ne, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, between, desc, eq, inArray, like, ne, sql } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import type { Caller } from '../../http/caller.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
-import { idSchema } from '../../http/field-schemas.js';
-import { decodeCursor, instantKeySchema, toPage, type Page } from '../../http/pagination.js';
+import {
+  buildCursorCondition,
+  createInstantSortKey,
+  toPage,
+  type Page,
+} from '../../http/pagination.js';
 import { toContainsPattern } from '../../text/search.js';
 import { loadBookings } from '../bookings/load-bookings.js';
 import type { Booking } from '../bookings/schemas.js';
 import { bookings } from '../bookings/table.js';
 import { loadModelSummaries } from '../models/summaries.js';
 import { toEnquiry } from './mapping.js';
-import type { EnquiryDetail, EnquiryListQuery, EnquiryUpdate, InboxEnquiry } from './schemas.js';
+import type { EnquiryDetail, EnquiryListQuery, EnquiryChanges, InboxEnquiry } from './schemas.js';
 import { enquiries, type EnquiryRow } from './table.js';
 
 const MAX_BOOKING_COUNT = 2000;
 
-const sortKeySchema = z.tuple([instantKeySchema, idSchema]);
-
-function buildCursorCondition(cursor: string | undefined): SQL | undefined {
-  if (!cursor) return undefined;
-  const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
-  return sql`(${enquiries.createdAt}, ${enquiries.id}) < (${createdAt}, ${id})`;
-}
+const SORT_KEY = createInstantSortKey(enquiries.createdAt, enquiries.id);
 
 export async function listEnquiries(
   dependencies: Dependencies,
@@ -35,7 +32,7 @@ export async function listEnquiries(
       and(
         query.status ? eq(enquiries.status, query.status) : undefined,
         query.search ? like(enquiries.searchText, toContainsPattern(query.search)) : undefined,
-        buildCursorCondition(query.cursor),
+        buildCursorCondition(query.cursor, SORT_KEY, 'desc'),
       ),
     )
     .orderBy(desc(enquiries.createdAt), desc(enquiries.id))
@@ -102,7 +99,7 @@ export async function updateEnquiry(
   caller: Caller,
   dependencies: Dependencies,
   id: string,
-  { status }: EnquiryUpdate,
+  { status }: EnquiryChanges,
 ): Promise<EnquiryDetail> {
   if (!status) return getEnquiry(caller, dependencies, id);
   const { rowCount } = await dependencies.database

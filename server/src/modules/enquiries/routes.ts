@@ -8,7 +8,7 @@ import {
   enquiryListQuerySchema,
   enquiryPageSchema,
   enquirySchema,
-  enquiryUpdateSchema,
+  enquiryChangesSchema,
 } from './schemas.js';
 import { submitEnquiry } from './submit-service.js';
 
@@ -59,7 +59,7 @@ export const enquiryRoutes = [
     path: '/enquiries/{id}',
     access: 'staff',
     params: idParamsSchema,
-    body: enquiryUpdateSchema,
+    body: enquiryChangesSchema,
     result: enquiryDetailSchema,
     handle: ({ caller, dependencies, params, body }) =>
       updateEnquiry(caller, dependencies, params.id, body),

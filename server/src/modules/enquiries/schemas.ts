@@ -103,13 +103,13 @@ export const enquiryListQuerySchema = pageQuerySchema.extend({
 export const enquiryPageSchema = createPageSchema(inboxEnquirySchema);
 
 /** Only a conversion sets `converted`. */
-export const enquiryUpdateSchema = z
+export const enquiryChangesSchema = z
   .object({ status: z.enum(ENQUIRY_STATUSES).exclude(['converted']).optional() })
-  .meta({ id: 'EnquiryUpdate' });
+  .meta({ id: 'EnquiryChanges' });
 
 export type EnquiryInput = z.infer<typeof enquiryInputSchema>;
 export type Enquiry = z.infer<typeof enquirySchema>;
 export type InboxEnquiry = z.infer<typeof inboxEnquirySchema>;
 export type EnquiryDetail = z.infer<typeof enquiryDetailSchema>;
 export type EnquiryListQuery = z.infer<typeof enquiryListQuerySchema>;
-export type EnquiryUpdate = z.infer<typeof enquiryUpdateSchema>;
+export type EnquiryChanges = z.infer<typeof enquiryChangesSchema>;

@@ -3,7 +3,7 @@ import { pageQuerySchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { receiveUpload } from '../../http/uploads.js';
 import { parseInput } from '../../http/validation.js';
-import { listMedia, listPendingMedia } from './list-service.js';
+import { listMedia, listPendingMedia } from './read-service.js';
 import { pendingMediaPageSchema } from './review-schemas.js';
 import {
   MAX_VIDEO_BYTES,

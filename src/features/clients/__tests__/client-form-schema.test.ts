@@ -24,6 +24,6 @@ test.each([
 test.each(['company', 'contactName', 'email', 'phone', 'notes'] as const)(
   'the limit of %s matches the contract',
   (field) => {
-    expect(shape[field].maxLength).toBe(getContractProperties('NewClient')[field].maxLength);
+    expect(shape[field].maxLength).toBe(getContractProperties('ClientInput')[field].maxLength);
   },
 );

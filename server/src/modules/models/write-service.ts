@@ -7,7 +7,7 @@ import { ApiError, createFieldError, createNotFoundError } from '../../http/erro
 import { normalizeSearchText } from '../../text/search.js';
 import { media } from '../media/table.js';
 import { lockTalentAccount } from '../users/account-lock.js';
-import { talentChangesSchema, type ModelChanges, type ModelInput } from './edit-schemas.js';
+import { talentChangesSchema, type ModelChanges, type ModelInput } from './write-schemas.js';
 import type { Model } from './schemas.js';
 import { getModel } from './service.js';
 import { models } from './table.js';

@@ -5,18 +5,17 @@ import type { Dependencies } from '../../dependencies.js';
 import { isStaff, type Caller } from '../../http/caller.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { idSchema } from '../../http/field-schemas.js';
-import { decodeCursor, instantKeySchema, toPage, type Page } from '../../http/pagination.js';
+import {
+  buildCursorCondition,
+  createInstantSortKey,
+  decodeCursor,
+  instantKeySchema,
+  toPage,
+  type Page,
+} from '../../http/pagination.js';
 import { toArticleImage, toArticleSummary } from './mapping.js';
 import type { Article, ArticleListQuery, ArticleSummary } from './schemas.js';
 import { articleImages, articles } from './table.js';
-
-const sortKeySchema = z.tuple([instantKeySchema, idSchema]);
-
-function buildCursorCondition(cursor: string | undefined, sortColumn: PgColumn): SQL | undefined {
-  if (!cursor) return undefined;
-  const [sortTime, id] = decodeCursor(cursor, sortKeySchema);
-  return sql`(${sortColumn}, ${articles.id}) < (${sortTime}, ${id})`;
-}
 
 /** Published articles are ordered by publication time and drafts by last edit, newest first. */
 export async function listArticles(
@@ -44,7 +43,7 @@ export async function listArticles(
       and(
         published ? sql`${articles.published}` : not(articles.published),
         category ? eq(articles.category, category) : undefined,
-        buildCursorCondition(cursor, sortColumn),
+        buildCursorCondition(cursor, createInstantSortKey(sortColumn, articles.id), 'desc'),
       ),
     )
     .orderBy(desc(sortColumn), desc(articles.id))

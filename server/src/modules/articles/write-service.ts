@@ -4,7 +4,7 @@ import type { Transaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createFieldError, createNotFoundError } from '../../http/errors.js';
 import { deleteArticleImages } from './image-service.js';
-import type { ArticleChanges, NewArticle } from './schemas.js';
+import type { ArticleChanges, ArticleInput } from './schemas.js';
 import { articleImages, articles, type ArticleRow } from './table.js';
 
 function validatePublishable({ title, coverImageId, body }: ArticleRow): void {
@@ -13,15 +13,24 @@ function validatePublishable({ title, coverImageId, body }: ArticleRow): void {
   if (body.length === 0) throw createFieldError('body', 'A published article needs some writing');
 }
 
-function listImageReferences({ coverImageId, body }: ArticleRow): { imageId: string; field: string }[] {
+function listImageReferences({
+  coverImageId,
+  body,
+}: ArticleRow): { imageId: string; field: string }[] {
   const bodyReferences = body.flatMap((block, index) =>
     block.type === 'image' ? [{ imageId: block.imageId, field: `body.${index}.imageId` }] : [],
   );
-  return coverImageId ? [{ imageId: coverImageId, field: 'coverImageId' }, ...bodyReferences] : bodyReferences;
+  return coverImageId
+    ? [{ imageId: coverImageId, field: 'coverImageId' }, ...bodyReferences]
+    : bodyReferences;
 }
 
 /** Sets `unusedSince` on each of the article's images, and refuses a reference to any other image. */
-async function updateImageUsage(transaction: Transaction, article: ArticleRow, now: Date): Promise<void> {
+async function updateImageUsage(
+  transaction: Transaction,
+  article: ArticleRow,
+  now: Date,
+): Promise<void> {
   const references = listImageReferences(article);
   const usedIds = references.map(({ imageId }) => imageId);
   const ownerCondition = eq(articleImages.articleId, article.id);
@@ -32,26 +41,40 @@ async function updateImageUsage(transaction: Transaction, article: ArticleRow, n
     .set({ unusedSince: null })
     .where(and(ownerCondition, inArray(articleImages.id, usedIds)))
     .returning({ id: articleImages.id });
-  const missingReference = references.find(({ imageId }) => !usedRows.some(({ id }) => id === imageId));
+  const missingReference = references.find(
+    ({ imageId }) => !usedRows.some(({ id }) => id === imageId),
+  );
   if (missingReference) {
-    throw createFieldError(missingReference.field, 'This photo is no longer available. Add it again.');
+    throw createFieldError(
+      missingReference.field,
+      'This photo is no longer available. Add it again.',
+    );
   }
 
   await transaction
     .update(articleImages)
     .set({ unusedSince: now })
-    .where(and(ownerCondition, notInArray(articleImages.id, usedIds), isNull(articleImages.unusedSince)));
+    .where(
+      and(ownerCondition, notInArray(articleImages.id, usedIds), isNull(articleImages.unusedSince)),
+    );
 }
 
-async function lockArticle(transaction: Transaction, articleId: string): Promise<ArticleRow | undefined> {
-  const [row] = await transaction.select().from(articles).where(eq(articles.id, articleId)).for('update');
+async function lockArticle(
+  transaction: Transaction,
+  articleId: string,
+): Promise<ArticleRow | undefined> {
+  const [row] = await transaction
+    .select()
+    .from(articles)
+    .where(eq(articles.id, articleId))
+    .for('update');
   return row;
 }
 
 /** Returns the article's id. A replay with the same `id` changes nothing. */
 export async function createArticle(
   { database, clock }: Dependencies,
-  { id = randomUUID(), title, category, body = [] }: NewArticle,
+  { id = randomUUID(), title, category, body = [] }: ArticleInput,
 ): Promise<string> {
   const now = clock.now();
   await database.transaction(async (transaction) => {

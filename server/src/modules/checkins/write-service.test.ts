@@ -254,14 +254,14 @@ describe('POST /checkins: one for each booking', () => {
 });
 
 describe('POST /checkins: access', () => {
-  test('answers 404 for another model’s booking', async () => {
+  test('returns 404 for another model’s booking', async () => {
     const { postCheckIn } = await setUpShoot();
     const otherBooking = await insertBooking(server);
 
     expect((await postCheckIn({ bookingId: otherBooking.id })).status).toBe(404);
   });
 
-  test('answers 404 for an unknown booking', async () => {
+  test('returns 404 for an unknown booking', async () => {
     const { postCheckIn } = await setUpShoot();
 
     expect((await postCheckIn({ bookingId: randomUUID() })).status).toBe(404);
@@ -304,7 +304,7 @@ describe('PATCH /checkins/{id}', () => {
     expect(response.status).toBe(403);
   });
 
-  test('answers 404 for an unknown check-in', async () => {
+  test('returns 404 for an unknown check-in', async () => {
     const staff = await server.signIn('staff');
 
     const response = await staff

@@ -4,7 +4,14 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.js';
 import { isStaff, type Caller } from '../../http/caller.js';
 import { idSchema } from '../../http/field-schemas.js';
-import { decodeCursor, instantKeySchema, toPage, type Page } from '../../http/pagination.js';
+import {
+  buildCursorCondition,
+  createInstantSortKey,
+  decodeCursor,
+  instantKeySchema,
+  toPage,
+  type Page,
+} from '../../http/pagination.js';
 import { loadModelSummaries } from '../models/summaries.js';
 import { models } from '../models/table.js';
 import { isPublicCondition } from './file-access.js';
@@ -13,19 +20,13 @@ import type { PendingMediaGroup } from './review-schemas.js';
 import type { Media, MediaListQuery } from './schemas.js';
 import { media, type MediaRow } from './table.js';
 
-const sortKeySchema = z.tuple([instantKeySchema, idSchema]);
+const SORT_KEY = createInstantSortKey(media.createdAt, media.id);
 
 function getSortKey({ createdAt, id }: Pick<MediaRow, 'createdAt' | 'id'>): string[] {
   return [createdAt.toISOString(), id];
 }
 
-function buildCursorCondition(cursor: string | undefined): SQL | undefined {
-  if (!cursor) return undefined;
-  const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
-  return sql`(${media.createdAt}, ${media.id}) > (${createdAt}, ${id})`;
-}
-
-function buildVisibilityCondition(caller: Caller | null): SQL | undefined {
+function buildAccessCondition(caller: Caller | null): SQL | undefined {
   if (isStaff(caller)) return undefined;
   return or(isPublicCondition, caller?.modelId ? eq(media.modelId, caller.modelId) : undefined);
 }
@@ -41,10 +42,10 @@ export async function listMedia(
     .innerJoin(models, eq(models.id, media.modelId))
     .where(
       and(
-        buildVisibilityCondition(caller),
+        buildAccessCondition(caller),
         modelId ? eq(media.modelId, modelId) : undefined,
         status ? eq(media.status, status) : undefined,
-        buildCursorCondition(cursor),
+        buildCursorCondition(cursor, SORT_KEY, 'asc'),
       ),
     )
     .orderBy(media.createdAt, media.id)
@@ -78,7 +79,13 @@ export async function listPendingMedia(
   const oldestRows = await database
     .select({ id: media.id, modelId: media.modelId, createdAt: media.createdAt })
     .from(media)
-    .where(and(isPending, notExists(olderPendingSiblings), buildCursorCondition(cursor)))
+    .where(
+      and(
+        isPending,
+        notExists(olderPendingSiblings),
+        buildCursorCondition(cursor, SORT_KEY, 'asc'),
+      ),
+    )
     .orderBy(media.createdAt, media.id)
     .limit(limit + 1);
 

@@ -5,11 +5,11 @@ import type { Dependencies } from '../../dependencies.js';
 import type { Caller } from '../../http/caller.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { toExistingInstant, toLocalTime } from '../../time/time-zones.js';
-import { assertModelsExist } from './assignment-service.js';
+import { assertModelsExist } from '../models/assertions.js';
 import { enqueueAuditionMails } from './mails.js';
 import { lockAudition } from './rows.js';
 import type { Audition, AuditionChanges, AuditionInput } from './schemas.js';
-import { getAudition } from './service.js';
+import { getAudition } from './read-service.js';
 import { assignments, auditions, type AuditionRow } from './table.js';
 
 /** A change of `timeZone` alone keeps the wall-clock time. */
@@ -37,7 +37,7 @@ export async function createAudition(
       .returning();
     if (!audition || distinctModelIds.length === 0) return;
 
-    await assertModelsExist(transaction, distinctModelIds, 'modelIds');
+    await assertModelsExist(transaction, 'modelIds', distinctModelIds);
     await transaction
       .insert(assignments)
       .values(distinctModelIds.map((modelId) => ({ auditionId: id, modelId })));

@@ -1,10 +1,10 @@
 import { idParamsSchema } from '../../http/field-schemas.js';
 import { defineRoute } from '../../http/route.js';
-import { modelChangesSchema, modelInputSchema } from './edit-schemas.js';
-import { createModel, updateModel } from './edit-service.js';
+import { modelChangesSchema, modelInputSchema } from './write-schemas.js';
+import { createModel, updateModel } from './write-service.js';
 import { modelSchema } from './schemas.js';
 
-export const modelEditRoutes = [
+export const modelWriteRoutes = [
   defineRoute({
     operationId: 'createModel',
     summary: 'Add a model to the roster',

@@ -51,13 +51,22 @@ describe('POST /articles', () => {
     expect(body.body).toEqual(blocks);
   });
 
-  test.each(['https://example.com/a?b=1&c=2', 'http://example.com', 'mailto:desk@example.com'])('accepts the link %s', async (link) => {
-    const { body } = await postDraft({ body: buildLinkBody(link) }).expect(201);
+  test.each(['https://example.com/a?b=1&c=2', 'http://example.com', 'mailto:desk@example.com'])(
+    'accepts the link %s',
+    async (link) => {
+      const { body } = await postDraft({ body: buildLinkBody(link) }).expect(201);
 
-    expect(body.body).toEqual(buildLinkBody(link));
-  });
+      expect(body.body).toEqual(buildLinkBody(link));
+    },
+  );
 
-  test.each(['javascript:alert(1)', 'tel:+919876543210', 'chhavi://staff', '//example.com', 'https://'])('refuses the link %s', async (link) => {
+  test.each([
+    'javascript:alert(1)',
+    'tel:+919876543210',
+    'chhavi://staff',
+    '//example.com',
+    'https://',
+  ])('refuses the link %s', async (link) => {
     const { body } = await postDraft({ body: buildLinkBody(link) }).expect(422);
 
     expect(body.errors[0].field).toBe('body.0.spans.0.link');
@@ -127,7 +136,10 @@ describe('PATCH /articles/{id}', () => {
   ])('refuses to publish with an empty %s', async (field, value) => {
     const { id } = await insertArticle(server, { published: false });
 
-    const { body } = await staff.patch(`/articles/${id}`).send({ published: true, [field]: value }).expect(422);
+    const { body } = await staff
+      .patch(`/articles/${id}`)
+      .send({ published: true, [field]: value })
+      .expect(422);
 
     expect(body.errors[0].field).toBe(field);
   });

@@ -4,14 +4,21 @@ import type { Dependencies } from '../../dependencies.js';
 import { isStaff, type Caller } from '../../http/caller.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { idSchema } from '../../http/field-schemas.js';
-import { decodeCursor, instantKeySchema, toPage, type Page } from '../../http/pagination.js';
+import {
+  buildCursorCondition,
+  createInstantSortKey,
+  decodeCursor,
+  instantKeySchema,
+  toPage,
+  type Page,
+} from '../../http/pagination.js';
 import { formatZonedTime, getZoneAbbreviation } from '../../time/time-zones.js';
 import { loadModelSummaries } from '../models/summaries.js';
 import { buildAssignmentAccessCondition } from './rows.js';
 import type { Audition, AuditionListQuery } from './schemas.js';
 import { assignments, auditions, type AuditionRow } from './table.js';
 
-const sortKeySchema = z.tuple([instantKeySchema, idSchema]);
+const SORT_KEY = createInstantSortKey(auditions.startsAt, auditions.id);
 
 function buildAccessCondition(caller: Caller, { database }: Dependencies): SQL | undefined {
   if (isStaff(caller)) return undefined;
@@ -25,13 +32,6 @@ function buildAccessCondition(caller: Caller, { database }: Dependencies): SQL |
 function buildPeriodCondition({ period }: AuditionListQuery, now: Date): SQL | undefined {
   if (!period) return undefined;
   return period === 'upcoming' ? gt(auditions.startsAt, now) : lte(auditions.startsAt, now);
-}
-
-function buildCursorCondition({ cursor, period }: AuditionListQuery): SQL | undefined {
-  if (!cursor) return undefined;
-  const [startsAt, id] = decodeCursor(cursor, sortKeySchema);
-  const operator = period === 'upcoming' ? sql`>` : sql`<`;
-  return sql`(${auditions.startsAt}, ${auditions.id}) ${operator} (${startsAt}, ${id})`;
 }
 
 /** Loads the assignments of `rows` that the caller may read and returns a row mapper. */
@@ -67,7 +67,7 @@ export async function listAuditions(
   dependencies: Dependencies,
   query: AuditionListQuery,
 ): Promise<Page<Audition>> {
-  const sortBy = query.period === 'upcoming' ? asc : desc;
+  const direction = query.period === 'upcoming' ? 'asc' : 'desc';
   const rows = await dependencies.database
     .select()
     .from(auditions)
@@ -75,10 +75,10 @@ export async function listAuditions(
       and(
         buildAccessCondition(caller, dependencies),
         buildPeriodCondition(query, dependencies.clock.now()),
-        buildCursorCondition(query),
+        buildCursorCondition(query.cursor, SORT_KEY, direction),
       ),
     )
-    .orderBy(sortBy(auditions.startsAt), sortBy(auditions.id))
+    .orderBy(...SORT_KEY.columns.map(direction === 'asc' ? asc : desc))
     .limit(query.limit + 1);
   const toAudition = await loadAuditionMapper(caller, dependencies, rows);
   return toPage(rows, query.limit, (row) => [row.startsAt, row.id], toAudition);

@@ -29,17 +29,22 @@ describe('GET /articles', () => {
     expect(await listTitles({ category: 'news' })).toEqual(['Five new faces']);
   });
 
-  test.each([{}, { published: false }])('hides drafts from visitors for the query %o', async (query) => {
-    await insertArticle(server, { published: false });
+  test.each([{}, { published: false }])(
+    'hides drafts from visitors for the query %o',
+    async (query) => {
+      await insertArticle(server, { published: false });
 
-    expect(await listTitles(query)).toEqual([]);
-  });
+      expect(await listTitles(query)).toEqual([]);
+    },
+  );
 
   test('lists drafts for staff', async () => {
     await insertArticle(server, { title: 'Monsoon notes', published: false });
     await insertArticle(server);
 
-    expect(await listTitles({ published: false }, await server.signIn('staff'))).toEqual(['Monsoon notes']);
+    expect(await listTitles({ published: false }, await server.signIn('staff'))).toEqual([
+      'Monsoon notes',
+    ]);
   });
 
   test('dates an article in the agency’s time zone', async () => {
