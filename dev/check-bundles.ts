@@ -1,5 +1,8 @@
-/** Exports the iOS and Android release bundles and fails if either contains development code. */
-import { execFileSync } from 'node:child_process';
+/**
+ * Exports the iOS and Android release bundles. Fails if either contains development code, or if an
+ * export accepts an API_URL that is not https.
+ */
+import { execFileSync, spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -17,14 +20,27 @@ function readBundledSources(platform: string): string[] {
 // Hermes ships no compiler for Linux on Arm.
 const bytecodeFlags =
   process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-execFileSync(
-  'npx',
-  ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY, ...bytecodeFlags],
-  {
-    stdio: 'inherit',
-    env: { ...process.env, API_URL: 'https://api.example.com' },
-  },
-);
+const exportArguments = [
+  'expo',
+  'export',
+  '--source-maps',
+  '--output-dir',
+  OUTPUT_DIRECTORY,
+  ...bytecodeFlags,
+];
+
+const httpExport = spawnSync('npx', exportArguments, {
+  encoding: 'utf8',
+  env: { ...process.env, API_URL: 'http://api.example.com' },
+});
+if (httpExport.status === 0 || !httpExport.stderr.includes('needs API_URL')) {
+  throw new Error(`An export with an http API_URL was not refused: ${httpExport.stderr}`);
+}
+
+execFileSync('npx', exportArguments, {
+  stdio: 'inherit',
+  env: { ...process.env, API_URL: 'https://api.example.com' },
+});
 
 for (const platform of PLATFORMS) {
   const sources = readBundledSources(platform);

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { Field } from '@/components/forms/Field';
 import { TextField } from '@/components/forms/TextField';
 import { Input } from '@/components/ui/Input';
@@ -52,6 +53,7 @@ function ImperialField({ name, label, hint, isHeight = false }: LengthFieldProps
   // Held apart from the form's value, which is rounded and would rewrite "34.5" as it is typed.
   const [text, setText] = useState(() => toImperialText(value, isHeight));
   const lengthCm = parseDecimal(value);
+  const inputRef = useRef<TextInput>(null);
   const sharedProps = { inputMode: 'decimal', hasError: Boolean(error), onBlur } as const;
 
   function changeText(changes: Partial<ImperialText>): void {
@@ -61,7 +63,13 @@ function ImperialField({ name, label, hint, isHeight = false }: LengthFieldProps
   }
 
   return (
-    <Field label={label} hint={hint} error={error && (isHeight ? HEIGHT_MESSAGE : INCH_MESSAGE)}>
+    <Field
+      label={label}
+      hint={hint}
+      error={error && (isHeight ? HEIGHT_MESSAGE : INCH_MESSAGE)}
+      focusRef={ref}
+      inputRef={inputRef}
+    >
       <EqualColumns>
         {isHeight && (
           <Input
@@ -74,7 +82,7 @@ function ImperialField({ name, label, hint, isHeight = false }: LengthFieldProps
         )}
         <Input
           {...sharedProps}
-          ref={ref}
+          ref={inputRef}
           aria-label={`${label} in inches`}
           value={text.inches}
           onChangeText={(inches) => changeText({ inches })}
