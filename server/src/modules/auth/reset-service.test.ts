@@ -3,11 +3,11 @@ import { PASSWORD, signInWithPassword } from '../../../test/factories/users.js';
 import { countStatuses, forceRace } from '../../../test/support/concurrency.js';
 import { getMailedToken } from '../../../test/support/mailed-links.js';
 import { useTestServer } from '../../../test/support/test-server.js';
+import { HOUR_MS } from '../../time/durations.js';
 import { users } from '../users/table.js';
 import { deleteExpiredTokensJob } from './jobs.js';
 import { passwordResets } from './table.js';
 
-const HOUR_MS = 60 * 60 * 1000;
 const EMAIL = 'booker@example.com';
 const NEW_PASSWORD = 'jasmine at dawn';
 

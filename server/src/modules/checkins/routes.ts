@@ -1,6 +1,7 @@
 import { idParamsSchema } from '../../http/field-schemas.js';
 import { defineRoute } from '../../http/route.js';
 import { getCheckIn, listCheckIns } from './read-service.js';
+import { reviewCheckIn } from './review-service.js';
 import {
   checkInCreateSchema,
   checkInListQuerySchema,
@@ -8,7 +9,7 @@ import {
   checkInReviewSchema,
   checkInSchema,
 } from './schemas.js';
-import { createCheckIn, reviewCheckIn } from './write-service.js';
+import { createCheckIn } from './write-service.js';
 
 export const checkInRoutes = [
   defineRoute({

@@ -13,7 +13,7 @@ import {
   MAX_CLOCK_SKEW_MS,
   WINDOW_LEAD_MS,
 } from './rules.js';
-import type { CheckIn, CheckInCreate, CheckInReview } from './schemas.js';
+import type { CheckIn, CheckInCreate } from './schemas.js';
 import { checkIns } from './table.js';
 
 const STATUS_REFUSALS = {
@@ -104,21 +104,5 @@ export async function createCheckIn(
   if (!isReplay) {
     eventPublisher.publish({ name: 'booking:changed', bookingId: input.bookingId, modelId });
   }
-  return getCheckIn(caller, dependencies, id);
-}
-
-export async function reviewCheckIn(
-  caller: Caller,
-  dependencies: Dependencies,
-  id: string,
-  review: CheckInReview,
-): Promise<CheckIn> {
-  const [reviewed] = await dependencies.database
-    .update(checkIns)
-    .set(review)
-    .where(eq(checkIns.id, id))
-    .returning({ bookingId: checkIns.bookingId, modelId: checkIns.modelId });
-  if (!reviewed) throw createNotFoundError('check-in');
-  dependencies.eventPublisher.publish({ name: 'booking:changed', ...reviewed });
   return getCheckIn(caller, dependencies, id);
 }
