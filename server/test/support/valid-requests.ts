@@ -17,7 +17,7 @@ function toPath({ id }) {
 }
 
 /** Returns a request that succeeds on `scenario` for each operation that takes input, by operation id. */
-export function buildValidRequests(scenario) {
+function buildValidRequests(scenario) {
   const { model, otherModel, pendingPhoto, client, booking, checkIn, enquiry } = scenario;
   const { article, audition, assignment, user, refreshToken, invitation } = scenario;
   const resetLink = { token: scenario.resetToken };

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import type { ModelSummary } from '@/features/models/queries';
 import type { Body } from '@/services/api/types';
 import { parseWallClock } from '@/utils/dates';
 import { wrapsNextDay } from './booking-times';
@@ -15,7 +14,7 @@ import {
 } from './shoot-form-schema';
 
 export const bookingFormSchema = shootFormSchema.safeExtend({
-  model: createChoiceSchema<ModelSummary>('Choose a model'),
+  model: createChoiceSchema<Booking['model']>('Choose a model'),
   client: createChoiceSchema<ClientChoice>('Choose a client'),
   date: z.string().min(1, 'Choose the day'),
 });

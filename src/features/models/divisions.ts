@@ -22,6 +22,9 @@ export function getBustLabel(division: Division | undefined): string {
 }
 
 /** "Women · Mumbai" */
-export function formatDivisionAndCity({ division, city }: Schemas['ModelSummary']): string {
-  return joinDetails(DIVISION_LABELS[division], city);
+export function formatDivisionAndCity({
+  division,
+  city,
+}: Pick<Schemas['BookedModel'], 'division' | 'city'>): string {
+  return joinDetails(division && DIVISION_LABELS[division], city);
 }

@@ -19,7 +19,7 @@ import { formatZonedTime, getZoneAbbreviation } from '../../time/time-zones.js';
 import { toCheckInSummary } from '../checkins/mapping.js';
 import { checkIns } from '../checkins/table.js';
 import { clients } from '../clients/table.js';
-import { loadModelSummaries } from '../models/summaries.js';
+import { loadBookedModels } from '../booked-models/service.js';
 import type { Booking } from './schemas.js';
 import { bookings } from './table.js';
 
@@ -80,11 +80,11 @@ export async function loadBookings(
     .orderBy(...sortColumns.map(order === 'newest' ? desc : asc))
     .limit(limit);
   const modelIds = rows.map(({ booking }) => booking.modelId);
-  const getModelSummary = await loadModelSummaries(dependencies, modelIds);
+  const getBookedModel = await loadBookedModels(dependencies, modelIds);
 
   return rows.map(({ booking, client, checkIn, hasOverlap }) => ({
     ...booking,
-    model: getModelSummary(booking.modelId),
+    model: getBookedModel(booking.modelId),
     client,
     callTime: formatZonedTime(booking.callTime, booking.timeZone),
     wrapTime: formatZonedTime(booking.wrapTime, booking.timeZone),

@@ -13,7 +13,7 @@ import {
   zonedTimeSchema,
 } from '../../time/time-zones.js';
 import { checkInSummarySchema } from '../checkins/schemas.js';
-import { modelSummarySchema } from '../models/schemas.js';
+import { bookedModelSchema } from '../booked-models/schemas.js';
 import { rateSchema } from './rate.js';
 
 export const BOOKING_STATUSES = ['option', 'confirmed', 'completed', 'cancelled'] as const;
@@ -83,7 +83,7 @@ export const bookingSchema = locationSchema
   .extend({
     id: z.string(),
     modelId: z.string(),
-    model: modelSummarySchema,
+    model: bookedModelSchema,
     clientId: z.string(),
     client: z.object({ id: z.string(), company: z.string() }),
     enquiryId: z.string().nullable(),

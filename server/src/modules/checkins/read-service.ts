@@ -8,7 +8,7 @@ import { decodeCursor, instantKeySchema, toPage, type Page } from '../../http/pa
 import { formatZonedTime, getZoneAbbreviation } from '../../time/time-zones.js';
 import { bookings } from '../bookings/table.js';
 import { clients } from '../clients/table.js';
-import { loadModelSummaries } from '../models/summaries.js';
+import { loadBookedModels } from '../booked-models/service.js';
 import { toCheckInSummary } from './mapping.js';
 import type { CheckIn, CheckInListQuery } from './schemas.js';
 import { checkIns } from './table.js';
@@ -48,13 +48,13 @@ async function loadCheckIns(
     .orderBy(desc(checkIns.at), desc(checkIns.id))
     .limit(limit);
   const modelIds = rows.map(({ checkIn }) => checkIn.modelId);
-  const getModelSummary = await loadModelSummaries(dependencies, modelIds);
+  const getBookedModel = await loadBookedModels(dependencies, modelIds);
 
   return rows.map(({ checkIn, callTime, timeZone, ...booking }) => ({
     ...checkIn,
     ...toCheckInSummary(checkIn, timeZone),
     receivedAt: checkIn.receivedAt.toISOString(),
-    model: getModelSummary(checkIn.modelId),
+    model: getBookedModel(checkIn.modelId),
     booking: {
       ...booking,
       callTime: formatZonedTime(callTime, timeZone),

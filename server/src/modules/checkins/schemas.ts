@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from '../../http/field-schemas.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { zonedTimeSchema } from '../../time/time-zones.js';
-import { modelSummarySchema } from '../models/schemas.js';
+import { bookedModelSchema } from '../booked-models/schemas.js';
 
 const MAX_ACCURACY_M = 20_000_000;
 
@@ -38,7 +38,7 @@ export const checkInSchema = checkInSummarySchema
     lng: z.number().nullable(),
     accuracyM: z.number().nullable(),
     mocked: z.boolean(),
-    model: modelSummarySchema,
+    model: bookedModelSchema,
     booking: z.object({
       title: z.string(),
       clientCompany: z.string(),

@@ -6,6 +6,7 @@ import type { Clock } from '../../time/clock.js';
 import { hashPassword } from '../auth/passwords.js';
 import type { PasswordChoice } from '../auth/schemas.js';
 import { hashSecretToken } from '../auth/secret-tokens.js';
+import { showBookedModelDetails } from '../booked-models/service.js';
 import { users, type UserRow } from '../users/table.js';
 import { INVITATION_LOCK } from './service.js';
 import { invitations, type InvitationRow } from './table.js';
@@ -18,14 +19,20 @@ function createInvalidLinkError(): ApiError {
 }
 
 function matchValidToken(token: string, clock: Clock): SQL | undefined {
-  return and(eq(invitations.tokenHash, hashSecretToken(token)), gt(invitations.expiresAt, clock.now()));
+  return and(
+    eq(invitations.tokenHash, hashSecretToken(token)),
+    gt(invitations.expiresAt, clock.now()),
+  );
 }
 
 export async function getInvitationByToken(
   { database, clock }: Dependencies,
   token: string,
 ): Promise<InvitationRow> {
-  const [invitation] = await database.select().from(invitations).where(matchValidToken(token, clock));
+  const [invitation] = await database
+    .select()
+    .from(invitations)
+    .where(matchValidToken(token, clock));
   if (!invitation) throw createInvalidLinkError();
   return invitation;
 }
@@ -46,6 +53,7 @@ export async function acceptInvitation(
       .returning();
     if (!invitation) throw createInvalidLinkError();
     const { email, role, modelId } = invitation;
+    if (modelId) await showBookedModelDetails(transaction, modelId);
     return transaction
       .insert(users)
       .values({ email, role, modelId, passwordHash, createdAt: clock.now() })

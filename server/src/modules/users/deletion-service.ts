@@ -7,6 +7,7 @@ import { enqueueJob } from '../../jobs/job.js';
 import { deleteDirectoriesJob } from '../../storage/jobs.js';
 import { CREDENTIALS_MISMATCH_MESSAGE, verifyCredentials } from '../auth/credentials.js';
 import type { Credentials } from '../auth/schemas.js';
+import { hideBookedModelDetails } from '../booked-models/service.js';
 import { checkIns } from '../checkins/table.js';
 import { getMediaDirectory } from '../media/ingest.js';
 import { media } from '../media/table.js';
@@ -45,6 +46,7 @@ async function erasePersonalData(
       updatedAt: now,
     })
     .where(eq(models.id, modelId));
+  await hideBookedModelDetails(transaction, modelId);
   await transaction
     .update(checkIns)
     .set({ lat: null, lng: null, accuracyM: null })
