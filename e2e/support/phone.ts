@@ -45,7 +45,7 @@ export class Phone {
         localStorage.setItem('chhavi.session', JSON.stringify(session));
         localStorage.setItem('preview.tokens', JSON.stringify(storedTokens));
       },
-      [user, tokens],
+      [user, { ...tokens, userId: user.id }],
     );
     await this.page.goto(path);
   }

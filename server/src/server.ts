@@ -1,8 +1,9 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Server as SocketServer } from 'socket.io';
 import { createApp } from './app.js';
-import { createDatabase } from './db/database.js';
+import { closeDatabase, createDatabase } from './db/database.js';
 import type { Dependencies } from './dependencies.js';
 import { startWorker } from './jobs/worker.js';
 import { createSocketEventPublisher, createSocketServer } from './realtime/socket-server.js';
@@ -10,12 +11,24 @@ import { createDiskMediaStorage } from './storage/disk-media-storage.js';
 
 // A 100 MB upload on a slow connection outlasts Node's default of five minutes.
 const REQUEST_TIMEOUT_MS = 60 * 60 * 1000;
+// Longer than a proxy keeps an idle upstream connection, so that it never reuses a closed one.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 export interface RunningServer {
   port: number;
   dependencies: Dependencies;
   /** Finishes the requests and jobs in progress, then releases every resource. */
   stop(): Promise<void>;
+}
+
+/** Closing the HTTP server alone leaves a busy keep-alive connection open for further requests. */
+async function drainConnections(httpServer: Server, socketServer: SocketServer): Promise<void> {
+  httpServer.maxRequestsPerSocket = 1;
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  // Disconnects the sockets, then closes `httpServer`.
+  await socketServer.close();
+  clearInterval(idleTimer);
 }
 
 /** Starts the API, the Socket.IO server and the job worker. */
@@ -31,7 +44,10 @@ export async function startServer(
     mediaStorage: createDiskMediaStorage(config.mediaDirectory),
     eventPublisher: createSocketEventPublisher(socketServer),
   };
-  const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, createApp(dependencies));
+  const httpServer = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(dependencies),
+  );
   socketServer.attach(httpServer);
   const worker = await startWorker(dependencies);
   await once(httpServer.listen(config.port), 'listening');
@@ -40,9 +56,8 @@ export async function startServer(
     port: (httpServer.address() as AddressInfo).port,
     dependencies,
     async stop() {
-      await socketServer.close();
-      await worker.stop();
-      await database.$client.end();
+      await Promise.all([drainConnections(httpServer, socketServer), worker.stop()]);
+      await closeDatabase(database);
     },
   };
 }

@@ -1,39 +1,24 @@
-import { once } from 'node:events';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { afterEach, expect, test } from 'vitest';
 import { createSmtpMailer } from '../src/mail/mailer.js';
 import { signInWithPassword } from './factories/users.js';
 import { getLink } from './support/mailed-links.js';
+import { TestSmtpServer } from './support/smtp-server.js';
 import { useTestServer } from './support/test-server.js';
 
 const EMAIL = 'booker@example.com';
 const NEW_PASSWORD = 'jasmine at dawn';
 
 let smtpServer;
-let receivedMails;
-let isAcceptingMail;
 
 async function startSmtpServer() {
-  receivedMails = [];
-  isAcceptingMail = true;
-  smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onConnect: (_session, callback) => callback(isAcceptingMail ? null : new Error('Unavailable')),
-    async onData(stream, _session, callback) {
-      receivedMails.push(await simpleParser(stream));
-      callback();
-    },
-  });
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-  const smtpUrl = `smtp://127.0.0.1:${smtpServer.server.address().port}`;
-  return { mailer: createSmtpMailer(smtpUrl, 'bookings@chhavi.test') };
+  smtpServer = new TestSmtpServer();
+  await smtpServer.start();
+  return { mailer: createSmtpMailer(smtpServer.url, 'bookings@chhavi.test') };
 }
 
 const server = useTestServer({ createOverrides: startSmtpServer });
 
-afterEach(() => new Promise((resolve) => smtpServer.close(resolve)));
+afterEach(() => smtpServer.stop());
 
 async function inviteStaff() {
   const admin = await server.signIn('admin');
@@ -43,8 +28,8 @@ async function inviteStaff() {
 
 /** Sets `NEW_PASSWORD` on the page that the only received mail links to, then signs in with it. */
 async function logInThroughMailedLink() {
-  expect(receivedMails).toMatchObject([{ to: { text: EMAIL } }]);
-  const { pathname, search } = getLink(receivedMails[0]);
+  expect(smtpServer.receivedMails).toMatchObject([{ to: { text: EMAIL } }]);
+  const { pathname, search } = getLink(smtpServer.receivedMails[0]);
   await server.visitor
     .post(pathname + search)
     .type('form')
@@ -69,17 +54,17 @@ test('a reset link received over SMTP changes the password', async () => {
 test('the HTML and text parts carry the same link to our server', async () => {
   await inviteStaff();
 
-  const link = getLink(receivedMails[0]);
+  const link = getLink(smtpServer.receivedMails[0]);
   expect(link.origin).toBe(server.config.publicUrl);
-  expect(receivedMails[0].html).toContain(`href="${link}"`);
+  expect(smtpServer.receivedMails[0].html).toContain(`href="${link}"`);
 });
 
 test('an invitation is delivered after an SMTP outage', async () => {
-  isAcceptingMail = false;
+  await smtpServer.stop();
   await inviteStaff();
-  expect(receivedMails).toEqual([]);
+  expect(smtpServer.receivedMails).toEqual([]);
 
-  isAcceptingMail = true;
+  await smtpServer.start();
   await server.database.$client.query(
     'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at := now())',
   );

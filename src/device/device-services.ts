@@ -5,6 +5,7 @@ import type { Notifications } from './notifications';
 import type { Uploader } from './uploader';
 
 export interface StoredTokens {
+  userId: string;
   accessToken: string;
   refreshToken: string;
 }

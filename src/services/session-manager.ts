@@ -1,6 +1,6 @@
 import type { StoredTokens, TokenStorage } from '@/device/device-services';
 import { getCurrentUserId, useSessionStore } from '@/stores/session';
-import { ApiError, hasStatus } from './api/errors';
+import { createSessionEndedError, hasStatus } from './api/errors';
 import type { Transport } from './api/transport';
 import type { Result, Schemas } from './api/types';
 
@@ -20,15 +20,8 @@ export interface SessionManager {
 }
 
 interface ActiveSession extends StoredTokens {
-  userId: string;
   pendingRefresh?: Promise<void>;
 }
-
-const SESSION_ENDED: Schemas['Problem'] = {
-  title: 'Unauthorized',
-  status: 401,
-  detail: 'Your session has ended. Please sign in again.',
-};
 
 export function createSessionManager(
   transport: Transport,
@@ -37,7 +30,7 @@ export function createSessionManager(
   let activeSession: ActiveSession | null = null;
 
   function getSession(userId: string): ActiveSession {
-    if (activeSession?.userId !== userId) throw new ApiError(SESSION_ENDED);
+    if (activeSession?.userId !== userId) throw createSessionEndedError();
     return activeSession;
   }
 
@@ -55,7 +48,7 @@ export function createSessionManager(
   }
 
   async function refreshAccessToken(session: ActiveSession): Promise<void> {
-    const { refreshToken } = session;
+    const { userId, refreshToken } = session;
     try {
       const result = await transport({
         method: 'post',
@@ -64,7 +57,8 @@ export function createSessionManager(
       });
       const { accessToken } = result as Result<'post', '/auth/refresh'>;
       session.accessToken = accessToken;
-      if (session === activeSession) await tokenStorage.writeTokens({ accessToken, refreshToken });
+      if (session === activeSession)
+        await tokenStorage.writeTokens({ userId, accessToken, refreshToken });
     } catch (error) {
       if (hasStatus(error, 401) && session === activeSession) await endSession(true);
       throw error;
@@ -80,14 +74,16 @@ export function createSessionManager(
       // The iOS keychain outlives an uninstall, so tokens without a stored user are stale.
       if (!userId) return tokenStorage.clearTokens();
       const tokens = await tokenStorage.readTokens().catch(() => null);
-      if (!tokens) return endSession(true);
-      activeSession = { ...tokens, userId };
+      // The user and the tokens are stored separately, so a crash during sign-in can mismatch them.
+      if (tokens?.userId !== userId) return endSession(true);
+      activeSession = { ...tokens };
     },
 
-    async start({ user, ...tokens }) {
+    async start({ user, accessToken, refreshToken }) {
+      const tokens = { userId: user.id, accessToken, refreshToken };
       if (activeSession) revokeSession(activeSession);
       await tokenStorage.writeTokens(tokens);
-      activeSession = { ...tokens, userId: user.id };
+      activeSession = { ...tokens };
       useSessionStore.setState({ user, hasExpired: false });
     },
 

@@ -1,21 +1,10 @@
 import { STATUS_CODES } from 'node:http';
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { NextFunction, Request, Response } from 'express';
+import { isDatabaseOutage } from '../db/outages.js';
 import { sendErrorPage } from './error-page.js';
 import { ApiError } from './errors.js';
 
 const RETRY_AFTER_OUTAGE_SECONDS = 5;
-// SQLSTATE classes 08, 53 and 57P, and socket errors: PostgreSQL is unreachable or restarting.
-const OUTAGE_CODE_PATTERN = /^(08|53|57P|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND)/;
-// pg raises these without a code.
-const OUTAGE_MESSAGE_PATTERN = /Connection terminated|timeout exceeded when trying|not queryable/;
-
-function isDatabaseOutage(error: unknown): boolean {
-  const source = error instanceof DrizzleQueryError ? error.cause : error;
-  if (!(source instanceof Error)) return false;
-  const code = 'code' in source ? String(source.code) : '';
-  return OUTAGE_CODE_PATTERN.test(code) || OUTAGE_MESSAGE_PATTERN.test(source.message);
-}
 
 /** Express, its body parsers and `sendFile` report a bad request through `error.status`. */
 function getClientErrorStatus(error: unknown): number | undefined {

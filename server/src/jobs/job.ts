@@ -11,8 +11,13 @@ export interface Job<Payload = unknown> {
 }
 
 /** An SQL expression that enqueues the job each time it is evaluated, and yields the job's id. */
-export function buildEnqueueExpression<Payload>(job: Job<Payload>, payload: Payload): SQL {
-  return sql`(graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)).id`;
+export function buildEnqueueExpression<Payload>(
+  job: Job<Payload>,
+  payload: Payload,
+  delayMinutes = 0,
+): SQL {
+  const runAt = sql`now() + make_interval(mins => ${delayMinutes})`;
+  return sql`(graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt})).id`;
 }
 
 /** Inside a transaction, the job exists only if that transaction commits. */
@@ -20,6 +25,7 @@ export async function enqueueJob<Payload>(
   executor: Executor,
   job: Job<Payload>,
   payload: Payload,
+  delayMinutes = 0,
 ): Promise<void> {
-  await executor.execute(sql`select ${buildEnqueueExpression(job, payload)}`);
+  await executor.execute(sql`select ${buildEnqueueExpression(job, payload, delayMinutes)}`);
 }

@@ -4,6 +4,7 @@ import type { Dependencies } from '../dependencies.js';
 import { isStaff, type Caller } from '../http/caller.js';
 import { ApiError } from '../http/errors.js';
 import { authenticate } from '../modules/auth/sessions.js';
+import { createAdapterPool } from './adapter-pool.js';
 import type { EventPublisher } from './event-publisher.js';
 
 const STAFF_ROOM = 'staff';
@@ -22,7 +23,7 @@ export function createSocketServer(
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
-    adapter: createAdapter(dependencies.database.$client, {
+    adapter: createAdapter(createAdapterPool(dependencies.database.$client), {
       errorHandler: (error) => dependencies.logger.warn({ error }, 'Socket.IO adapter failed'),
     }),
   });

@@ -1,5 +1,6 @@
-import { copyFile, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, resolve, sep } from 'node:path';
+import type { Readable } from 'node:stream';
 import type { MediaStorage } from './media-storage.js';
 
 export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
@@ -13,15 +14,23 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
     return absolutePath;
   }
 
-  async function prepareTargetPath(path: string): Promise<string> {
+  /** Flushes to disk, so that a power cut cannot empty a file whose row is committed. */
+  async function storeFile(path: string, content: Buffer | Readable): Promise<void> {
     const absolutePath = resolvePath(path);
     await mkdir(dirname(absolutePath), { recursive: true });
-    return absolutePath;
+    await writeFile(absolutePath, content, { flush: true });
   }
 
   return {
-    writeFile: async (path, content) => writeFile(await prepareTargetPath(path), content),
-    importFile: async (path, sourcePath) => copyFile(sourcePath, await prepareTargetPath(path)),
+    writeFile: storeFile,
+    async importFile(path, sourcePath) {
+      const sourceFile = await open(sourcePath);
+      try {
+        await storeFile(path, sourceFile.createReadStream());
+      } finally {
+        await sourceFile.close();
+      }
+    },
     readFile: (path) => readFile(resolvePath(path)),
     sendFile: (path, response) =>
       response.sendFile(path, { root: rootDirectory, cacheControl: false }),

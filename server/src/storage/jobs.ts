@@ -1,4 +1,5 @@
 import type { Job } from '../jobs/job.js';
+import { deleteStaleTemporaryDirectories } from './temporary-directory.js';
 
 /** Enqueue in the transaction that deletes the rows, so that no file outlives its record. */
 export const deleteDirectoriesJob: Job<{ directories: string[] }> = {
@@ -6,4 +7,10 @@ export const deleteDirectoriesJob: Job<{ directories: string[] }> = {
   async run({ mediaStorage }, { directories }) {
     for (const directory of directories) await mediaStorage.deleteDirectory(directory);
   },
+};
+
+export const deleteAbandonedUploadsJob: Job = {
+  name: 'delete-abandoned-uploads',
+  schedule: '25 * * * *',
+  run: deleteStaleTemporaryDirectories,
 };

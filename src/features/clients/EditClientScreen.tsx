@@ -4,28 +4,24 @@ import { navigateBack, StackHeader } from '@/components/ui/Header';
 import { getAvailableData, QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useWriteFeedback } from '@/features/offline/use-write-feedback';
-import { useSubmitWrite } from '@/services/offline-queue/hooks';
 import { getChangedFields } from '@/utils/changes';
 import { toClientFormValues, type ClientFormOutput } from './client-form-schema';
 import { ClientForm } from './ClientForm';
 import { useClient, type Client } from './queries';
+import { useUpdateClient } from './mutations';
 
 const TITLE = 'Edit client';
 
 function EditClientForm({ client }: { client: Client }): ReactNode {
   // A refetch may bring a colleague's edits, which must not count as changes made here.
   const [initialValues] = useState(() => toClientFormValues(client));
-  const submitWrite = useSubmitWrite();
+  const submitChanges = useUpdateClient(client);
   const showWriteFeedback = useWriteFeedback();
 
   async function updateClient(fields: ClientFormOutput): Promise<void> {
-    const outcome = await submitWrite('patch', '/clients/{id}', {
-      params: { id: client.id },
-      body: getChangedFields({ ...initialValues, gstin: initialValues.gstin || null }, fields),
-      label: `Edit ${client.company}`,
-      recordIds: [client.id],
-      invalidates: ['clients', 'bookings', 'dashboard'],
-    });
+    const outcome = await submitChanges(
+      getChangedFields({ ...initialValues, gstin: initialValues.gstin || null }, fields),
+    );
     showWriteFeedback(outcome, 'Client saved');
     navigateBack();
   }

@@ -177,6 +177,15 @@ describe('in the background', () => {
     expect(api.getRequests(EDIT_LOOM)).toHaveLength(1);
   });
 
+  test('a write that a proxy blocks holds back only later writes to the same record', async () => {
+    await queueWhileOffline(buildEdit('neel'), buildEdit('neel'), buildEdit('loom'));
+    api.on(EDIT_NEEL, createReply(413, '<html>Request Entity Too Large</html>'));
+
+    await app.offlineQueue.flush();
+
+    expect([EDIT_NEEL, EDIT_LOOM].map((route) => api.getRequests(route).length)).toEqual([1, 1]);
+  });
+
   test('a deferred write holds back a later write to the same record', async () => {
     await queueWhileOffline(buildEdit('neel', { notes: 'a' }), buildEdit('neel', { notes: 'b' }));
     api.on(EDIT_NEEL, createProblem(503, 'Unavailable'));
@@ -234,6 +243,22 @@ describe('across accounts', () => {
     await app.offlineQueue.submit(buildEdit('neel'));
 
     expect(api.getRequests(EDIT_NEEL)).toHaveLength(1);
+  });
+
+  test('a write without an account is refused instead of queued', async () => {
+    await app.session.signOut();
+
+    await expect(app.offlineQueue.submit(buildEdit('neel'))).rejects.toMatchObject({ status: 401 });
+    expect(getEntries()).toEqual([]);
+  });
+
+  test('a write is not sent with tokens that an interrupted sign-in left behind', async () => {
+    await queueWhileOffline(buildEdit('neel'));
+    app.device.tokenStorage.tokens = { userId: 'admin-user', accessToken: 'a', refreshToken: 'r' };
+
+    await restartApp();
+
+    expect(api.getRequests(EDIT_NEEL)).toEqual([]);
   });
 
   test('a visitor write carries no token', async () => {

@@ -21,6 +21,17 @@ export class NetworkError extends Error {
   }
 }
 
+/** A proxy or captive portal answered in place of our server, possibly for this request alone. */
+export class ForeignResponseError extends NetworkError {}
+
+export function createSessionEndedError(): ApiError {
+  return new ApiError({
+    title: 'Unauthorized',
+    status: 401,
+    detail: 'Your session has ended. Please sign in again.',
+  });
+}
+
 export function hasStatus(error: unknown, status: number): error is ApiError {
   return error instanceof ApiError && error.status === status;
 }

@@ -1,5 +1,5 @@
 import { AxiosError, create, isAxiosError, isCancel } from 'axios';
-import { ApiError, NetworkError } from './errors';
+import { ApiError, ForeignResponseError, NetworkError } from './errors';
 import type { ApiRequest, Schemas } from './types';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -16,9 +16,9 @@ function isProblem(body: object): body is Schemas['Problem'] {
 /** Returns the JSON body of a success, or throws `ApiError` or `NetworkError`. */
 export function readResponse(status: number, body: unknown): unknown {
   if (status === 204) return undefined;
-  if (typeof body !== 'object' || body === null) throw new NetworkError();
+  if (typeof body !== 'object' || body === null) throw new ForeignResponseError();
   if (status < 300) return body;
-  throw isProblem(body) ? new ApiError(body) : new NetworkError();
+  throw isProblem(body) ? new ApiError(body) : new ForeignResponseError();
 }
 
 export function buildUrl({ path, params }: Pick<ApiRequest, 'path' | 'params'>): string {

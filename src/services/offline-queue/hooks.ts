@@ -13,16 +13,20 @@ export type SubmitWrite = <M extends Method, P extends PathWith<M>>(
   options: RequestOptions<M, P> & Omit<QueuedWrite, 'request'>,
 ) => Promise<WriteOutcome<Result<M, P>>>;
 
-/** Returns the typed form of `OfflineQueue.submit`. */
+/**
+ * Returns the typed form of `OfflineQueue.submit`. It is bound to the account at render time, so an
+ * action of several writes keeps its owner when the session ends between them.
+ */
 export function useSubmitWrite(): SubmitWrite {
   const { offlineQueue } = useServices();
+  const userId = useCurrentUser()?.id;
   return useCallback<SubmitWrite>(
     async (method, path, { params, query, headers, body, ...write }) => {
       const request = { method, path, params, query, headers, body };
-      const outcome = await offlineQueue.submit({ ...write, request });
+      const outcome = await offlineQueue.submit({ ...write, request }, userId);
       return outcome as WriteOutcome<Result<typeof method, typeof path>>;
     },
-    [offlineQueue],
+    [offlineQueue, userId],
   );
 }
 

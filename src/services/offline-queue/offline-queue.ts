@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 import { getCurrentUserId } from '@/stores/session';
 import type { ApiClient } from '../api/client';
-import { ApiError } from '../api/errors';
+import { ApiError, createSessionEndedError, ForeignResponseError } from '../api/errors';
 import { deleteEntry, readEntries, writeEntry, type QueuedWrite, type QueueEntry } from './entries';
 
 const RETRY_INTERVAL_MS = 20_000;
@@ -14,8 +14,11 @@ export interface OfflineQueue {
   store: StoreApi<{ entries: QueueEntry[] }>;
   /** Loads the stored entries at launch. */
   restore(): Promise<void>;
-  /** Stores a write and tries to send it. A refusal is thrown and the entry is dropped. */
-  submit(write: QueuedWrite): Promise<WriteOutcome>;
+  /**
+   * Stores a write for `userId`, by default the current account, and tries to send it. A refusal is
+   * thrown and the entry is dropped.
+   */
+  submit(write: QueuedWrite, userId?: string): Promise<WriteOutcome>;
   /** Sends the due entries of the current account and of the visitor, one at a time. */
   flush(): Promise<void>;
   retry(entryId: string): Promise<void>;
@@ -27,6 +30,9 @@ export interface OfflineQueue {
 
 /** Called by the flush with the server's answer to a write whose caller is still waiting. */
 type AnswerListener = (answer: { data: unknown } | { error: ApiError }) => void;
+
+/** `intercepted`: a proxy answered. `unavailable`: there is no connection or no session. */
+type AttemptResult = 'answered' | 'intercepted' | 'unavailable';
 
 export function createOfflineQueue(
   api: ApiClient,
@@ -64,10 +70,10 @@ export function createOfflineQueue(
   }
 
   /** The oldest entry that is due and does not follow a deferred write to the same record. */
-  function findNextEntry(): QueueEntry | undefined {
+  function findNextEntry(skippedEntryIds: Set<string>): QueueEntry | undefined {
     const deferredRecordIds: string[] = [];
     for (const entry of getQueuedEntries()) {
-      const isDue = (entry.retryAt ?? 0) <= Date.now();
+      const isDue = (entry.retryAt ?? 0) <= Date.now() && !skippedEntryIds.has(entry.id);
       if (isDue && !entry.recordIds.some((id) => deferredRecordIds.includes(id))) return entry;
       deferredRecordIds.push(...entry.recordIds);
     }
@@ -100,27 +106,34 @@ export function createOfflineQueue(
     }
   }
 
-  /** Returns false when the server is unreachable or the session has ended. */
-  async function sendEntry(entry: QueueEntry): Promise<boolean> {
+  async function sendEntry(entry: QueueEntry): Promise<AttemptResult> {
     // `sending` is never stored, so an entry interrupted by a crash restarts as `queued`.
     replaceEntry({ ...entry, status: 'sending' });
     try {
       await recordSuccess(entry, await api.sendAs(entry.ownerId, entry.request));
-      return true;
+      return 'answered';
     } catch (error) {
       replaceEntry(entry);
-      if (!(error instanceof ApiError) || error.status === 401) return false;
+      if (error instanceof ForeignResponseError) return 'intercepted';
+      if (!(error instanceof ApiError) || error.status === 401) return 'unavailable';
       await recordProblem(entry, error);
-      return true;
+      return 'answered';
     }
   }
 
   async function sendDueEntries(): Promise<void> {
     scheduledFlush = undefined;
     clearTimeout(retryTimer);
+    const skippedEntryIds = new Set<string>();
     try {
-      let entry = findNextEntry();
-      while (entry && (await sendEntry(entry))) entry = findNextEntry();
+      let entry = findNextEntry(skippedEntryIds);
+      while (entry) {
+        const result = await sendEntry(entry);
+        if (result === 'unavailable') return;
+        // A proxy can block one request for good, such as a large one, and still pass the others.
+        if (result === 'intercepted') skippedEntryIds.add(entry.id);
+        entry = findNextEntry(skippedEntryIds);
+      }
     } finally {
       if (getQueuedEntries().length > 0) retryTimer = setTimeout(flush, RETRY_INTERVAL_MS);
     }
@@ -135,9 +148,10 @@ export function createOfflineQueue(
     return scheduledFlush;
   }
 
-  async function submit(write: QueuedWrite): Promise<WriteOutcome> {
+  async function submit(write: QueuedWrite, userId = getCurrentUserId()): Promise<WriteOutcome> {
+    if (!write.isVisitorWrite && !userId) throw createSessionEndedError();
     lastCreatedAt = Math.max(Date.now(), lastCreatedAt + 1);
-    const ownerId = write.isVisitorWrite ? null : getCurrentUserId();
+    const ownerId = write.isVisitorWrite ? null : userId;
     const entryId = randomUUID();
     const entry: QueueEntry = {
       ...write,

@@ -6,10 +6,17 @@ import { createNotFoundError } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { processImage, storeImage } from '../../storage/image-processing.js';
 import { deleteDirectoriesJob } from '../../storage/jobs.js';
+import { createOrphanCleanupJob, withOrphanCleanup } from '../../storage/orphan-cleanup.js';
 import { findFocalX } from './focal-point.js';
 import { getImageDirectory, toArticleImage } from './mapping.js';
 import type { ArticleImage } from './schemas.js';
 import { articleImages, articles } from './table.js';
+
+export const deleteOrphanedImageJob = createOrphanCleanupJob(
+  'delete-orphaned-article-image',
+  articleImages,
+  getImageDirectory,
+);
 
 /** Stores an image that stays private until a published article uses it. `source` is a buffer or a file path. */
 export async function addArticleImage(
@@ -22,9 +29,9 @@ export async function addArticleImage(
   const focalX = await findFocalX(source);
   const id = randomUUID();
 
-  try {
+  const rows = await withOrphanCleanup(dependencies, deleteOrphanedImageJob, id, async () => {
     await storeImage(mediaStorage, getImageDirectory(id), image);
-    const rows = await database.transaction(async (transaction) => {
+    return database.transaction(async (transaction) => {
       const [article] = await transaction
         .select({ id: articles.id })
         .from(articles)
@@ -45,16 +52,16 @@ export async function addArticleImage(
         })
         .returning();
     });
-    return toArticleImage(dependencies, getOnlyRow(rows), false);
-  } catch (error) {
-    await mediaStorage.deleteDirectory(getImageDirectory(id));
-    throw error;
-  }
+  });
+  return toArticleImage(dependencies, getOnlyRow(rows), false);
 }
 
 /** Deletes the image rows that match `condition`, and their files after the commit. */
 export async function deleteArticleImages(transaction: Transaction, condition: SQL): Promise<void> {
-  const rows = await transaction.delete(articleImages).where(condition).returning({ id: articleImages.id });
+  const rows = await transaction
+    .delete(articleImages)
+    .where(condition)
+    .returning({ id: articleImages.id });
   if (rows.length === 0) return;
   const directories = rows.map(({ id }) => getImageDirectory(id));
   await enqueueJob(transaction, deleteDirectoriesJob, { directories });

@@ -1,7 +1,7 @@
 import { lt } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import type { Job } from '../../jobs/job.js';
-import { deleteArticleImages } from './image-service.js';
+import { deleteArticleImages, deleteOrphanedImageJob } from './image-service.js';
 import { articleImages } from './table.js';
 
 // Unsaved writing on a phone can reference an upload that no saved article uses yet.
@@ -18,4 +18,4 @@ export const deleteUnusedImagesJob: Job = {
   },
 };
 
-export const articleJobs: Job[] = [deleteUnusedImagesJob];
+export const articleJobs: Job[] = [deleteUnusedImagesJob, deleteOrphanedImageJob];

@@ -1,5 +1,4 @@
 import { eq, inArray } from 'drizzle-orm';
-import { getOnlyRow } from '../../db/database.js';
 import type { Job } from '../../jobs/job.js';
 import { enqueueMail } from '../../mail/jobs.js';
 import { loadModelSummaries } from '../models/summaries.js';
@@ -12,9 +11,9 @@ export const mailEnquiryJob: Job<{ enquiryId: string }> = {
   name: 'mail-enquiry',
   async run(dependencies, { enquiryId }) {
     const { database, config } = dependencies;
-    const enquiry = getOnlyRow(
-      await database.select().from(enquiries).where(eq(enquiries.id, enquiryId)),
-    );
+    const [enquiry] = await database.select().from(enquiries).where(eq(enquiries.id, enquiryId));
+    // It was erased on request while this job waited.
+    if (!enquiry) return;
     const getModel = await loadModelSummaries(dependencies, enquiry.modelIds);
     const models = enquiry.modelIds.map(getModel);
     const staffUsers = await database

@@ -63,23 +63,18 @@ function storeVideo(
 }
 
 /**
- * Validates, processes and stores a photo or video under a new id, and returns the values for its
- * row. A failure leaves no file behind.
+ * Validates, processes and stores a photo or video under `id`, and returns the values for its row.
+ * A failure can leave files behind; `withOrphanCleanup` removes them.
  */
 export async function ingestMedia(
   mediaStorage: MediaStorage,
   source: MediaSource,
+  id: string = randomUUID(),
 ): Promise<IngestedMedia> {
-  const id = randomUUID();
   const directory = getMediaDirectory(id);
-  try {
-    const columns =
-      source.kind === 'photo'
-        ? await storePhoto(mediaStorage, directory, source.image)
-        : await storeVideo(mediaStorage, directory, source);
-    return { ...columns, id, kind: source.kind };
-  } catch (error) {
-    await mediaStorage.deleteDirectory(directory);
-    throw error;
-  }
+  const columns =
+    source.kind === 'photo'
+      ? await storePhoto(mediaStorage, directory, source.image)
+      : await storeVideo(mediaStorage, directory, source);
+  return { ...columns, id, kind: source.kind };
 }

@@ -1,11 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { getOnlyRow, getViolatedConstraint, type Executor } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { canManageModel, type Caller } from '../../http/caller.js';
 import { ApiError, createNotFoundError, createUnauthorizedError } from '../../http/errors.js';
 import { createFileSizeError, MAX_PHOTO_BYTES, type UploadedFile } from '../../http/uploads.js';
+import { withOrphanCleanup } from '../../storage/orphan-cleanup.js';
 import { models } from '../models/table.js';
 import { getMediaDirectory, ingestMedia, type IngestedMedia, type MediaSource } from './ingest.js';
+import { deleteOrphanedMediaJob } from './jobs.js';
 import { toMedia } from './mapping.js';
 import { lockPortfolio } from './portfolio.js';
 import { MAX_MEDIA_COUNT, type Media, type UploadFields } from './schemas.js';
@@ -68,15 +71,6 @@ function insertMediaRow(
   });
 }
 
-/** A commit can succeed while its reply is lost, so the files stay unless the row is known to be absent. */
-async function deleteFilesWithoutRow(
-  { database, mediaStorage }: Dependencies,
-  mediaId: string,
-): Promise<void> {
-  const rowCount = await database.$count(media, eq(media.id, mediaId));
-  if (rowCount === 0) await mediaStorage.deleteDirectory(getMediaDirectory(mediaId));
-}
-
 /** Stores the files before the row, so that no row ever points at a missing file. */
 async function storeUpload(
   caller: Caller,
@@ -84,14 +78,17 @@ async function storeUpload(
   upload: MediaUpload,
 ): Promise<MediaRow> {
   const { mediaStorage, eventPublisher } = dependencies;
-  const ingested = await ingestMedia(mediaStorage, toMediaSource(upload));
-  const row = await insertMediaRow(caller, dependencies, upload, ingested).catch(async (error) => {
-    await deleteFilesWithoutRow(dependencies, ingested.id);
+  const source = toMediaSource(upload);
+  const mediaId = randomUUID();
+  const row = await withOrphanCleanup(dependencies, deleteOrphanedMediaJob, mediaId, async () => {
+    const ingested = await ingestMedia(mediaStorage, source, mediaId);
+    return insertMediaRow(caller, dependencies, upload, ingested);
+  }).catch((error: unknown) => {
     // The account was deleted while its upload was in progress.
     throw getViolatedConstraint(error) === UPLOADER_CONSTRAINT ? createUnauthorizedError() : error;
   });
-  const isReplay = row.id !== ingested.id;
-  if (isReplay) await deleteFilesWithoutRow(dependencies, ingested.id);
+  const isReplay = row.id !== mediaId;
+  if (isReplay) await mediaStorage.deleteDirectory(getMediaDirectory(mediaId));
   else eventPublisher.publish({ name: 'media:pending', mediaId: row.id, modelId: row.modelId });
   return row;
 }

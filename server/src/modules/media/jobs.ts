@@ -1,0 +1,9 @@
+import { createOrphanCleanupJob } from '../../storage/orphan-cleanup.js';
+import { getMediaDirectory } from './ingest.js';
+import { media } from './table.js';
+
+export const deleteOrphanedMediaJob = createOrphanCleanupJob(
+  'delete-orphaned-media',
+  media,
+  getMediaDirectory,
+);
