@@ -1,7 +1,8 @@
 import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import type { Page } from './api/types';
+import { getPageCount } from './query-pages';
 
-const STALE_TIME_MS = 30_000;
+const STALE_TIME_PER_PAGE_MS = 30_000;
 
 /** Spread into a query's options to keep its data on disk for offline use. */
 export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: Infinity };
@@ -20,7 +21,8 @@ export function createQueryClient(): QueryClient {
         networkMode: 'always',
         refetchOnReconnect: true,
         retry: false,
-        staleTime: STALE_TIME_MS,
+        // A refetch requests every loaded page, so a long list goes stale less often.
+        staleTime: ({ state }) => STALE_TIME_PER_PAGE_MS * getPageCount(state.data),
       },
       mutations: { networkMode: 'always' },
       hydrate: { queries: { gcTime: Infinity } },

@@ -8,12 +8,12 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { getCurrentUserId } from '@/stores/session';
 import { hasStatus } from './api/errors';
+import { truncatePages } from './query-pages';
 
 export const QUERY_CACHE_KEY = 'chhavi.query-cache';
 const CACHE_FORMAT_VERSION = 1;
 // Android cannot read back a value over 2 MB, and a UTF-16 unit takes up to 3 bytes in UTF-8.
 const MAX_CACHE_LENGTH = 650_000;
-const MAX_STORED_PAGES = 8;
 
 type StoredQuery = DehydratedState['queries'][number];
 
@@ -25,15 +25,6 @@ function getCacheBuster(): string {
 /** Data survives a failed refetch, unless the server said that the record is gone. */
 function shouldDehydrateQuery({ meta, state }: Query): boolean {
   return Boolean(meta?.isPersisted) && state.data !== undefined && !hasStatus(state.error, 404);
-}
-
-function truncatePages(data: unknown): unknown {
-  const { pages, pageParams } = (data ?? {}) as { pages?: unknown[]; pageParams?: unknown[] };
-  if (!pages || !pageParams) return data;
-  return {
-    pages: pages.slice(0, MAX_STORED_PAGES),
-    pageParams: pageParams.slice(0, MAX_STORED_PAGES),
-  };
 }
 
 function toStoredQuery({ state, ...query }: StoredQuery): StoredQuery {

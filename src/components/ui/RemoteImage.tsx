@@ -1,4 +1,4 @@
-import { Image, type ImageSource } from 'expo-image';
+import { Image, type ImageProps, type ImageSource } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -21,6 +21,7 @@ interface RemoteImageProps extends Size {
   radius?: number;
   /** The relative URL of a smaller, already cached variant to show instead of the ThumbHash. */
   previewUrl?: string;
+  priority?: ImageProps['priority'];
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
   /** Drawn over the image. */
@@ -36,6 +37,7 @@ export function RemoteImage({
   cropLeftPercent = 50,
   radius = radii.photo,
   previewUrl,
+  priority,
   accessibilityLabel,
   style,
   children,
@@ -61,6 +63,7 @@ export function RemoteImage({
           contentPosition={
             fit === 'cover' ? { top: CROP_TOP, left: `${cropLeftPercent}%` } : 'center'
           }
+          priority={priority}
           cachePolicy="memory-disk"
           transition={isMotionReduced ? 0 : MOTION_DURATION_MS}
           accessible={Boolean(accessibilityLabel)}

@@ -1,8 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { colors } from '@/constants/theme';
+import { truncateCachedPages } from '@/services/query-pages';
 
 export type RefreshableQuery = Pick<UseQueryResult, 'data' | 'error' | 'isFetching' | 'isStale'> & {
   refetch(options?: { cancelRefetch?: boolean }): Promise<unknown>;
@@ -16,7 +17,10 @@ export function useRefetchOnFocus(query: RefreshableQuery | undefined): void {
   });
   useFocusEffect(
     useCallback(() => {
-      if (latestQuery.current?.isStale) void latestQuery.current.refetch({ cancelRefetch: false });
+      const focusedQuery = latestQuery.current;
+      // A fetch from the last render may have finished by now, and must not be repeated.
+      if (focusedQuery?.isStale && !focusedQuery.isFetching)
+        void focusedQuery.refetch({ cancelRefetch: false });
     }, []),
   );
 }
@@ -25,11 +29,14 @@ export function useRefetchOnFocus(query: RefreshableQuery | undefined): void {
 export function useQueryRefresh(
   query: RefreshableQuery | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
+  const queryClient = useQueryClient();
   const [isRefreshing, setIsRefreshing] = useState(false);
   useRefetchOnFocus(query);
 
   async function refreshQuery(): Promise<void> {
     setIsRefreshing(true);
+    // The list is at its top, so the spinner need not wait for pages far below.
+    truncateCachedPages(queryClient, query?.data);
     await query?.refetch();
     setIsRefreshing(false);
   }

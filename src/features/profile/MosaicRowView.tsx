@@ -14,6 +14,7 @@ interface MosaicRowViewProps {
   onPressItem: (index: number) => void;
 }
 
+/** Rows mount while still below the screen, so their images load after the gallery's. */
 export function MosaicRowView({ row, items, onPressItem }: MosaicRowViewProps): ReactNode {
   return (
     <View style={[styles.row, { height: row.height }]}>
@@ -28,7 +29,13 @@ export function MosaicRowView({ row, items, onPressItem }: MosaicRowViewProps): 
             onPress={() => onPressItem(itemIndex)}
             style={[styles.tile, { left, top }]}
           >
-            <RemoteImage image={item} width={width} height={height} radius={radii.control}>
+            <RemoteImage
+              image={item}
+              width={width}
+              height={height}
+              radius={radii.control}
+              priority="low"
+            >
               {item.durationSec !== null && <DurationBadge durationSec={item.durationSec} />}
             </RemoteImage>
           </Touchable>
