@@ -270,5 +270,10 @@ CREATE INDEX "media_created_at_id_index" ON "media" USING btree ("created_at","i
 CREATE INDEX "media_uploaded_by_index" ON "media" USING btree ("uploaded_by");--> statement-breakpoint
 CREATE INDEX "media_pending_index" ON "media" USING btree ("created_at","id") WHERE "media"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "models_roster_index" ON "models" USING btree ("division","search_name","id") WHERE "models"."published";--> statement-breakpoint
+CREATE INDEX "models_division_index" ON "models" USING btree ("division") WHERE "models"."published";--> statement-breakpoint
+CREATE INDEX "models_measurements_index" ON "models" USING btree ("height_cm","waist_cm","bust_cm","hips_cm","shoe_eu","division") WHERE "models"."published";--> statement-breakpoint
+CREATE INDEX "models_attributes_index" ON "models" USING btree ("published",lower(btrim("city")),lower(btrim("hair")),lower(btrim("eyes")),"city","hair","eyes","division");--> statement-breakpoint
 CREATE INDEX "models_name_index" ON "models" USING btree ("search_name","id");--> statement-breakpoint
-CREATE INDEX "models_search_index" ON "models" USING gin ("search_name" gin_trgm_ops);
+CREATE INDEX "models_search_index" ON "models" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "users_role_email_index" ON "users" USING btree ("role","email");--> statement-breakpoint
+CREATE INDEX "users_search_index" ON "users" USING gin ("email" gin_trgm_ops);

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Executor } from '../db/database.js';
 import type { Dependencies } from '../dependencies.js';
 
@@ -13,11 +13,12 @@ export interface Job<Payload = unknown> {
 /** An SQL expression that enqueues the job each time it is evaluated, and yields the job's id. */
 export function buildEnqueueExpression<Payload>(
   job: Job<Payload>,
-  payload: Payload,
+  payload: Payload | Placeholder,
   delayMinutes = 0,
 ): SQL {
+  const json = sql.param(payload, { mapToDriverValue: (value) => JSON.stringify(value) });
   const runAt = sql`now() + make_interval(mins => ${delayMinutes})`;
-  return sql`(graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt})).id`;
+  return sql`(graphile_worker.add_job(${job.name}, ${json}::json, run_at => ${runAt})).id`;
 }
 
 /** Inside a transaction, the job exists only if that transaction commits. */

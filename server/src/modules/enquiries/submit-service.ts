@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { desc, eq, getTableColumns, sql, type Placeholder } from 'drizzle-orm';
 import { getOnlyRow, type Database } from '../../db/database.js';
+import { prepareOnce } from '../../db/prepare-once.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createFieldError, createRateLimitError } from '../../http/errors.js';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../http/rate-limit.js';
@@ -30,6 +31,30 @@ type SubmissionState = {
   retryAfterMs: number;
 };
 
+function buildStateQuery(database: Database) {
+  const isFromDevice = eq(enquiries.deviceId, sql.placeholder('deviceId'));
+  const latestEnquiries = database
+    .select({ deviceSequence: enquiries.deviceSequence, createdAt: enquiries.createdAt })
+    .from(enquiries)
+    .where(isFromDevice)
+    .orderBy(desc(enquiries.deviceSequence))
+    .limit(MAX_ENQUIRIES_PER_DEVICE)
+    .as('latest_enquiries');
+  return database
+    .select({
+      replayedId: sql<string | null>`(select id from ${enquiries}
+        where ${isFromDevice} and idempotency_key = ${sql.placeholder('idempotencyKey')})`,
+      knownModelCount: database.$count(
+        models,
+        sql`${models.id} = any(${sql.placeholder('modelIds')})`,
+      ),
+      lastSequence: sql<number>`coalesce(max(device_sequence), 0)`,
+      retryAfterMs: sql<number>`case when count(*) < ${MAX_ENQUIRIES_PER_DEVICE} then 0
+        else extract(epoch from min(created_at) - ${sql.placeholder('windowStart')})::float8 * 1000 end`,
+    })
+    .from(latestEnquiries);
+}
+
 /** Reads everything that decides a submission from one snapshot, in one round trip. */
 async function loadSubmissionState(
   { database, clock }: Dependencies,
@@ -37,22 +62,8 @@ async function loadSubmissionState(
   modelIds: string[],
 ): Promise<SubmissionState> {
   const windowStart = new Date(clock.now().getTime() - RATE_LIMIT_WINDOW_SECONDS * 1000);
-  const { rows } = await database.execute<SubmissionState>(sql`
-    select
-      (select id from ${enquiries}
-        where device_id = ${deviceId} and idempotency_key = ${idempotencyKey ?? null}
-      ) as "replayedId",
-      (select count(*)::int from ${models} where id = any(${sql.param(modelIds)})) as "knownModelCount",
-      coalesce(max(device_sequence), 0) as "lastSequence",
-      case when count(*) < ${MAX_ENQUIRIES_PER_DEVICE} then 0
-        else extract(epoch from min(created_at) - ${windowStart})::float8 * 1000
-      end as "retryAfterMs"
-    from (
-      select device_sequence, created_at from ${enquiries}
-      where device_id = ${deviceId}
-      order by device_sequence desc limit ${MAX_ENQUIRIES_PER_DEVICE}
-    ) latest_enquiries`);
-  return getOnlyRow(rows);
+  const query = prepareOnce(database, 'load_submission_state', () => buildStateQuery(database));
+  return getOnlyRow(await query.execute({ deviceId, idempotencyKey, modelIds, windowStart }));
 }
 
 function assertAcceptable(state: SubmissionState, modelIds: string[]): void {
@@ -100,13 +111,19 @@ function buildRow(
   };
 }
 
+const ROW_PLACEHOLDERS = Object.fromEntries(
+  Object.keys(getTableColumns(enquiries)).map((key) => [key, sql.placeholder(key)]),
+) as Record<keyof EnquiryRow, Placeholder>;
+
 /** Inserts `row` and its mail job in one atomic statement. Returns false on a unique conflict. */
 async function insertWithMailJob(database: Database, row: EnquiryRow): Promise<boolean> {
-  const insertedRows = await database
-    .insert(enquiries)
-    .values(row)
-    .onConflictDoNothing()
-    .returning({ jobId: buildEnqueueExpression(mailEnquiryJob, { enquiryId: row.id }) });
+  const insertedRows = await prepareOnce(database, 'insert_enquiry', () =>
+    database
+      .insert(enquiries)
+      .values(ROW_PLACEHOLDERS)
+      .onConflictDoNothing()
+      .returning({ jobId: buildEnqueueExpression(mailEnquiryJob, sql.placeholder('jobPayload')) }),
+  ).execute({ jobPayload: { enquiryId: row.id }, ...row });
   return insertedRows.length > 0;
 }
 

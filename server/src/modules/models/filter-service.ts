@@ -1,16 +1,11 @@
-import { and, count, desc, gte, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, gte, inArray, lte, ne, sql, sum, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { getOnlyRow, type Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Bounds, FilterOptions, ModelListQuery } from './schemas.js';
-import { models } from './table.js';
+import { models, toComparisonKey } from './table.js';
 
 const MAX_OPTIONS_PER_FIELD = 200;
-
-/** Makes "Mumbai" and "mumbai " equal. */
-function toComparisonKey(value: PgColumn | string): SQL {
-  return sql`lower(btrim(${value}))`;
-}
 
 function buildRangeCondition(column: PgColumn, min?: number, max?: number): SQL | undefined {
   return and(
@@ -38,19 +33,29 @@ export function buildCastingCondition(query: ModelListQuery): SQL | undefined {
 }
 
 function selectBounds(column: PgColumn): SQL<Bounds | null> {
-  return sql`case when count(${column}) > 0
+  return sql`case when min(${column}) is not null
     then json_build_object('min', min(${column}), 'max', max(${column})) end`;
 }
 
 /** Returns each distinct value in its most common spelling; a tie goes to the capitalised one. */
 async function listDistinctValues(database: Database, column: PgColumn): Promise<string[]> {
-  const key = toComparisonKey(column);
-  const rows = await database
-    .select({ value: sql<string>`mode() within group (order by btrim(${column}) collate "C")` })
+  // Grouping by the stored text first means that only its few distinct values are normalised.
+  const spellings = database
+    .select({ text: sql<string>`${column}`.as('text'), modelCount: count().as('model_count') })
     .from(models)
-    .where(and(sql`${models.published}`, ne(key, '')))
+    .where(sql`${models.published}`)
+    .groupBy(column)
+    .as('spellings');
+  const key = toComparisonKey(spellings.text);
+  const spelling = sql`btrim(${spellings.text}) collate "C"`;
+  const rows = await database
+    .select({
+      value: sql<string>`(array_agg(${spelling} order by ${spellings.modelCount} desc, ${spelling}))[1]`,
+    })
+    .from(spellings)
+    .where(ne(key, ''))
     .groupBy(key)
-    .orderBy(desc(count()), key)
+    .orderBy(desc(sum(spellings.modelCount)), key)
     .limit(MAX_OPTIONS_PER_FIELD);
   return rows.map((row) => row.value);
 }

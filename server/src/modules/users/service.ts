@@ -1,4 +1,5 @@
-import { and, eq, getTableColumns, gt, inArray, like, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, like, type SQL } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.js';
 import type { Caller } from '../../http/caller.js';
@@ -36,20 +37,30 @@ export async function listUsers(
   dependencies: Dependencies,
   { roles, search, cursor, limit }: UserListQuery,
 ): Promise<Page<TeamMember>> {
+  const selectMatches = (searchCondition?: SQL) =>
+    dependencies.database
+      .select(getTableColumns(users))
+      .from(users)
+      .leftJoin(models, eq(models.id, users.modelId))
+      .where(
+        and(
+          roles && inArray(users.role, roles),
+          searchCondition,
+          cursor ? gt(users.email, decodeEmailCursor(cursor)) : undefined,
+        ),
+      )
+      .orderBy(users.email)
+      .limit(limit + 1);
   const pattern = search && toContainsPattern(search);
-  const rows = await dependencies.database
-    .select(getTableColumns(users))
-    .from(users)
-    .leftJoin(models, eq(models.id, users.modelId))
-    .where(
-      and(
-        roles && inArray(users.role, roles),
-        pattern ? or(like(users.email, pattern), like(models.searchName, pattern)) : undefined,
-        cursor ? gt(users.email, decodeEmailCursor(cursor)) : undefined,
-      ),
-    )
-    .orderBy(users.email)
-    .limit(limit + 1);
+  // A union lets each table use its own search index, which an `or` across the join would not.
+  const rows = await (pattern
+    ? union(
+        selectMatches(like(users.email, pattern)),
+        selectMatches(like(models.searchName, pattern)),
+      )
+        .orderBy(users.email)
+        .limit(limit + 1)
+    : selectMatches());
   const getModel = await loadLinkedModels(dependencies, rows);
   return toPage(
     rows,
