@@ -8,9 +8,10 @@ import type { Dependencies } from './dependencies.js';
 import { startWorker } from './jobs/worker.js';
 import { createSocketEventPublisher, createSocketServer } from './realtime/socket-server.js';
 import { createDiskMediaStorage } from './storage/disk-media-storage.js';
+import { HOUR_MS } from './time/durations.js';
 
 // A 100 MB upload on a slow connection outlasts Node's default of five minutes.
-const REQUEST_TIMEOUT_MS = 60 * 60 * 1000;
+const REQUEST_TIMEOUT_MS = HOUR_MS;
 // Longer than a proxy keeps an idle upstream connection, so that it never reuses a closed one.
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 const IDLE_CHECK_INTERVAL_MS = 100;

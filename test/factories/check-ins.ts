@@ -23,7 +23,7 @@ export function buildCheckIn(values = {}) {
       clientCompany: 'Studio Neel',
       locationName: 'Haveli courtyard',
       callTime: '2027-02-12T06:30:00+05:30',
-      timeZoneLabel: 'IST',
+      timeZoneAbbreviation: 'IST',
     },
     ...values,
   };

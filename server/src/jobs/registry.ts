@@ -4,7 +4,8 @@ import { articleJobs } from '../modules/articles/jobs.js';
 import { authJobs } from '../modules/auth/jobs.js';
 import { checkInJobs } from '../modules/checkins/jobs.js';
 import { enquiryJobs } from '../modules/enquiries/jobs.js';
-import { deleteOrphanedMediaJob } from '../modules/media/jobs.js';
+import { invitationJobs } from '../modules/invitations/jobs.js';
+import { mediaJobs } from '../modules/media/jobs.js';
 import { deleteAbandonedUploadsJob, deleteDirectoriesJob } from '../storage/jobs.js';
 import type { Job } from './job.js';
 import { deleteFailedJobsJob, unlockAbandonedJobsJob } from './maintenance-jobs.js';
@@ -15,10 +16,11 @@ export const jobs: Job[] = [
   deleteFailedJobsJob,
   deleteDirectoriesJob,
   deleteAbandonedUploadsJob,
-  deleteOrphanedMediaJob,
   deleteExpiredRateLimitsJob,
   ...articleJobs,
   ...authJobs,
   ...checkInJobs,
   ...enquiryJobs,
+  ...invitationJobs,
+  ...mediaJobs,
 ];

@@ -1,10 +1,11 @@
 import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { HOUR_MS } from '../time/durations.js';
 
 const DIRECTORY_PREFIX = 'chhavi-upload-';
 // Twice the longest time that a request may take.
-const MAX_DIRECTORY_AGE_MS = 2 * 60 * 60 * 1000;
+const MAX_DIRECTORY_AGE_MS = 2 * HOUR_MS;
 
 function deleteDirectory(directory: string): Promise<void> {
   return rm(directory, { recursive: true, force: true, maxRetries: 3 });

@@ -54,7 +54,7 @@ export function PickerField<Value>({
           Keyboard.dismiss();
           setIsOpen(true);
         }}
-        style={[inputStyles.well, error && inputStyles.invalid]}
+        style={[inputStyles.container, error && inputStyles.invalid]}
       >
         <Icon size={18} color={valueText ? colors.textPrimary : colors.textMuted} />
         <Text color={valueText ? 'textPrimary' : 'textMuted'} style={styles.value}>

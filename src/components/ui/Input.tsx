@@ -35,7 +35,7 @@ export function Input({
   return (
     <View
       style={[
-        inputStyles.well,
+        inputStyles.container,
         isFocused && inputStyles.focused,
         hasError && inputStyles.invalid,
         containerStyle,
@@ -67,7 +67,7 @@ export function Input({
 
 /** Shared with controls that look like an input. */
 export const inputStyles = StyleSheet.create({
-  well: {
+  container: {
     minHeight: sizes.input,
     flexDirection: 'row',
     alignItems: 'center',

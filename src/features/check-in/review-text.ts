@@ -19,7 +19,7 @@ function formatMinutes(minuteCount: number): string {
 
 /** "6:12 am, 18 min before call" */
 export function describeArrival({ at, localTime, booking }: CheckIn): string {
-  const time = formatShootTime(localTime, booking.timeZoneLabel);
+  const time = formatShootTime(localTime, booking.timeZoneAbbreviation);
   const minutesAfterCall = dayjs(at).startOf('minute').diff(booking.callTime, 'minute');
   if (minutesAfterCall === 0) return `${time}, at call time`;
   const relation = minutesAfterCall < 0 ? 'before' : 'after';

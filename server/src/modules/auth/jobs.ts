@@ -1,7 +1,6 @@
 import { eq, lte } from 'drizzle-orm';
 import type { Job } from '../../jobs/job.js';
 import { MINUTE_MS } from '../../time/durations.js';
-import { invitationJobs } from '../invitations/jobs.js';
 import { users } from '../users/table.js';
 import { composeResetMail, RESET_LIFETIME_MINUTES } from './mails.js';
 import { generateSecretToken, hashSecretToken } from './secret-tokens.js';
@@ -36,4 +35,4 @@ export const deleteExpiredTokensJob: Job = {
   },
 };
 
-export const authJobs: Job[] = [sendPasswordResetJob, deleteExpiredTokensJob, ...invitationJobs];
+export const authJobs: Job[] = [sendPasswordResetJob, deleteExpiredTokensJob];

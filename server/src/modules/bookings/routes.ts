@@ -16,7 +16,7 @@ import {
   bookingLocationListSchema,
   bookingPageSchema,
   bookingSchema,
-  newBookingSchema,
+  bookingInputSchema,
   overlapSearchSchema,
 } from './schemas.js';
 import { createBooking, updateBooking } from './write-service.js';
@@ -48,7 +48,7 @@ export const bookingRoutes = [
     method: 'post',
     path: '/bookings',
     access: 'staff',
-    body: newBookingSchema,
+    body: bookingInputSchema,
     result: bookingSchema,
     status: 201,
     handle: ({ caller, dependencies, body }) => createBooking(caller, dependencies, body),

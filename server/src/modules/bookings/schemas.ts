@@ -62,9 +62,9 @@ const bookingFieldsSchema = shootDetailsSchema.extend({
   ...localPeriodSchema.shape,
 });
 
-export const newBookingSchema = bookingFieldsSchema
+export const bookingInputSchema = bookingFieldsSchema
   .extend({ id: idSchema.optional(), status: initialStatusSchema.optional() })
-  .meta({ id: 'NewBooking' });
+  .meta({ id: 'BookingInput' });
 
 export const bookingChangesSchema = bookingFieldsSchema
   .extend({ status: bookingStatusSchema })
@@ -138,7 +138,7 @@ export const overlapSearchSchema = shootPlanSchema
 
 export type Booking = z.infer<typeof bookingSchema>;
 export type BookingStatus = z.infer<typeof bookingStatusSchema>;
-export type NewBooking = z.infer<typeof newBookingSchema>;
+export type BookingInput = z.infer<typeof bookingInputSchema>;
 export type BookingChanges = z.infer<typeof bookingChangesSchema>;
 export type BookingFilters = z.infer<typeof bookingFiltersSchema>;
 export type BookingListQuery = z.infer<typeof bookingListQuerySchema>;

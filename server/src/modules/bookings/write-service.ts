@@ -13,7 +13,7 @@ import { enqueueBookingMails } from './mails.js';
 import { getChangeNotices, getCreationNotices } from './notices.js';
 import { getBooking } from './read-service.js';
 import { resolveSchedule } from './schedule.js';
-import type { Booking, BookingChanges, BookingStatus, NewBooking } from './schemas.js';
+import type { Booking, BookingChanges, BookingStatus, BookingInput } from './schemas.js';
 import { bookings, type BookingRow, type NewBookingRow } from './table.js';
 
 const STATUS_TRANSITIONS: Record<BookingStatus, BookingStatus[]> = {
@@ -65,7 +65,7 @@ export function publishBookingChanges({ eventPublisher }: Dependencies, rows: Bo
 export async function createBooking(
   caller: Caller,
   dependencies: Dependencies,
-  { id = randomUUID(), status = 'option', ...fields }: NewBooking,
+  { id = randomUUID(), status = 'option', ...fields }: BookingInput,
 ): Promise<Booking> {
   const schedule = resolveSchedule(fields, fields.timeZone ?? dependencies.config.agencyTimeZone);
   const rows = await dependencies.database.transaction(async (transaction) => {

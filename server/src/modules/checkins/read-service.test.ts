@@ -57,7 +57,7 @@ describe('GET /checkins', () => {
 });
 
 describe('GET /checkins/{id}', () => {
-  test('answers 404 for another model’s check-in', async () => {
+  test('returns 404 for another model’s check-in', async () => {
     const { id } = await insertBookedCheckIn();
     const { modelId } = await insertBookedCheckIn();
     const talent = await server.signIn('talent', { modelId });

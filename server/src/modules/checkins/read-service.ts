@@ -1,10 +1,13 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.js';
 import { isStaff, type Caller } from '../../http/caller.js';
 import { createNotFoundError } from '../../http/errors.js';
-import { idSchema } from '../../http/field-schemas.js';
-import { decodeCursor, instantKeySchema, toPage, type Page } from '../../http/pagination.js';
+import {
+  buildCursorCondition,
+  createInstantSortKey,
+  toPage,
+  type Page,
+} from '../../http/pagination.js';
 import { formatZonedTime, getZoneAbbreviation } from '../../time/time-zones.js';
 import { bookings } from '../bookings/table.js';
 import { clients } from '../clients/table.js';
@@ -13,16 +16,10 @@ import { toCheckInSummary } from './mapping.js';
 import type { CheckIn, CheckInListQuery } from './schemas.js';
 import { checkIns } from './table.js';
 
-const sortKeySchema = z.tuple([instantKeySchema, idSchema]);
+const SORT_KEY = createInstantSortKey(checkIns.at, checkIns.id);
 
-function buildVisibilityCondition(caller: Caller): SQL | undefined {
+function buildAccessCondition(caller: Caller): SQL | undefined {
   return isStaff(caller) ? undefined : sql`${checkIns.modelId} = ${caller.modelId}`;
-}
-
-function buildCursorCondition(cursor: string | undefined): SQL | undefined {
-  if (!cursor) return undefined;
-  const [at, id] = decodeCursor(cursor, sortKeySchema);
-  return sql`(${checkIns.at}, ${checkIns.id}) < (${at}, ${id})`;
 }
 
 /** Loads the matching check-ins that `caller` may see, newest first. */
@@ -44,7 +41,7 @@ async function loadCheckIns(
     .from(checkIns)
     .innerJoin(bookings, eq(bookings.id, checkIns.bookingId))
     .innerJoin(clients, eq(clients.id, bookings.clientId))
-    .where(and(buildVisibilityCondition(caller), condition))
+    .where(and(buildAccessCondition(caller), condition))
     .orderBy(desc(checkIns.at), desc(checkIns.id))
     .limit(limit);
   const modelIds = rows.map(({ checkIn }) => checkIn.modelId);
@@ -58,7 +55,7 @@ async function loadCheckIns(
     booking: {
       ...booking,
       callTime: formatZonedTime(callTime, timeZone),
-      timeZoneLabel: getZoneAbbreviation(callTime, timeZone),
+      timeZoneAbbreviation: getZoneAbbreviation(callTime, timeZone),
     },
   }));
 }
@@ -71,7 +68,7 @@ export async function listCheckIns(
   const condition = and(
     query.reviewStatus ? eq(checkIns.reviewStatus, query.reviewStatus) : undefined,
     query.bookingId ? eq(checkIns.bookingId, query.bookingId) : undefined,
-    buildCursorCondition(query.cursor),
+    buildCursorCondition(query.cursor, SORT_KEY, 'desc'),
   );
   return toPage(
     await loadCheckIns(caller, dependencies, condition, query.limit + 1),

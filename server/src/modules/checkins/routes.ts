@@ -3,7 +3,7 @@ import { defineRoute } from '../../http/route.js';
 import { getCheckIn, listCheckIns } from './read-service.js';
 import { reviewCheckIn } from './review-service.js';
 import {
-  checkInCreateSchema,
+  checkInInputSchema,
   checkInListQuerySchema,
   checkInPageSchema,
   checkInReviewSchema,
@@ -38,7 +38,7 @@ export const checkInRoutes = [
     method: 'post',
     path: '/checkins',
     access: 'talent',
-    body: checkInCreateSchema,
+    body: checkInInputSchema,
     result: checkInSchema,
     status: 201,
     handle: ({ caller, dependencies, body }) => createCheckIn(caller, dependencies, body),

@@ -44,12 +44,12 @@ export const checkInSchema = checkInSummarySchema
       clientCompany: z.string(),
       locationName: z.string(),
       callTime: zonedTimeSchema,
-      timeZoneLabel: z.string(),
+      timeZoneAbbreviation: z.string(),
     }),
   })
   .meta({ id: 'CheckIn' });
 
-export const checkInCreateSchema = z
+export const checkInInputSchema = z
   .object({
     id: idSchema.optional(),
     bookingId: idSchema,
@@ -63,7 +63,7 @@ export const checkInCreateSchema = z
     path: ['lng'],
     error: 'A position needs both a latitude and a longitude',
   })
-  .meta({ id: 'CheckInCreate' });
+  .meta({ id: 'CheckInInput' });
 
 export const checkInReviewSchema = z
   .object({ reviewStatus: z.enum(['accepted', 'disputed']) })
@@ -80,6 +80,6 @@ export type CheckInFlag = z.infer<typeof flagSchema>;
 export type ReviewReason = z.infer<typeof reviewReasonSchema>;
 export type CheckInSummary = z.infer<typeof checkInSummarySchema>;
 export type CheckIn = z.infer<typeof checkInSchema>;
-export type CheckInCreate = z.infer<typeof checkInCreateSchema>;
+export type CheckInInput = z.infer<typeof checkInInputSchema>;
 export type CheckInReview = z.infer<typeof checkInReviewSchema>;
 export type CheckInListQuery = z.infer<typeof checkInListQuerySchema>;

@@ -13,7 +13,7 @@ import {
   MAX_CLOCK_SKEW_MS,
   WINDOW_LEAD_MS,
 } from './rules.js';
-import type { CheckIn, CheckInCreate } from './schemas.js';
+import type { CheckIn, CheckInInput } from './schemas.js';
 import { checkIns } from './table.js';
 
 const STATUS_REFUSALS = {
@@ -39,7 +39,7 @@ function assertCheckInIsOpen(booking: BookingRow, at: Date, receivedAt: Date): v
 /** Derives the distance, flag and review status; the client's own values are never read. */
 export function buildCheckInRow(
   booking: BookingRow,
-  { id, lat, lng, accuracyM, mocked = false }: Omit<CheckInCreate, 'bookingId' | 'at'>,
+  { id, lat, lng, accuracyM, mocked = false }: Omit<CheckInInput, 'bookingId' | 'at'>,
   times: { at: Date; receivedAt: Date },
 ): typeof checkIns.$inferInsert {
   const position = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
@@ -60,7 +60,7 @@ export function buildCheckInRow(
 async function insertCheckIn(
   caller: Caller,
   transaction: Transaction,
-  input: CheckInCreate,
+  input: CheckInInput,
   receivedAt: Date,
 ): Promise<{ id: string; modelId: string; isReplay: boolean }> {
   await lockTalentAccount(transaction, caller);
@@ -94,7 +94,7 @@ async function insertCheckIn(
 export async function createCheckIn(
   caller: Caller,
   dependencies: Dependencies,
-  input: CheckInCreate,
+  input: CheckInInput,
 ): Promise<CheckIn> {
   const { database, clock, eventPublisher } = dependencies;
   const receivedAt = clock.now();

@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../dependencies.js';
 import { listPhotos } from '../models/photos.js';
-import { getModel } from '../models/service.js';
+import { getModel } from '../models/read-service.js';
 import { renderCompCard } from './document.js';
 import { COVER_FRAME, getBackFrames, MAX_BACK_PHOTO_COUNT } from './layout.js';
 import { preparePrintPhoto, type PrintPhoto } from './print-photo.js';

@@ -14,8 +14,8 @@ export const mailEnquiryJob: Job<{ enquiryId: string }> = {
     const [enquiry] = await database.select().from(enquiries).where(eq(enquiries.id, enquiryId));
     // It was erased on request while this job waited.
     if (!enquiry) return;
-    const getModel = await loadModelSummaries(dependencies, enquiry.modelIds);
-    const models = enquiry.modelIds.map(getModel);
+    const getModelSummary = await loadModelSummaries(dependencies, enquiry.modelIds);
+    const models = enquiry.modelIds.map(getModelSummary);
     const staffUsers = await database
       .select({ email: users.email })
       .from(users)

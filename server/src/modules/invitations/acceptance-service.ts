@@ -18,7 +18,7 @@ function createInvalidLinkError(): ApiError {
   );
 }
 
-function matchValidToken(token: string, clock: Clock): SQL | undefined {
+function buildValidTokenCondition(token: string, clock: Clock): SQL | undefined {
   return and(
     eq(invitations.tokenHash, hashSecretToken(token)),
     gt(invitations.expiresAt, clock.now()),
@@ -32,7 +32,7 @@ export async function getInvitationByToken(
   const [invitation] = await database
     .select()
     .from(invitations)
-    .where(matchValidToken(token, clock));
+    .where(buildValidTokenCondition(token, clock));
   if (!invitation) throw createInvalidLinkError();
   return invitation;
 }
@@ -49,7 +49,7 @@ export async function acceptInvitation(
     await acquireLock(transaction, INVITATION_LOCK);
     const [invitation] = await transaction
       .delete(invitations)
-      .where(matchValidToken(token, clock))
+      .where(buildValidTokenCondition(token, clock))
       .returning();
     if (!invitation) throw createInvalidLinkError();
     const { email, role, modelId } = invitation;

@@ -1,3 +1,4 @@
+import type { Job } from '../../jobs/job.js';
 import { createOrphanCleanupJob } from '../../storage/orphan-cleanup.js';
 import { getMediaDirectory } from './ingest.js';
 import { media } from './table.js';
@@ -7,3 +8,5 @@ export const deleteOrphanedMediaJob = createOrphanCleanupJob(
   media,
   getMediaDirectory,
 );
+
+export const mediaJobs: Job[] = [deleteOrphanedMediaJob];

@@ -14,7 +14,7 @@ import { models } from './table.js';
 
 const sortKeySchema = z.tuple([createTextSchema(1000), idSchema]);
 
-function buildVisibilityCondition(caller: Caller | null): SQL | undefined {
+function buildAccessCondition(caller: Caller | null): SQL | undefined {
   if (isStaff(caller)) return undefined;
   return or(sql`${models.published}`, caller?.modelId ? eq(models.id, caller.modelId) : undefined);
 }
@@ -33,7 +33,7 @@ const cursorCondition = sql`(${models.searchName}, ${models.id}) >
   (${sql.placeholder('searchName')}, ${sql.placeholder('id')})`;
 
 function buildPageQuery(caller: Caller | null, database: Database, query: ModelListQuery) {
-  const condition = and(buildVisibilityCondition(caller), buildFilterCondition(query));
+  const condition = and(buildAccessCondition(caller), buildFilterCondition(query));
   const totalCount = query.cursor ? sql<null>`null` : database.$count(models, condition);
   return database
     .select({ summary: modelSummaryColumn, totalCount })

@@ -8,7 +8,7 @@ import {
   modelPageSchema,
   modelSchema,
 } from './schemas.js';
-import { getModel } from './service.js';
+import { getModel } from './read-service.js';
 
 export const modelRoutes = [
   defineRoute({

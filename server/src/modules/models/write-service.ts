@@ -9,7 +9,7 @@ import { media } from '../media/table.js';
 import { lockTalentAccount } from '../users/account-lock.js';
 import { talentChangesSchema, type ModelChanges, type ModelInput } from './write-schemas.js';
 import type { Model } from './schemas.js';
-import { getModel } from './service.js';
+import { getModel } from './read-service.js';
 import { models } from './table.js';
 
 function assertTalentMayChange(changes: ModelChanges): void {

@@ -3,7 +3,7 @@ import { ApiError } from '../../http/errors.js';
 import { listModels } from '../models/list-service.js';
 import { listPhotos } from '../models/photos.js';
 import type { Model, ModelSummary } from '../models/schemas.js';
-import { getModel } from '../models/service.js';
+import { getModel } from '../models/read-service.js';
 import { renderPreviewImage } from './preview-image.js';
 
 // Links are passed on to anyone, so each function reads as a visitor, whoever the caller is.

@@ -52,7 +52,7 @@ test.each(['title', 'locationName', 'address', 'contactRole', 'wardrobe', 'notes
   'the limit of %s matches the contract',
   (field) => {
     expect(bookingFormSchema.shape[field].maxLength).toBe(
-      getContractProperties('NewBooking')[field].maxLength,
+      getContractProperties('BookingInput')[field].maxLength,
     );
   },
 );
