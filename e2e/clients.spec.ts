@@ -30,3 +30,17 @@ test('a client edited offline is marked until the change is sent', async ({ phon
 
   await expect(phone.getText('Rhea Sen')).toBeVisible();
 });
+
+test('a client added from the booking form is chosen in it', async ({ page, phone }) => {
+  await phone.openAs('staff', '/staff/bookings/new');
+  await phone.pressButton(/^Client:/);
+  await phone.pressButton('New client');
+  await phone.getInput('Company').fill('Indigo Room');
+  await phone.getInput('Contact name').fill('Rhea Sen');
+  await phone.getInput('Email').fill('rhea@example.com');
+  await phone.getInput('Phone').fill('98765 43210');
+
+  await phone.pressButton('Save client');
+
+  await expect(page.getByRole('button', { name: 'Client: Indigo Room' })).toBeVisible();
+});

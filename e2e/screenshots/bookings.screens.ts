@@ -113,6 +113,54 @@ test('booking form', async ({ phone }) => {
   await phone.captureScreen('bookings/form-terms');
 });
 
+test('pickers', async ({ page, phone }) => {
+  await phone.openAs('staff', `/staff/bookings/new?date=${getAgencyDate(3)}`);
+  for (const [label, expectedText, name] of [
+    ['Model', 'Aarav Thapa', 'model'],
+    ['Client', 'Ambar Jewels', 'client'],
+    ['Day', 'Day', 'day'],
+    ['Call time', 'Call time', 'time'],
+    ['Time zone', 'Kolkata', 'time-zone'],
+  ]) {
+    await phone.pressButton(new RegExp(`^${label}:`));
+    const sheet = page.getByRole('dialog');
+    await expect(sheet.getByText(expectedText).first()).toBeVisible();
+    await phone.captureScreen(`bookings/picker-${name}`);
+    await sheet.getByRole('button', { name: 'Close' }).last().click();
+  }
+});
+
+test('long names without a photo', async ({ page, phone, backend }) => {
+  const { id, clientId, callDate } = await findBooking(backend, 'Festive campaign');
+  const model = await backend.callApi('staff', 'POST', '/models', {
+    data: {
+      displayName: 'Lakshmipriya Venkataraghavan Subramaniam',
+      division: 'new_faces',
+      heightCm: 174,
+    },
+  });
+  await backend.callApi('staff', 'PATCH', `/clients/${clientId}`, {
+    data: { company: 'Thiruvananthapuram Handloom Weavers’ Cooperative Society' },
+  });
+  await backend.callApi('staff', 'PATCH', `/bookings/${id}`, {
+    data: { modelId: model.id, title: 'Onam festive campaign, print, digital and outdoor' },
+  });
+  await phone.openAs('staff', '/staff');
+  for (const [name, path] of [
+    ['dashboard', '/staff'],
+    ['agenda', `/staff/bookings?date=${callDate}`],
+    ['detail', `/staff/bookings/${id}`],
+    ['form', `/staff/bookings/${id}/edit`],
+    ['client', `/staff/clients/${clientId}`],
+    ['model', `/staff/models/${model.id}`],
+  ]) {
+    await page.goto(path);
+    await expect(phone.getText('Thiruvananthapuram').first()).toBeVisible();
+    if (name === 'model') await scrollToSection(phone, 'Next bookings');
+    await phone.captureScreen(`bookings/long-names-${name}`);
+  }
+});
+
 test('edit booking', async ({ phone, backend }) => {
   const { id } = await findBooking(backend, 'Perfume film, night exteriors');
   await phone.openAs('staff', `/staff/bookings/${id}/edit`);

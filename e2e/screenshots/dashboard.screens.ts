@@ -17,7 +17,7 @@ test.describe('without records', () => {
 
   test('dashboard states', async ({ page, phone }) => {
     await phone.stallRequests('/dashboard');
-    await phone.openAs('staff', '/staff');
+    await phone.openAs('admin', '/staff');
     await expect(page.getByRole('progressbar').first()).toBeVisible();
     await phone.captureScreen('dashboard/loading');
 
@@ -28,7 +28,7 @@ test.describe('without records', () => {
 
     await page.unrouteAll();
     await phone.pressButton('Retry');
-    await expect(phone.getText('Nobody is on set today')).toBeVisible();
+    await expect(phone.getText('Add your first model')).toBeVisible();
     await phone.captureScreen('dashboard/empty');
   });
 });

@@ -38,10 +38,11 @@ function renderHtml({ heading, paragraphs, details = [], action, footnote }: Mai
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="color-scheme" content="dark" />
       </head>
       <body style="margin:0;padding:28px 16px;background:${colors.canvas}">
         <div
-          style="max-width:480px;margin:auto;font:16px/24px ${SANS};color:${colors.textSecondary}"
+          style="max-width:480px;margin:auto;font:16px/24px ${SANS};color:${colors.textSecondary};word-break:break-word"
         >
           <div style="font:26px/32px ${SERIF};color:${colors.accent}">Chhavi</div>
           <div style="${cardStyle}">

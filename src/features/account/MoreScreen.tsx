@@ -30,23 +30,55 @@ export function MoreScreen(): ReactNode {
         <PendingChangesNotice />
         <Section title="Review">
           <MenuGroup>
-            <MenuRow icon={Inbox} title="Enquiries" accessory={<CountBadge count={counts?.newEnquiryCount} suffix="new" />} onPress={() => router.push('/staff/enquiries')} />
-            <MenuRow icon={MapPinCheck} title="Check-ins" accessory={<CountBadge count={counts?.pendingCheckInCount} suffix="to review" />} onPress={() => router.push('/staff/check-ins')} />
-            <MenuRow icon={Images} title="Media approvals" accessory={<CountBadge count={counts?.pendingMediaCount} suffix="waiting" />} onPress={() => router.push('/staff/media-approvals')} />
+            <MenuRow
+              icon={Inbox}
+              title="Enquiries"
+              accessory={<CountBadge count={counts?.newEnquiryCount} suffix="new" />}
+              onPress={() => router.push('/staff/enquiries')}
+            />
+            <MenuRow
+              icon={MapPinCheck}
+              title="Check-ins"
+              accessory={<CountBadge count={counts?.pendingCheckInCount} suffix="to review" />}
+              onPress={() => router.push('/staff/check-ins')}
+            />
+            <MenuRow
+              icon={Images}
+              title="Media"
+              accessory={<CountBadge count={counts?.pendingMediaCount} suffix="waiting" />}
+              onPress={() => router.push('/staff/media-approvals')}
+            />
           </MenuGroup>
         </Section>
         <Section title="Agency">
           <MenuGroup>
-            <MenuRow icon={Clapperboard} title="Auditions" onPress={() => router.push('/staff/auditions')} />
-            <MenuRow icon={Newspaper} title="Insider editor" onPress={() => router.push('/staff/articles')} />
+            <MenuRow
+              icon={Clapperboard}
+              title="Auditions"
+              onPress={() => router.push('/staff/auditions')}
+            />
+            <MenuRow
+              icon={Newspaper}
+              title="Insider editor"
+              onPress={() => router.push('/staff/articles')}
+            />
             {user?.role === 'admin' && (
-              <MenuRow icon={UserRoundPlus} title="Team and invitations" onPress={() => router.push('/staff/team')} />
+              <MenuRow
+                icon={UserRoundPlus}
+                title="Team and invitations"
+                onPress={() => router.push('/staff/team')}
+              />
             )}
           </MenuGroup>
         </Section>
         <Section title="You">
           <MenuGroup>
-            <MenuRow icon={Settings} title="Settings" subtitle={user?.email} onPress={() => router.push('/account/settings')} />
+            <MenuRow
+              icon={Settings}
+              title="Settings"
+              subtitle={user?.email}
+              onPress={() => router.push('/account/settings')}
+            />
           </MenuGroup>
         </Section>
       </ScrollContent>

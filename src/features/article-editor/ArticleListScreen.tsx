@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Newspaper from 'lucide-react-native/icons/newspaper';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -74,7 +75,13 @@ export function ArticleListScreen(): ReactNode {
   return (
     <Screen
       header={<StackHeader title="Insider editor" />}
-      footer={<Button label="New article" onPress={() => router.push('/staff/articles/new')} />}
+      footer={
+        <Button
+          label="New article"
+          icon={Plus}
+          onPress={() => router.push('/staff/articles/new')}
+        />
+      }
     >
       <View style={styles.filter}>
         <SegmentedControl options={STATUS_OPTIONS} value={published} onChange={setPublished} />

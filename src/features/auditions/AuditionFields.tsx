@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { DateField } from '@/components/forms/DateFields';
 import { TextField } from '@/components/forms/TextField';
 import { TimeField } from '@/components/forms/TimeField';
-import { EqualColumns } from '@/components/ui/Row';
 import { Section } from '@/components/ui/SectionLabel';
 import { TimeZoneField } from '@/features/time-zones/TimeZoneField';
 
@@ -17,10 +16,8 @@ export function AuditionFields({ minDate, scheduleNotice }: AuditionFieldsProps)
     <>
       <TextField name="title" label="Title" placeholder="What the casting is for" />
       <Section title="When and where">
-        <EqualColumns>
-          <DateField name="date" label="Date" minDate={minDate} />
-          <TimeField name="time" label="Time" />
-        </EqualColumns>
+        <DateField name="date" label="Date" minDate={minDate} />
+        <TimeField name="time" label="Time" />
         <TimeZoneField name="timeZone" />
         {scheduleNotice}
         <TextField

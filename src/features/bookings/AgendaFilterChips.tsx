@@ -7,27 +7,34 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { spacing } from '@/constants/theme';
 import { ClientPickerSheet } from '@/features/clients/ClientPickerSheet';
 import { ModelPickerSheet } from '@/features/models/ModelPickerSheet';
-import type { ModelSummary } from '@/features/models/queries';
-import { BOOKING_STATUS_BADGES } from './BookingStatusBadge';
+import { BOOKING_STATUS_BADGES, BOOKING_STATUSES } from './BookingStatusBadge';
 import type { BookingStatus } from './queries';
-import type { ClientChoice } from './shoot-form-schema';
 
-const STATUSES = Object.keys(BOOKING_STATUS_BADGES) as BookingStatus[];
+type FilterName = 'status' | 'model' | 'client';
 
+/** Route parameters, so that a link to the agenda replaces them. */
 export interface AgendaFilters {
   status?: BookingStatus;
-  model?: ModelSummary;
-  client?: ClientChoice;
+  modelId?: string;
+  modelName?: string;
+  clientId?: string;
+  clientName?: string;
 }
+
+export const CLEARED_FILTERS: Record<FilterName, AgendaFilters> = {
+  status: { status: undefined },
+  model: { modelId: undefined, modelName: undefined },
+  client: { clientId: undefined, clientName: undefined },
+};
 
 interface AgendaFilterChipsProps {
   filters: AgendaFilters;
-  onChange: (filters: AgendaFilters) => void;
+  onChange: (change: AgendaFilters) => void;
 }
 
 /** A chip opens its picker while it is unset, and clears itself once it is set. */
 export function AgendaFilterChips({ filters, onChange }: AgendaFilterChipsProps): ReactNode {
-  const [openPicker, setOpenPicker] = useState<keyof AgendaFilters | null>(null);
+  const [openPicker, setOpenPicker] = useState<FilterName | null>(null);
 
   function closePicker(): void {
     setOpenPicker(null);
@@ -35,10 +42,10 @@ export function AgendaFilterChips({ filters, onChange }: AgendaFilterChipsProps)
 
   function applyFilter(change: AgendaFilters): void {
     closePicker();
-    onChange({ ...filters, ...change });
+    onChange(change);
   }
 
-  function renderChip(name: keyof AgendaFilters, label: string, valueLabel?: string): ReactNode {
+  function renderChip(name: FilterName, label: string, valueLabel?: string): ReactNode {
     return valueLabel ? (
       <Chip
         role="button"
@@ -46,7 +53,7 @@ export function AgendaFilterChips({ filters, onChange }: AgendaFilterChipsProps)
         accessibilityLabel={`Clear filter: ${valueLabel}`}
         icon={X}
         isSelected
-        onPress={() => applyFilter({ [name]: undefined })}
+        onPress={() => applyFilter(CLEARED_FILTERS[name])}
       />
     ) : (
       <Chip
@@ -72,14 +79,14 @@ export function AgendaFilterChips({ filters, onChange }: AgendaFilterChipsProps)
           'Status',
           filters.status && BOOKING_STATUS_BADGES[filters.status].label,
         )}
-        {renderChip('model', 'Model', filters.model?.displayName)}
-        {renderChip('client', 'Client', filters.client?.company)}
+        {renderChip('model', 'Model', filters.modelName)}
+        {renderChip('client', 'Client', filters.clientName)}
       </ScrollView>
       <OptionSheet
         title="Filter by status"
         isOpen={openPicker === 'status'}
         onClose={closePicker}
-        options={STATUSES.map((status) => ({
+        options={BOOKING_STATUSES.map((status) => ({
           label: BOOKING_STATUS_BADGES[status].label,
           description: status === 'cancelled' ? 'Otherwise left out of the agenda' : undefined,
           onPress: () => applyFilter({ status }),
@@ -89,12 +96,17 @@ export function AgendaFilterChips({ filters, onChange }: AgendaFilterChipsProps)
         <ModelPickerSheet
           title="Filter by model"
           selectedIds={[]}
-          onPressModel={(model) => applyFilter({ model })}
+          onPressModel={({ id, displayName }) =>
+            applyFilter({ modelId: id, modelName: displayName })
+          }
           onClose={closePicker}
         />
       )}
       {openPicker === 'client' && (
-        <ClientPickerSheet onSelect={(client) => applyFilter({ client })} onClose={closePicker} />
+        <ClientPickerSheet
+          onSelect={({ id, company }) => applyFilter({ clientId: id, clientName: company })}
+          onClose={closePicker}
+        />
       )}
     </>
   );

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
@@ -16,10 +16,13 @@ import { spacing } from '@/constants/theme';
 import { PendingChangesNotice } from '@/features/offline/PendingChangesNotice';
 import { formatDay, getToday } from '@/utils/dates';
 import { formatDayHeading, parseDateParam, toAgendaRows, type AgendaRow } from './agenda';
-import { AgendaFilterChips, type AgendaFilters } from './AgendaFilterChips';
+import { AgendaFilterChips, CLEARED_FILTERS, type AgendaFilters } from './AgendaFilterChips';
 import { BookingRow } from './BookingRow';
+import { BOOKING_STATUSES } from './BookingStatusBadge';
 import { useBookings, type BookingStatus } from './queries';
 import { WeekStrip } from './WeekStrip';
+
+type AgendaParams = Partial<Record<'date' | keyof AgendaFilters, string>>;
 
 const DEFAULT_STATUSES: BookingStatus[] = ['option', 'confirmed', 'completed'];
 
@@ -33,29 +36,35 @@ function renderRow({ item: row }: { item: AgendaRow }): ReactElement {
   );
 }
 
+function changeFilters(change: AgendaFilters): void {
+  router.setParams({ ...change });
+}
+
+function clearFilters(): void {
+  changeFilters(Object.assign({}, ...Object.values(CLEARED_FILTERS)));
+}
+
 export function AgendaScreen(): ReactNode {
-  const date = parseDateParam(useLocalSearchParams<{ date?: string }>().date) ?? getToday();
-  const [filters, setFilters] = useState<AgendaFilters>({});
-  const queryFilters = {
-    modelId: filters.model?.id,
-    clientId: filters.client?.id,
-    status: filters.status ? [filters.status] : DEFAULT_STATUSES,
-  };
+  const params = useLocalSearchParams<AgendaParams>();
+  const { modelId, clientId } = params;
+  const date = parseDateParam(params.date) ?? getToday();
+  const status = BOOKING_STATUSES.find((value) => value === params.status);
+  const hasFilter = Boolean(status || modelId || clientId);
+  const queryFilters = { modelId, clientId, status: status ? [status] : DEFAULT_STATUSES };
   const query = useBookings({ ...queryFilters, from: date });
   const bookings = usePagedItems(query);
   const rows = useMemo(() => toAgendaRows(bookings, date), [bookings, date]);
 
   function openNewBooking(): void {
-    const { modelId, clientId } = queryFilters;
     router.push({ pathname: '/staff/bookings/new', params: { date, modelId, clientId } });
   }
 
-  const emptyState = Object.values(filters).some(Boolean) ? (
+  const emptyState = hasFilter ? (
     <EmptyState
       icon={SearchX}
       title="No bookings match"
       message={`Nothing from ${formatDay(date)} onwards fits these filters.`}
-      action={{ label: 'Clear filters', onPress: () => setFilters({}) }}
+      action={{ label: 'Clear filters', onPress: clearFilters }}
     />
   ) : (
     <EmptyState
@@ -92,7 +101,7 @@ export function AgendaScreen(): ReactNode {
               filters={queryFilters}
               onSelectDate={(selectedDate) => router.setParams({ date: selectedDate })}
             />
-            <AgendaFilterChips filters={filters} onChange={setFilters} />
+            <AgendaFilterChips filters={{ ...params, status }} onChange={changeFilters} />
           </View>
         }
       />

@@ -12,6 +12,7 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
 import { ActionRow } from '@/components/ui/Row';
+import { useQueuedChanges } from '@/features/offline/use-queued-changes';
 import { playHaptic } from '@/utils/haptics';
 import type { Booking, BookingStatus } from './queries';
 import { describeStatusChange, type TargetStatus } from './status-changes';
@@ -25,10 +26,14 @@ export function BookingActions({ booking }: { booking: Booking }): ReactNode {
     mutationFn: updateBooking,
     onError: () => playHaptic('error'),
   });
+  const currentStatus = useQueuedChanges('/bookings/{id}')(booking.id).status ?? booking.status;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   async function changeStatus(status: TargetStatus): Promise<void> {
-    const { question, ...wording } = describeStatusChange(booking, status);
+    const { question, ...wording } = describeStatusChange(
+      { ...booking, status: currentStatus },
+      status,
+    );
     if (await askConfirmation(question)) statusUpdate.mutate({ changes: { status }, ...wording });
   }
 
@@ -53,7 +58,7 @@ export function BookingActions({ booking }: { booking: Booking }): ReactNode {
     onPress: () => changeStatus('completed'),
   };
   const cancel: SheetOption = {
-    label: booking.status === 'option' ? 'Release option' : 'Cancel booking',
+    label: currentStatus === 'option' ? 'Release option' : 'Cancel booking',
     icon: CircleX,
     isDestructive: true,
     onPress: () => changeStatus('cancelled'),
@@ -64,7 +69,7 @@ export function BookingActions({ booking }: { booking: Booking }): ReactNode {
     completed: [edit, duplicate],
     cancelled: [{ ...duplicate, label: 'Book again' }, edit],
   };
-  const [mainAction, ...otherActions] = actionsByStatus[booking.status];
+  const [mainAction, ...otherActions] = actionsByStatus[currentStatus];
 
   return (
     <>

@@ -5,6 +5,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
 import { TitleBlock } from '@/components/ui/Header';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
@@ -51,6 +52,14 @@ export function BookingDetails({ booking }: { booking: Booking }): ReactNode {
       {booking.hasOverlap && <OverlapNotices booking={booking} />}
       <BookingTimesCard booking={booking} />
       {booking.checkIn && <CheckInSummaryCard checkIn={booking.checkIn} />}
+      {booking.checkIn?.reviewStatus === 'pending' && (
+        <Button
+          label="Review check-in"
+          variant="secondary"
+          isCompact
+          onPress={() => router.push('/staff/check-ins')}
+        />
+      )}
       <ModelRow
         model={model}
         subtitle={formatDivisionAndCity(model)}

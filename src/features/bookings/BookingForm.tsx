@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { DateField } from '@/components/forms/DateFields';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
 import { Section } from '@/components/ui/SectionLabel';
+import { useAddedClientStore } from '@/features/clients/added-client';
 import { ModelField } from '@/features/models/ModelField';
 import {
   bookingFormSchema,
@@ -26,7 +27,7 @@ interface BookingFormProps {
   initialValues: BookingFormValues;
   /** Set when editing. The status of a saved booking changes on its own screen. */
   bookingId?: string;
-  onSubmit: (output: BookingFormOutput) => Promise<void>;
+  onSubmit: (output: BookingFormOutput, values: BookingFormValues) => Promise<void>;
 }
 
 export function BookingForm({
@@ -43,17 +44,28 @@ export function BookingForm({
   });
   const [model, date] = useWatch({ control: form.control, name: ['model', 'date'] });
 
+  useEffect(
+    () =>
+      useAddedClientStore.subscribe(({ client }) =>
+        form.setValue('client', client, { shouldDirty: true, shouldValidate: true }),
+      ),
+    [form],
+  );
+
   return (
     <FormScreen
       form={form}
       title={title}
       submitLabel="Save booking"
       fieldNames={FIELD_NAMES}
-      onSubmit={onSubmit}
+      onSubmit={(output) => onSubmit(output, form.getValues())}
     >
       <TextField name="title" label="Title" placeholder="Campaign, lookbook or fitting" />
       <ModelField name="model" label="Model" />
-      <ClientField name="client" onAddClient={() => router.push('/staff/clients/new')} />
+      <ClientField
+        name="client"
+        onAddClient={() => router.push('/staff/clients/new?origin=booking')}
+      />
       <Section title="When">
         <DateField name="date" label="Day" />
         <ShootTimeFields />

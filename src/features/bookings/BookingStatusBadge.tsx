@@ -9,6 +9,8 @@ export const BOOKING_STATUS_BADGES: Record<BookingStatus, BadgeProps> = {
   cancelled: { label: 'Cancelled', tone: 'danger' },
 };
 
+export const BOOKING_STATUSES = Object.keys(BOOKING_STATUS_BADGES) as BookingStatus[];
+
 export function BookingStatusBadge({ status }: { status: BookingStatus }): ReactNode {
   return <Badge {...BOOKING_STATUS_BADGES[status]} />;
 }

@@ -132,7 +132,13 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   monthLabel: { flexShrink: 1 },
-  week: { flexDirection: 'row' },
+  // On a narrow phone the row extends into the gutters, so that each day stays a full touch target.
+  week: {
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * sizes.touchTarget,
+    alignSelf: 'center',
+    flexDirection: 'row',
+  },
   day: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radii.photo },
   selectedDay: { backgroundColor: colors.textPrimary },
   dots: { height: DOT_SIZE, flexDirection: 'row', gap: 3, marginTop: 2 },

@@ -5,7 +5,11 @@ import { useWriteFeedback } from '@/features/offline/use-write-feedback';
 import type { Schemas } from '@/services/api/types';
 import { useSubmitWrite } from '@/services/offline-queue/hooks';
 import { formatDay } from '@/utils/dates';
-import { toBookingInput, type BookingFormOutput } from './booking-form-schema';
+import {
+  toBookingInput,
+  type BookingFormOutput,
+  type BookingFormValues,
+} from './booking-form-schema';
 import type { Booking } from './queries';
 
 /** The resources that a write to a booking makes stale. */
@@ -16,6 +20,8 @@ interface BookingUpdate {
   /** Starts the write's label in the list of pending changes: "Cancel". */
   verb: string;
   sentMessage: string;
+  /** The edited form values, from which the form reopens while the write is unsent. */
+  formChanges?: Partial<BookingFormValues>;
 }
 
 function describeBooking(modelName: string, date: string): string {
@@ -43,12 +49,13 @@ export function useCreateBooking(): (output: BookingFormOutput) => Promise<void>
 export function useUpdateBooking(booking: Booking): (update: BookingUpdate) => Promise<void> {
   const submitWrite = useSubmitWrite();
   const showFeedback = useWriteFeedback();
-  return async ({ changes, verb, sentMessage }) => {
+  return async ({ changes, verb, sentMessage, formChanges }) => {
     const outcome = await submitWrite('patch', '/bookings/{id}', {
       params: { id: booking.id },
       body: changes,
       label: `${verb} ${describeBooking(booking.model.displayName, booking.callDate)}`,
-      recordIds: [booking.id],
+      recordIds: changes.clientId ? [booking.id, changes.clientId] : [booking.id],
+      context: formChanges,
       invalidates: BOOKING_WRITE_RESOURCES,
     });
     showFeedback(outcome, sentMessage);

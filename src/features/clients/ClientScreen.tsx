@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
@@ -96,6 +97,7 @@ export function ClientScreen(): ReactNode {
       footer={
         <Button
           label="New booking"
+          icon={CalendarPlus}
           onPress={() => router.push(`/staff/bookings/new?clientId=${id}`)}
         />
       }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { navigateBack, StackHeader } from '@/components/ui/Header';
 import { getAvailableData, QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { useQueuedChanges } from '@/features/offline/use-queued-changes';
 import { useWriteFeedback } from '@/features/offline/use-write-feedback';
 import { getChangedFields } from '@/utils/changes';
 import { toClientFormValues, type ClientFormOutput } from './client-form-schema';
@@ -13,8 +14,9 @@ import { useUpdateClient } from './mutations';
 const TITLE = 'Edit client';
 
 function EditClientForm({ client }: { client: Client }): ReactNode {
+  const queuedChanges = useQueuedChanges('/clients/{id}')(client.id);
   // A refetch may bring a colleague's edits, which must not count as changes made here.
-  const [initialValues] = useState(() => toClientFormValues(client));
+  const [initialValues] = useState(() => toClientFormValues({ ...client, ...queuedChanges }));
   const submitChanges = useUpdateClient(client);
   const showWriteFeedback = useWriteFeedback();
 

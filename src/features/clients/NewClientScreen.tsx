@@ -1,13 +1,15 @@
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { navigateBack } from '@/components/ui/Header';
 import { useWriteFeedback } from '@/features/offline/use-write-feedback';
+import { useAddedClientStore } from './added-client';
 import { toClientFormValues, type ClientFormOutput } from './client-form-schema';
 import { ClientForm } from './ClientForm';
 import { useCreateClient } from './mutations';
 
 export function NewClientScreen(): ReactNode {
+  const isForBooking = useLocalSearchParams<{ origin?: string }>().origin === 'booking';
   const [id] = useState(randomUUID);
   const submitNewClient = useCreateClient();
   const showWriteFeedback = useWriteFeedback();
@@ -15,7 +17,8 @@ export function NewClientScreen(): ReactNode {
   async function createClient(fields: ClientFormOutput): Promise<void> {
     const outcome = await submitNewClient({ ...fields, id });
     showWriteFeedback(outcome, 'Client added');
-    if (outcome.status === 'sent') router.replace(`/staff/clients/${id}`);
+    if (isForBooking) useAddedClientStore.setState({ client: { id, company: fields.company } });
+    if (outcome.status === 'sent' && !isForBooking) router.replace(`/staff/clients/${id}`);
     else navigateBack();
   }
 

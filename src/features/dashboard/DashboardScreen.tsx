@@ -6,6 +6,7 @@ import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { PendingChangesNotice } from '@/features/offline/PendingChangesNotice';
 import { formatLongDay, getToday } from '@/utils/dates';
 import { CountTiles, CountTilesSkeleton } from './CountTiles';
+import { FirstSteps } from './FirstSteps';
 import { getGreeting } from './greeting';
 import { OnSetSection } from './OnSetSection';
 import { useDashboard } from './queries';
@@ -34,6 +35,7 @@ export function DashboardScreen(): ReactNode {
         >
           {(dashboard) => (
             <>
+              {dashboard.todayBookingCount === 0 && <FirstSteps />}
               <CountTiles dashboard={dashboard} />
               <OnSetSection dashboard={dashboard} fetchedAt={new Date(query.dataUpdatedAt)} />
             </>

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { formatShootTime } from '@/features/calendar/schedule';
 import { ModelRow } from '@/features/models/ModelRow';
@@ -25,18 +24,22 @@ export function OnSetSection({ dashboard, fetchedAt }: OnSetSectionProps): React
     <View style={styles.section}>
       <SectionLabel title="On set today" />
       {onSetBookings.length === 0 && (
-        <EmptyState
-          icon={Clapperboard}
-          title="Nobody is on set today"
-          message="Confirmed shoots appear here, with each model’s check-in."
-        />
+        <View style={styles.empty}>
+          <Text variant="heading">Nobody is on set today</Text>
+          <Text variant="caption" color="textSecondary">
+            Confirmed shoots and their check-ins appear here.
+          </Text>
+        </View>
       )}
       {onSetBookings.map((booking) => (
         <ModelRow
           key={booking.id}
           model={booking.model}
           overline={booking.callDate < today ? 'Since last night' : undefined}
-          subtitle={joinDetails(formatShootTime(booking.callTime, booking.timeZoneAbbreviation), booking.client.company)}
+          subtitle={joinDetails(
+            formatShootTime(booking.callTime, booking.timeZoneAbbreviation),
+            booking.client.company,
+          )}
           accessory={<Badge {...getAttendanceBadge(booking, fetchedAt)} />}
           onPress={() => router.push(`/staff/bookings/${booking.id}`)}
         />
@@ -52,4 +55,7 @@ export function OnSetSection({ dashboard, fetchedAt }: OnSetSectionProps): React
   );
 }
 
-const styles = StyleSheet.create({ section: { marginTop: spacing.md } });
+const styles = StyleSheet.create({
+  section: { marginTop: spacing.md },
+  empty: { gap: spacing.xs, paddingVertical: spacing.md },
+});

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { ActionRow } from '@/components/ui/Row';
+import { useQueuedChanges } from '@/features/offline/use-queued-changes';
 import { useSetEnquiryStatus, type SettableStatus } from './mutations';
 import type { InboxEnquiry } from './queries';
 import { ENQUIRY_STATUS_BADGES } from './statuses';
@@ -18,6 +19,7 @@ const STATUS_CHOICES: { status: SettableStatus; description: string }[] = [
 export function EnquiryActions({ enquiry }: { enquiry: InboxEnquiry }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const statusChange = useSetEnquiryStatus(enquiry);
+  const currentStatus = useQueuedChanges('/enquiries/{id}')(enquiry.id).status ?? enquiry.status;
 
   return (
     <>
@@ -44,7 +46,7 @@ export function EnquiryActions({ enquiry }: { enquiry: InboxEnquiry }): ReactNod
         options={STATUS_CHOICES.map(({ status, description }) => ({
           label: ENQUIRY_STATUS_BADGES[status].label,
           description,
-          isSelected: status === enquiry.status,
+          isSelected: status === currentStatus,
           onPress: () => statusChange.mutate(status),
         }))}
       />

@@ -11,7 +11,6 @@ import type { Booking } from '@/features/bookings/queries';
 import { ModelRow } from '@/features/models/ModelRow';
 import type { ModelSummary } from '@/features/models/queries';
 import { formatDateRange } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 import { getAvailabilityBadge } from './availability';
 
 function BookingLink({ booking }: { booking: Booking }): ReactNode {
@@ -20,8 +19,8 @@ function BookingLink({ booking }: { booking: Booking }): ReactNode {
       <Text variant="caption" color="textSecondary">
         {`${BOOKING_STATUS_BADGES[booking.status].label} on ${formatDateRange(booking.callDate, booking.callDate)}`}
       </Text>
-      <Text variant="caption" color="textMuted" numberOfLines={1}>
-        {joinDetails(formatTimeSpan(booking), booking.client.company)}
+      <Text variant="caption" color="textMuted">
+        {`${formatTimeSpan(booking)}\n${booking.client.company}`}
       </Text>
     </Touchable>
   );

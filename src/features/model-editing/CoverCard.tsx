@@ -8,12 +8,11 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { formatDivisionAndCity } from '@/features/models/divisions';
 import type { Model } from '@/features/models/queries';
 
-const MAX_SCREEN_HEIGHT_RATIO = 0.37;
+const MAX_COVER_HEIGHT = 320;
 
 function useCoverSize(): { width: number; height: number } {
-  const window = useWindowDimensions();
-  const width = window.width - 2 * spacing.gutter;
-  return { width, height: Math.min(width, window.height * MAX_SCREEN_HEIGHT_RATIO) };
+  const width = useWindowDimensions().width - 2 * spacing.gutter;
+  return { width, height: Math.min(width, MAX_COVER_HEIGHT) };
 }
 
 /** The model's cover with their name over it, or the name alone without a cover. */
@@ -50,7 +49,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     padding: spacing.lg,
-    paddingTop: 64,
+    paddingTop: 48,
   },
   skeleton: { gap: spacing.lg },
 });

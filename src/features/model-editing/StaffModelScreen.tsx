@@ -9,6 +9,7 @@ import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { getAvailableData, QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { ModelBookingsSection } from '@/features/bookings/ModelBookingsSection';
 import { useModel, type Model } from '@/features/models/queries';
 import { PendingMark } from '@/features/offline/PendingMark';
 import { useQueuedChanges } from '@/features/offline/use-queued-changes';
@@ -48,6 +49,7 @@ function ModelOverview({ model }: { model: Model }): ReactNode {
         />
         <PublicProfileRow model={model} />
       </MenuGroup>
+      <ModelBookingsSection modelId={model.id} />
       <StatsSection model={model} />
       <AboutSection model={model} />
       <ModelAccountSection modelId={model.id} />

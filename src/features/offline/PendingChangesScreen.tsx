@@ -1,5 +1,5 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -24,6 +24,33 @@ const STATUS_BADGES: Record<QueueEntry['status'], BadgeProps> = {
   rejected: { label: 'Not saved', tone: 'danger' },
   sent: { label: 'Sent', tone: 'success' },
 };
+
+/** What the user entered. It starts expanded for a rejected write, which they may need to copy. */
+function EnteredValues({ entry }: { entry: QueueEntry }): ReactNode {
+  const [wasExpanded, setWasExpanded] = useState(false);
+  const values = describeBody(entry.request.body);
+  if (values.length === 0) return null;
+  if (!wasExpanded && entry.status !== 'rejected') {
+    return (
+      <Button
+        label="Show what you entered"
+        variant="link"
+        onPress={() => setWasExpanded(true)}
+        style={styles.expandButton}
+      />
+    );
+  }
+  return values.map(({ label, text }) => (
+    <View key={label}>
+      <Text variant="overline" color="textMuted">
+        {label}
+      </Text>
+      <Text selectable color="textSecondary">
+        {text}
+      </Text>
+    </View>
+  ));
+}
 
 function PendingChangeCard({ entry }: { entry: QueueEntry }): ReactNode {
   const { offlineQueue } = useServices();
@@ -52,16 +79,7 @@ function PendingChangeCard({ entry }: { entry: QueueEntry }): ReactNode {
       {reason ? (
         <Notice tone={status === 'rejected' ? 'danger' : 'neutral'} message={reason} />
       ) : null}
-      {describeBody(entry.request.body).map(({ label, text }) => (
-        <View key={label}>
-          <Text variant="overline" color="textMuted">
-            {label}
-          </Text>
-          <Text selectable color="textSecondary">
-            {text}
-          </Text>
-        </View>
-      ))}
+      <EnteredValues entry={entry} />
       <EqualColumns>
         <Button
           label="Discard"
@@ -104,5 +122,6 @@ export function PendingChangesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
+  expandButton: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
   statusRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

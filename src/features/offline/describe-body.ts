@@ -5,7 +5,8 @@ export interface EnteredValue {
   text: string;
 }
 
-const ID_KEY_PATTERN = /^id$|Ids?$/;
+/** Ids, and the states that a write's label already names. */
+const HIDDEN_KEY_PATTERN = /^(id|status|reviewStatus)$|Ids?$/;
 const LOCAL_TIME_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}$/;
 const INSTANT_PATTERN = /^\d{4}-\d{2}-\d{2}T.*Z$/;
 
@@ -16,9 +17,21 @@ const FIELD_LABELS: Record<string, string> = {
   lng: 'Longitude',
   accuracyM: 'Accuracy (m)',
   shoeEu: 'Shoe (EU)',
+  displayName: 'Name',
+  gstin: 'GST number',
+  contactRole: 'Ask for',
+  startsAt: 'Starts',
+  body: 'Story',
   bring: 'What to bring',
   reminderLeadMin: 'Minutes before call',
 };
+
+/** The fields whose values are identifiers, such as `new_faces` and `America/New_York`. */
+const IDENTIFIER_KEYS = ['division', 'category', 'response', 'timeZone'];
+
+function formatIdentifier(identifier: string): string {
+  return identifier.replace(/_/g, ' ').replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
+}
 
 function toLabel(key: string): string {
   return FIELD_LABELS[key] ?? key.replace(/Cm$/, ' (cm)').replace(/[A-Z]/g, ' $&');
@@ -44,7 +57,10 @@ function toText(value: unknown): string {
 /** Lists what the user entered in a request body, so that a refused write can be read and copied. */
 export function describeBody(body: unknown): EnteredValue[] {
   return Object.entries(body ?? {})
-    .filter(([key]) => !ID_KEY_PATTERN.test(key))
-    .map(([key, value]) => ({ label: toLabel(key), text: toText(value) }))
+    .filter(([key]) => !HIDDEN_KEY_PATTERN.test(key))
+    .map(([key, value]) => ({
+      label: toLabel(key),
+      text: IDENTIFIER_KEYS.includes(key) ? formatIdentifier(String(value)) : toText(value),
+    }))
     .filter(({ text }) => text !== '');
 }

@@ -67,7 +67,7 @@ export function ApprovalCard({ model, item }: ApprovalCardProps): ReactNode {
 
   return (
     <View style={styles.card}>
-      <MediaPreview item={item} maxHeightRatio={0.58} />
+      <MediaPreview item={item} maxHeightRatio={0.54} />
       <View style={styles.row}>
         <Text variant="overline" color="textMuted" style={styles.fill}>
           {joinDetails(item.kind, formatTimeAgo(item.createdAt))}

@@ -14,7 +14,12 @@ interface AccountRowProps {
 }
 
 /** A member or an invitation. Staff have no name, so the email's local part is the title. */
-export function AccountRow({ account: { email, model }, caption, badge, onPress }: AccountRowProps): ReactNode {
+export function AccountRow({
+  account: { email, model },
+  caption,
+  badge,
+  onPress,
+}: AccountRowProps): ReactNode {
   const rowProps = {
     accessory: badge && <Badge {...badge} />,
     onPress,
@@ -26,5 +31,13 @@ export function AccountRow({ account: { email, model }, caption, badge, onPress 
   };
   if (model) return <ModelRow model={model} subtitle={email} {...rowProps} />;
   const [localPart = '', domain] = email.split('@');
-  return <ListRow title={localPart} subtitle={`@${domain}`} leading={<EmailAvatar email={email} />} {...rowProps} />;
+  return (
+    <ListRow
+      title={localPart}
+      titleLineCount={1}
+      subtitle={`@${domain}`}
+      leading={<EmailAvatar email={email} />}
+      {...rowProps}
+    />
+  );
 }

@@ -6,6 +6,7 @@ import { ChoiceField } from '@/components/forms/ChoiceField';
 import { FieldError } from '@/components/forms/Field';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { EMAIL_INPUT, TextField } from '@/components/forms/TextField';
+import { Text } from '@/components/ui/Text';
 import { ModelField } from '@/features/models/ModelField';
 import { ModelRow } from '@/features/models/ModelRow';
 import type { ModelSummary } from '@/features/models/queries';
@@ -71,7 +72,10 @@ export function InvitationForm({
       onSubmit={sendInvitation}
     >
       {fixedModel ? (
-        <ModelRow model={fixedModel} subtitle={ROLE_DESCRIPTIONS.talent}>
+        <ModelRow model={fixedModel}>
+          <Text variant="caption" color="textSecondary">
+            {ROLE_DESCRIPTIONS.talent}
+          </Text>
           <FieldError message={form.formState.errors.model?.message} />
         </ModelRow>
       ) : (

@@ -12,6 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/types';
+import { joinDetails } from '@/utils/text';
 import { useTimeZones } from './queries';
 
 type TimeZone = Schemas['TimeZone'];
@@ -24,7 +25,7 @@ function filterTimeZones(
 ): TimeZone[] {
   const search = searchText.trim().toLowerCase();
   return timeZones
-    .filter(({ city, label }) => `${city} ${label}`.toLowerCase().includes(search))
+    .filter(({ city, name, offset }) => `${city} ${name} ${offset}`.toLowerCase().includes(search))
     .sort((first, second) => Number(second.id === selectedId) - Number(first.id === selectedId));
 }
 
@@ -52,7 +53,7 @@ function TimeZoneSheet({ value, onSelect, onClose }: PickerControls<string>): Re
               renderItem={({ item }) => (
                 <OptionRow
                   label={item.city}
-                  description={item.label}
+                  description={joinDetails(item.name, item.offset)}
                   isSelected={item.id === value}
                   onPress={() => onSelect(item.id)}
                 />
@@ -74,7 +75,7 @@ export function TimeZoneField({ name }: { name: string }): ReactNode {
       label="Time zone"
       icon={Globe}
       placeholder="Choose"
-      formatValue={(id) => timeZones?.find((timeZone) => timeZone.id === id)?.label ?? id}
+      formatValue={(id) => timeZones?.find((timeZone) => timeZone.id === id)?.name ?? id}
       renderPicker={(controls) => <TimeZoneSheet {...controls} />}
     />
   );

@@ -65,7 +65,7 @@ export function composeStaffMail(to: string, enquiry: EnquiryRow, models: ModelS
     details: [
       { label: 'Reference', value: enquiry.refCode },
       { label: 'From', value: [enquiry.name, enquiry.company].filter(Boolean).join(', ') },
-      { label: 'Contact', value: `${enquiry.email} · ${phone}` },
+      { label: 'Contact', value: `${enquiry.email}\n${phone}` },
       { label: 'Models', value: joinNames(models.map((model) => model.displayName)) },
       { label: 'Dates', value: formatShootDates(enquiry) },
       { label: 'Shoot', value: `${USAGE_LABELS[enquiry.usage]} · ${enquiry.city}` },

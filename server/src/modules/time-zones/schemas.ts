@@ -3,7 +3,9 @@ import { z } from 'zod';
 export const timeZoneListSchema = z.object({
   defaultTimeZone: z.string(),
   items: z.array(
-    z.object({ id: z.string(), city: z.string(), label: z.string() }).meta({ id: 'TimeZone' }),
+    z
+      .object({ id: z.string(), city: z.string(), name: z.string(), offset: z.string() })
+      .meta({ id: 'TimeZone' }),
   ),
 });
 

@@ -9,7 +9,8 @@ export function listTimeZones({ clock, config }: Dependencies): TimeZoneList {
     return {
       id,
       city: id.slice(id.lastIndexOf('/') + 1).replaceAll('_', ' '),
-      label: `${now.offsetNameLong} · GMT${now.toFormat('Z')}`,
+      name: now.offsetNameLong ?? id,
+      offset: `GMT${now.toFormat('Z')}`,
     };
   });
   return {

@@ -67,6 +67,29 @@ test('a moved block is saved in its new position', async () => {
   expect(await saveChanges(app)).toEqual({ body: [heading, paragraph] });
 });
 
+test('a removed block is left out of the saved story', async () => {
+  const paragraph = { type: 'paragraph' as const, spans: [{ text: 'First' }] };
+  const heading = { type: 'heading' as const, spans: [{ text: 'Second' }] };
+  const app = await openEditor(buildArticle({ body: [paragraph, heading] }));
+
+  await pressButton('Options for block 1');
+  await pressButton('Remove block');
+  await pressButton('Remove');
+
+  expect(await saveChanges(app)).toEqual({ body: [heading] });
+});
+
+test('a block keeps its text when its type changes', async () => {
+  const app = await openEditor();
+
+  await pressButton('Options for block 1');
+  await pressButton('Change to heading');
+
+  expect(await saveChanges(app)).toEqual({
+    body: [{ type: 'heading', spans: [{ text: 'We began before sunrise.' }] }],
+  });
+});
+
 test('publishing without a cover names what is missing and sends nothing', async () => {
   const { api } = await openEditor(buildArticle({ published: false, cover: null }));
 

@@ -2,7 +2,7 @@ import { pressButton } from '@test/interactions';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildBooking } from '@test/factories/bookings';
 import { buildUser } from '@test/factories/users';
-import { createProblem } from '@test/fakes/api';
+import { createProblem, throwNetworkError } from '@test/fakes/api';
 import { renderApp } from '@test/render-app';
 
 const PATCH_ROUTE = 'PATCH /bookings/festive';
@@ -31,6 +31,15 @@ test('confirming an option sends only the status', async () => {
   await waitFor(() =>
     expect(api.getRequests(PATCH_ROUTE)[0]?.body).toEqual({ status: 'confirmed' }),
   );
+});
+
+test('an option confirmed offline is not offered for confirmation again', async () => {
+  await renderBooking({ status: 'option' }, throwNetworkError);
+
+  await pressButton('Confirm booking');
+  await pressButton('Confirm');
+
+  expect(await screen.findByRole('button', { name: 'Edit booking' })).toBeOnTheScreen();
 });
 
 test('shows a refused status change', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { buildBooking } from '@test/factories/bookings';
 import { buildUser } from '@test/factories/users';
 import { throwNetworkError } from '@test/fakes/api';
@@ -43,6 +44,17 @@ test('does not revert what another booker changed meanwhile', async () => {
   fireEvent.changeText(screen.getByLabelText('Wardrobe'), 'Flat sandals');
 
   expect(await saveAndGetChanges(api)).toEqual({ wardrobe: 'Flat sandals' });
+});
+
+test('reopens with the edits that are waiting to send', async () => {
+  await renderForm({ 'PATCH /bookings/festive': throwNetworkError });
+  fireEvent.changeText(screen.getByLabelText('Rate'), '1,50,000');
+  fireEvent.press(screen.getByRole('button', { name: 'Save booking' }));
+  await waitFor(() => expect(screen.queryByLabelText('Rate')).toBeNull());
+
+  act(() => router.push('/staff/bookings/festive/edit'));
+
+  expect(await screen.findByLabelText('Rate')).toHaveDisplayValue('1,50,000');
 });
 
 test('names an overlapping booking', async () => {

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { buildBooking } from '@test/factories/bookings';
 import { buildUser } from '@test/factories/users';
 import { createPage } from '@test/fakes/api';
@@ -43,6 +44,18 @@ test('a listed client opens offline', async () => {
   fireEvent.press(row);
 
   expect(await screen.findByText('+91 98765 43210')).toBeOnTheScreen();
+});
+
+test('the form reopens with the edits that are waiting to send', async () => {
+  const { api } = await renderClients('/staff/clients/neel/edit');
+  fireEvent.changeText(await screen.findByLabelText('Contact name'), 'Rhea Kapoor');
+  api.isOffline = true;
+  fireEvent.press(screen.getByRole('button', { name: 'Save client' }));
+  await waitFor(() => expect(screen.queryByLabelText('Contact name')).toBeNull());
+
+  act(() => router.push('/staff/clients/neel/edit'));
+
+  expect(await screen.findByLabelText('Contact name')).toHaveDisplayValue('Rhea Kapoor');
 });
 
 test('an edit sends only the changed field', async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { buildBooking } from '@test/factories/bookings';
 import { buildUser } from '@test/factories/users';
+import { createPage } from '@test/fakes/api';
 import { renderApp } from '@test/render-app';
 
 function renderDashboard(onSetBookings = []) {
@@ -13,7 +14,11 @@ function renderDashboard(onSetBookings = []) {
     pendingMediaCount: 9,
     onSetBookings,
   };
-  return renderApp({ url: '/staff', user: buildUser('staff'), routes: { 'GET /dashboard': dashboard } });
+  return renderApp({
+    url: '/staff',
+    user: buildUser('staff'),
+    routes: { 'GET /dashboard': dashboard },
+  });
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -35,7 +40,22 @@ test.each([
 test('lists who is on set with their check-in', async () => {
   await renderDashboard([buildBooking({ checkIn: { reviewStatus: 'accepted' } })]);
 
-  expect(await screen.findByRole('button', { name: /Meher Sethi/ })).toHaveTextContent(/6:30 am.*Studio Neel.*Checked in/);
+  expect(await screen.findByRole('button', { name: /Meher Sethi/ })).toHaveTextContent(
+    /6:30 am.*Studio Neel.*Checked in/,
+  );
+});
+
+test('an empty roster offers the first steps', async () => {
+  await renderApp({
+    url: '/staff',
+    user: buildUser('admin'),
+    routes: {
+      'GET /dashboard': { today: '2027-02-12', todayBookingCount: 0, onSetBookings: [] },
+      'GET /models': createPage([]),
+    },
+  });
+
+  expect(await screen.findByRole('button', { name: /Add your first model/ })).toBeOnTheScreen();
 });
 
 test('says when nobody is on set', async () => {

@@ -6,6 +6,10 @@ test('ids are left out', () => {
   ]);
 });
 
+test('an identifier is written as words', () => {
+  expect(describeBody({ division: 'new_faces' })[0].text).toBe('New Faces');
+});
+
 test('a local time is formatted', () => {
   expect(describeBody({ callTime: '2020-02-12T06:30' })[0].text).toBe('Wed 12 Feb 2020, 6:30 am');
 });
