@@ -148,11 +148,17 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { apiUrl: getApiUrl() },
 };
 
-// expo-notifications adds the push entitlement, but reminders are local notifications.
-export default withEntitlementsPlist(config, (modConfig) => {
-  delete modConfig.modResults['aps-environment'];
-  return modConfig;
-});
+/** expo-notifications adds the push entitlement, but reminders are local notifications. */
+function withoutPushEntitlement(expoConfig: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(expoConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
+/** Expo loads this module once, before it sets NODE_ENV, but calls a function on every read. */
+export default function createConfig(): ExpoConfig {
+  return withoutPushEntitlement({ ...config, extra: { apiUrl: getApiUrl() } });
+}
