@@ -59,10 +59,10 @@ test('a failed upload survives a restart and is sent on reconnect', async ({ pag
   await phone.waitForSavedData('Meher Sethi');
   await phone.setOffline(true);
   await addToPortfolio(phone, await createPhotoFile(page));
-  await expect(getTile(page, 'Draft photo, upload failed')).toBeVisible();
+  await expect(getTile(page, 'Draft photo, upload failed, retry')).toBeVisible();
 
   await page.reload();
-  await expect(getTile(page, 'Draft photo, upload failed')).toBeVisible();
+  await expect(getTile(page, 'Draft photo, upload failed, retry')).toBeVisible();
   await page.evaluate(() => {
     Object.defineProperty(navigator, 'onLine', { value: false, configurable: true });
     navigator.connection.dispatchEvent(new Event('change'));

@@ -40,7 +40,10 @@ test('portfolio uploads', async ({ page, phone }) => {
 
   await phone.setOffline(true);
   await addToPortfolio(phone, await createPhotoFile(page));
-  await phone.pressButton('Draft photo, upload failed');
+  await expect(phone.getText('Retry', { exact: true })).toBeVisible();
+  await phone.scrollBy(2000);
+  await phone.captureScreen('portfolio/upload-failed');
+  await phone.pressButton('Options for this draft photo');
   await phone.captureScreen('portfolio/draft-sheet');
   await phone.pressButton('Close');
 

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { createModelWithPhotos } from '../support/portfolios';
 
 test('roster', async ({ page, phone }) => {
   await page.goto('/');
@@ -12,6 +13,23 @@ test('roster', async ({ page, phone }) => {
   await phone.getInput('Search by name').fill('Zzyzx');
   await expect(phone.getText('No one called')).toBeVisible();
   await phone.captureScreen('roster/no-results');
+});
+
+test('roster with long names and missing photos', async ({ page, phone, backend }) => {
+  const displayNames = ['Lakshmi Priyadarshini Venkataraghavan', 'Lakshmi Rao'];
+  for (const displayName of displayNames)
+    await createModelWithPhotos(backend, { displayName, city: 'Thiruvananthapuram' });
+  await page.goto('/');
+  await phone.getInput('Search by name').fill('Lakshmi');
+  for (const name of displayNames) await phone.pressButton(`Add ${name} to shortlist`);
+  await phone.captureScreen('roster/long-names');
+
+  await phone.selectTab('Shortlist');
+  await phone.captureScreen('shortlist/long-names');
+
+  await phone.pressButton('Enquire about all');
+  await expect(phone.getText('Booking enquiry')).toBeVisible();
+  await phone.captureScreen('enquiry/form-long-names');
 });
 
 test('roster offline', async ({ page, phone }) => {

@@ -32,6 +32,16 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
+/** Evenly spaced gradient stops, eased so that the fade has no visible edge on a photo. */
+export const CANVAS_FADE = [
+  colors.canvasClear,
+  'rgba(17, 16, 19, 0.05)',
+  'rgba(17, 16, 19, 0.19)',
+  'rgba(17, 16, 19, 0.42)',
+  'rgba(17, 16, 19, 0.66)',
+  colors.canvasVeil,
+] as const;
+
 export const fonts = {
   serif: 'DMSerifDisplay_400Regular',
   serifItalic: 'DMSerifDisplay_400Regular_Italic',

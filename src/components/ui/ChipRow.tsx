@@ -4,7 +4,7 @@ import { spacing } from '@/constants/theme';
 import { Chip, type Option } from './Chip';
 
 // How much of the preceding chip stays visible when the selected one scrolls into view.
-const LEADING_MARGIN = 96;
+const LEADING_MARGIN = 112;
 
 interface ChipRowProps<Value> {
   options: readonly Option<Value>[];

@@ -1,10 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
 import { Button } from './Button';
 import { LogoMark } from './LogoMark';
 import { Text } from './Text';
+
+// A list does not stretch its empty component, so this height centres the content there.
+const MIN_WINDOW_HEIGHT_SHARE = 0.45;
 
 interface EmptyStateProps {
   title: string;
@@ -15,8 +18,9 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ title, message, icon: Icon, action }: EmptyStateProps): ReactNode {
+  const minHeight = useWindowDimensions().height * MIN_WINDOW_HEIGHT_SHARE;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { minHeight }]}>
       <View style={styles.artwork}>
         {Icon ? (
           <Icon size={64} strokeWidth={1.25} color={colors.ornament} />
@@ -41,8 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.xxl,
-    minHeight: 380,
+    paddingVertical: spacing.lg,
   },
   artwork: { marginBottom: spacing.sm },
   message: { maxWidth: 290 },

@@ -80,7 +80,7 @@ export function Sheet({
                 {children}
               </ScrollView>
             )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? <View style={[styles.footer, isFullHeight && styles.ruledFooter]}>{footer}</View> : null}
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -107,4 +107,5 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  ruledFooter: { borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -3,33 +3,15 @@ import FileText from 'lucide-react-native/icons/file-text';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { TitleBlock } from '@/components/ui/Header';
-import { Text } from '@/components/ui/Text';
-import { colors, spacing } from '@/constants/theme';
+import { FigurePair } from '@/components/ui/FigurePair';
+import { navigateBack, TitleBlock } from '@/components/ui/Header';
 import { parseWallClock } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { useNow } from '@/utils/use-now';
 import type { Audition } from './queries';
-
-function Figure({ label, value, unit }: Record<'label' | 'value' | 'unit', string>): ReactNode {
-  return (
-    <View accessible style={styles.figure}>
-      <Text variant="overline" color="textMuted">
-        {label}
-      </Text>
-      <Text variant="title">
-        {value}{' '}
-        <Text variant="caption" color="textSecondary">
-          {unit}
-        </Text>
-      </Text>
-    </View>
-  );
-}
 
 /** The title, date and time. */
 export function AuditionHeading({ audition }: { audition: Audition }): ReactNode {
@@ -38,17 +20,18 @@ export function AuditionHeading({ audition }: { audition: Audition }): ReactNode
   return (
     <>
       <TitleBlock overline={joinDetails('Audition', relativeTime)} title={audition.title} />
-      <Card style={styles.schedule}>
-        <Figure
-          label={startTime.format('dddd')}
-          value={startTime.format('D MMM')}
-          unit={startTime.format('YYYY')}
-        />
-        <View style={styles.rule} />
-        <Figure
-          label="Starts"
-          value={startTime.format('h:mm')}
-          unit={`${startTime.format('a')} ${audition.timeZoneAbbreviation}`}
+      <Card>
+        <FigurePair
+          left={{
+            label: startTime.format('dddd'),
+            value: startTime.format('D MMM'),
+            unit: startTime.format('YYYY'),
+          }}
+          right={{
+            label: 'Starts',
+            value: startTime.format('h:mm'),
+            unit: `${startTime.format('a')} ${audition.timeZoneAbbreviation}`,
+          }}
         />
       </Card>
     </>
@@ -70,12 +53,7 @@ export function AuditionNotFound(): ReactNode {
     <EmptyState
       title="This audition is off"
       message="It was cancelled, or it’s no longer on your list."
+      action={{ label: 'Go back', onPress: navigateBack }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  schedule: { flexDirection: 'row', gap: spacing.lg },
-  figure: { flex: 1 },
-  rule: { width: 1, backgroundColor: colors.border },
-});

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
+import { FigurePair, type Figure } from '@/components/ui/FigurePair';
 import { Text } from '@/components/ui/Text';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { wrapsNextDay } from '@/features/bookings/booking-times';
 import type { Booking } from '@/features/bookings/queries';
 import {
@@ -14,56 +15,22 @@ import {
   toDeviceTime,
 } from '@/utils/dates';
 
-// Narrower than this, only some times would fit beside their zone, so none is placed there.
-const MIN_INLINE_ZONE_WIDTH = 375;
-
-interface TimeColumnProps {
-  label: string;
-  zonedTime: string;
-  zoneAbbreviation: string;
-}
-
-function TimeColumn({ label, zonedTime, zoneAbbreviation }: TimeColumnProps): ReactNode {
+function toTimeFigure(label: string, zonedTime: string, zoneAbbreviation: string): Figure {
   const time = parseWallClock(zonedTime);
-  const isZoneInline = useWindowDimensions().width >= MIN_INLINE_ZONE_WIDTH;
-  return (
-    <View
-      accessible
-      aria-label={`${label} ${formatTime(zonedTime)} ${zoneAbbreviation}`}
-      style={styles.column}
-    >
-      <Text variant="overline" color="textMuted">
-        {label}
-      </Text>
-      <View style={isZoneInline && styles.inline}>
-        <Text variant="title">{time.format('h:mm')}</Text>
-        <Text variant="caption" color="textSecondary">
-          {time.format('a')} {zoneAbbreviation}
-        </Text>
-      </View>
-    </View>
-  );
+  return { label, value: time.format('h:mm'), unit: `${time.format('a')} ${zoneAbbreviation}` };
 }
 
 /** Call and wrap in the shoot's time zone. */
 export function BookingTimesCard({ booking }: { booking: Booking }): ReactNode {
   const { callTime, wrapTime } = booking;
   const deviceCallTime = toDeviceTime(callTime);
+  const wrapLabel = wrapsNextDay(booking) ? 'Wrap, next day' : 'Wrap';
   return (
     <Card style={styles.card}>
-      <View style={styles.columns}>
-        <TimeColumn
-          label="Call"
-          zonedTime={callTime}
-          zoneAbbreviation={booking.timeZoneAbbreviation}
-        />
-        <View style={styles.rule} />
-        <TimeColumn
-          label={wrapsNextDay(booking) ? 'Wrap, next day' : 'Wrap'}
-          zonedTime={wrapTime}
-          zoneAbbreviation={booking.wrapTimeZoneAbbreviation}
-        />
-      </View>
+      <FigurePair
+        left={toTimeFigure('Call', callTime, booking.timeZoneAbbreviation)}
+        right={toTimeFigure(wrapLabel, wrapTime, booking.wrapTimeZoneAbbreviation)}
+      />
       {isInOtherTimeZone(callTime) && (
         <>
           <Divider />
@@ -77,10 +44,4 @@ export function BookingTimesCard({ booking }: { booking: Booking }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  columns: { flexDirection: 'row', gap: spacing.lg },
-  column: { flex: 1 },
-  rule: { width: 1, backgroundColor: colors.border },
-  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

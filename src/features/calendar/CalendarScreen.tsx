@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LoadErrorState, StaleDataNotice } from '@/components/ui/QueryStates';
@@ -55,6 +56,7 @@ export function CalendarScreen(): ReactNode {
       header={
         <CalendarHeader
           overline={schedule ? describeNextCall(nextCall, now) : 'Calendar'}
+          onPressOverline={nextCall && (() => router.push(`/talent/bookings/${nextCall.id}`))}
           month={month}
           onChangeMonth={selectMonth}
         />

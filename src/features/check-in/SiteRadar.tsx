@@ -17,7 +17,9 @@ const OUTER_RADIUS = 140;
 const SITE_RADIUS = 98;
 const MARKER_HALO_RADIUS = 15;
 const FULL_SIZE = 2 * (OUTER_RADIUS + MARKER_HALO_RADIUS);
-const MAX_WINDOW_HEIGHT_SHARE = 0.37;
+// The header, the reading and the footer; the drawing takes the height that they leave.
+const RESERVED_HEIGHT = 410;
+const MIN_SIZE = 150;
 const PULSE_DURATION_MS = 1600;
 
 /** To scale within the site; beyond it the marker approaches the outer ring without reaching it. */
@@ -58,7 +60,8 @@ interface SiteRadarProps {
 
 /** Draws the phone's position against the check-in radius, with north at the top. */
 export function SiteRadar({ site, position, isSearching }: SiteRadarProps): ReactNode {
-  const size = Math.min(FULL_SIZE, useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE);
+  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const size = Math.min(FULL_SIZE, Math.max(MIN_SIZE, availableHeight));
   const isActive = isSearching || position !== undefined;
   const SiteIcon = isActive ? MapPin : MapPinOff;
   return (

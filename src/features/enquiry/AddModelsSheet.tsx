@@ -11,31 +11,34 @@ import type { EnquiryModel } from './enquiry-form-schema';
 
 interface AddModelsSheetProps {
   selectedModels: EnquiryModel[];
+  /** The models that the form opened with, who may not be on the shortlist. */
+  requestedModels: EnquiryModel[];
   onToggle: (model: EnquiryModel) => void;
   onClose: () => void;
 }
 
-/** The enquiry's models followed by the rest of the shortlist, without unavailable ones. */
-function listCandidates(selectedModels: EnquiryModel[]): EnquiryModel[] {
+/** `models` followed by the available shortlisted ones, each listed once. */
+function listCandidates(models: EnquiryModel[]): EnquiryModel[] {
   const shortlistedModels = useShortlistStore
     .getState()
     .items.map((item) => item.model)
-    .filter((model) => model.published && !selectedModels.some(({ id }) => id === model.id));
-  return [...selectedModels, ...shortlistedModels];
+    .filter((model) => model.published);
+  return [...new Map([...models, ...shortlistedModels].map((model) => [model.id, model])).values()];
 }
 
 export function AddModelsSheet({
   selectedModels,
+  requestedModels,
   onToggle,
   onClose,
 }: AddModelsSheetProps): ReactNode {
   // Fixed on opening, so that rows do not move as they are toggled.
-  const [candidates] = useState(() => listCandidates(selectedModels));
+  const [candidates] = useState(() => listCandidates([...selectedModels, ...requestedModels]));
   const [hasModelsToAdd] = useState(candidates.length > selectedModels.length);
 
   return (
     <Sheet
-      title="Add from your shortlist"
+      title="Add models"
       isOpen
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}

@@ -119,7 +119,7 @@ export function EnquiryForm({ modelIdsParam, requestedModels }: EnquiryFormProps
           action={{ label: 'Clear', onPress: clearShoot }}
         />
       )}
-      <EnquiryModelsField />
+      <EnquiryModelsField requestedModels={requestedModels} />
       <ShootSection />
       <ContactSection />
     </FormScreen>

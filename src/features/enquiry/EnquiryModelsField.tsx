@@ -14,7 +14,7 @@ import { TILE_SIZE } from './model-tile';
 import { formatModelNames } from './wording';
 
 /** Edits the form's `models`. */
-export function EnquiryModelsField(): ReactNode {
+export function EnquiryModelsField({ requestedModels }: { requestedModels: EnquiryModel[] }): ReactNode {
   const {
     field: { ref, value: models, onChange },
     fieldState: { error },
@@ -59,7 +59,7 @@ export function EnquiryModelsField(): ReactNode {
       </View>
       {isSheetOpen && (
         <AddModelsSheet
-          selectedModels={models}
+          selectedModels={models} requestedModels={requestedModels}
           onToggle={toggleModel}
           onClose={() => setIsSheetOpen(false)}
         />

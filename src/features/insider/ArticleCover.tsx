@@ -1,13 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Size } from '@/components/ui/image-source';
+import { PhotoCaption } from '@/components/ui/PhotoCaption';
 import { RemoteImage } from '@/components/ui/RemoteImage';
-import { colors } from '@/constants/theme';
 import { getCropLeftPercent } from './crop';
 import type { ArticleImage } from './types';
 
-const FADE_HEIGHT = 110;
 // A long headline extends below the cover instead of dimming this top part, where faces usually are.
 const CLEAR_FRACTION = 0.42;
 
@@ -42,15 +40,11 @@ export function TitledCover({
       <View style={StyleSheet.absoluteFill}>
         <ArticleCover {...coverProps} />
       </View>
-      <LinearGradient colors={[colors.canvasClear, colors.canvasVeil]} style={styles.fade} />
-      <LinearGradient colors={[colors.canvasVeil, colors.canvas]} locations={[0, 0.55]}>
-        {children}
-      </LinearGradient>
+      <PhotoCaption>{children}</PhotoCaption>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'flex-end' },
-  fade: { height: FADE_HEIGHT },
 });

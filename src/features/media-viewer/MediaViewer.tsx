@@ -121,9 +121,9 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps):
         />
         <Animated.View style={[styles.topBar, { top: insets.top + spacing.sm }, controlsStyle]}>
           <IconButton icon={X} label="Close" onPress={closeViewer} style={styles.closeButton} />
-          <View style={styles.position}>
+{items.length > 1 && (<View style={styles.position}>
             <Text variant="overline">{formatPosition(activeIndex, items.length)}</Text>
-          </View>
+          </View>)}
         </Animated.View>
         <Animated.View style={[styles.bottomBar, { bottom: bottomClearance }, controlsStyle]}>
           {activeVideo && activeVideo.url === activeItem?.url && (

@@ -48,6 +48,7 @@ export function ThumbnailStrip({ items, activeIndex, onSelect }: ThumbnailStripP
             width={THUMBNAIL_WIDTH}
             height={THUMBNAIL_HEIGHT}
             radius={radii.small}
+            style={index !== activeIndex && styles.dimmed}
           >
             {item.kind === 'video' && (
               <Play
@@ -71,8 +72,9 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     borderColor: 'transparent',
     borderRadius: radii.small + BORDER_WIDTH,
-    opacity: 0.6,
+    backgroundColor: colors.viewer,
   },
-  activeItem: { borderColor: colors.textPrimary, opacity: 1 },
+  activeItem: { borderColor: colors.textPrimary },
+  dimmed: { opacity: 0.6 },
   playIcon: { position: 'absolute' },
 });

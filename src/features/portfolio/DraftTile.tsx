@@ -1,19 +1,22 @@
 import { Image } from 'expo-image';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
 import type { Size } from '@/components/ui/image-source';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Draft } from '@/features/uploads/drafts';
 import { useDraftImageUri, useUploadPercentage } from '@/features/uploads/hooks';
+import { useUploadQueue } from '@/features/uploads/UploadQueueProvider';
 import { TileButton } from './TileButton';
 
 const IDLE_STATES = {
   waiting: { icon: Clock, color: 'textSecondary', text: 'Waiting', label: 'waiting to upload' },
-  failed: { icon: RotateCw, color: 'danger', text: 'Retry', label: 'upload failed' },
+  failed: { icon: RotateCw, color: 'danger', text: 'Retry', label: 'upload failed, retry' },
   refused: { icon: CircleAlert, color: 'danger', text: 'See why', label: 'not accepted' },
 } as const;
 
@@ -25,17 +28,22 @@ function getIdleStateName({ failure }: Draft): keyof typeof IDLE_STATES {
 interface DraftTileProps {
   draft: Draft;
   size: Size;
-  onPress: () => void;
+  onShowDetails: () => void;
 }
 
-export function DraftTile({ draft, size, onPress }: DraftTileProps): ReactNode {
+/** A tap retries a failed upload, whose details move to a corner button. */
+export function DraftTile({ draft, size, onShowDetails }: DraftTileProps): ReactNode {
+  const queue = useUploadQueue();
   const imageUri = useDraftImageUri(draft);
   const percentage = useUploadPercentage(draft.id);
-  const { icon: Icon, color, text, label } = IDLE_STATES[getIdleStateName(draft)];
+  const idleStateName = getIdleStateName(draft);
+  const hasFailed = idleStateName === 'failed';
+  const { icon: Icon, color, text, label } = IDLE_STATES[idleStateName];
   const stateLabel = percentage === null ? label : `uploading, ${percentage}%`;
 
   return (
-    <TileButton label={`Draft ${draft.kind}, ${stateLabel}`} onPress={onPress}>
+    <View>
+<TileButton label={`Draft ${draft.kind}, ${stateLabel}`} onPress={hasFailed ? () => queue.retry(draft.id) : onShowDetails}>
       <View style={[styles.tile, size]}>
         {imageUri && <Image source={imageUri} cachePolicy="none" style={StyleSheet.absoluteFill} />}
         <View style={styles.veil}>
@@ -57,6 +65,8 @@ export function DraftTile({ draft, size, onPress }: DraftTileProps): ReactNode {
         </View>
       </View>
     </TileButton>
+{hasFailed && <IconButton icon={Ellipsis} label={`Options for this draft ${draft.kind}`} variant="plain" onPress={onShowDetails} style={styles.options} />}
+</View>
   );
 }
 
@@ -69,6 +79,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     backgroundColor: colors.canvasVeil,
   },
+  options: { position: 'absolute', top: 0, right: 0 },
   track: {
     width: '64%',
     height: 3,

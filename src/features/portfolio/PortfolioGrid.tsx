@@ -37,15 +37,16 @@ export function PortfolioGrid({
   const { columnCount, tileSize } = useTileLayout();
 
   function renderTile({ item, index }: { item: Media | Draft; index: number }): ReactNode {
-    const tileProps = { size: tileSize, onPress: () => onSelect(item.id) };
-    if ('ownerId' in item) return <DraftTile draft={item} {...tileProps} />;
+    const selectTile = (): void => onSelect(item.id);
+    if ('ownerId' in item) return <DraftTile draft={item} size={tileSize} onShowDetails={selectTile} />;
     return (
       <MediaTile
         item={item}
         positionLabel={describeItem(item.kind, index, items.length)}
         isCover={item.id === coverId}
         onMove={(offset) => onMove(index, index + offset)}
-        {...tileProps}
+        size={tileSize}
+        onPress={selectTile}
       />
     );
   }

@@ -1,10 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getDisplayedWidthPx, selectVariantUrl, type Size } from '@/components/ui/image-source';
+import { PhotoCaption } from '@/components/ui/PhotoCaption';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Text } from '@/components/ui/Text';
-import { colors, spacing } from '@/constants/theme';
+import { CANVAS_FADE, colors, spacing } from '@/constants/theme';
 import { describeItem, formatPosition } from '@/features/media-viewer/media-labels';
 import { formatDivisionAndCity } from '@/features/models/divisions';
 import type { ModelSummary } from '@/features/models/queries';
@@ -13,6 +15,9 @@ import type { Schemas } from '@/services/api/types';
 import { HeroSlide } from './HeroSlide';
 
 const LONG_NAME_LENGTH = 18;
+const STATUS_BAR_FADE_HEIGHT = 72;
+// The placeholder's logo is centred in the space that the name leaves above it.
+const NAME_HEIGHT = 90;
 
 type Slide = Schemas['Image'] & Partial<Schemas['Media']>;
 
@@ -45,6 +50,7 @@ export function HeroGallery({
   height,
   onPressItem,
 }: HeroGalleryProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<Slide>>(null);
   const [scrolledIndex, setScrolledIndex] = useState(0);
   const slides: Slide[] = items.length > 0 || !model.cover ? items : [model.cover];
@@ -72,7 +78,7 @@ export function HeroGallery({
         onScroll={({ nativeEvent }) =>
           setScrolledIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
-        ListEmptyComponent={<RemoteImage image={null} width={width} height={height} radius={0} />}
+        ListEmptyComponent={<RemoteImage image={null} width={width} height={height - NAME_HEIGHT} radius={0} />}
         renderItem={({ item, index }) => (
           <Pressable
             role="button"
@@ -90,12 +96,9 @@ export function HeroGallery({
           </Pressable>
         )}
       />
-      <LinearGradient colors={[colors.scrim, colors.canvasClear]} style={styles.statusBarScrim} />
-      <LinearGradient
-        colors={[colors.canvasClear, colors.canvasVeil, colors.canvas]}
-        locations={[0, 0.55, 1]}
-        style={styles.caption}
-      >
+      <LinearGradient colors={CANVAS_FADE} start={{ x: 0, y: 1 }} end={{ x: 0, y: 0 }} style={[styles.statusBarScrim, { height: insets.top + STATUS_BAR_FADE_HEIGHT }]} />
+      <PhotoCaption style={styles.caption}>
+<View style={styles.captionText}>
         <Text variant="overline" color="accent">
           {formatDivisionAndCity(model)}
         </Text>
@@ -124,7 +127,8 @@ export function HeroGallery({
             />
           )}
         </View>
-      </LinearGradient>
+</View>
+      </PhotoCaption>
     </View>
   );
 }
@@ -132,15 +136,10 @@ export function HeroGallery({
 const overlay = { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' } as const;
 
 const styles = StyleSheet.create({
-  statusBarScrim: { ...overlay, top: 0, height: 130, opacity: 0.7 },
+  statusBarScrim: { ...overlay, top: 0, opacity: 0.65 },
   // It overlaps the next section by a point, so that no seam shows at fractional heights.
-  caption: {
-    ...overlay,
-    bottom: -1,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: 110,
-    paddingBottom: spacing.md,
-  },
+  caption: { ...overlay, bottom: -1 },
+  captionText: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   nameRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   name: { flex: 1 },
   position: { marginBottom: 6 },

@@ -6,13 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '@/components/ui/Notice';
 import { StaleDataNotice } from '@/components/ui/QueryStates';
 import { useContentBottomPadding } from '@/components/ui/Screen';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useQueryRefresh } from '@/components/ui/use-query-refresh';
 import { radii, spacing } from '@/constants/theme';
 import { MediaViewer } from '@/features/media-viewer/MediaViewer';
 import type { Model, ModelSummary } from '@/features/models/queries';
-import { CompCardRow } from '@/features/sharing/CompCardRow';
 import { ShareModelButton } from '@/features/sharing/ShareButtons';
 import { getErrorMessage } from '@/services/api/errors';
 import { AboutSection } from './AboutSection';
@@ -21,10 +19,12 @@ import { HeroGallery, type HeroGalleryHandle } from './HeroGallery';
 import { layOutMosaic } from './mosaic-layout';
 import { MosaicRowView } from './MosaicRowView';
 import { OVERLAY_HEADER_HEIGHT, OverlayHeader } from '@/components/ui/OverlayHeader';
+import { PortfolioHeading } from './PortfolioHeading';
 import { StatsSection } from './StatsSection';
 
 // The distance from the bottom of the gallery to the middle of the name.
 const NAME_OFFSET = 48;
+const MAX_PLACEHOLDER_HEIGHT = 400;
 
 export function useHeroHeight(): number {
   const { width, height } = useWindowDimensions();
@@ -48,7 +48,8 @@ interface ProfileContentProps {
 
 export function ProfileContent({ summary, query }: ProfileContentProps): ReactNode {
   const { width } = useWindowDimensions();
-  const heroHeight = useHeroHeight();
+  const photoHeight = useHeroHeight();
+  const heroHeight = summary.cover ? photoHeight : Math.min(photoHeight, MAX_PLACEHOLDER_HEIGHT);
   const solidHeaderOffset =
     heroHeight - NAME_OFFSET - OVERLAY_HEADER_HEIGHT - useSafeAreaInsets().top;
   const paddingBottom = useContentBottomPadding();
@@ -67,13 +68,7 @@ export function ProfileContent({ summary, query }: ProfileContentProps): ReactNo
   }
 
   function renderStats(): ReactNode {
-    if (model)
-      return (
-        <View style={styles.stats}>
-          <StatsSection model={model} />
-          <CompCardRow model={model} />
-        </View>
-      );
+    if (model) return <StatsSection model={model} />;
     if (!query.error) return <StatsSkeleton />;
     const retryAction = { label: 'Retry', onPress: () => void query.refetch() };
     return (
@@ -108,11 +103,7 @@ export function ProfileContent({ summary, query }: ProfileContentProps): ReactNo
             <View style={styles.sections}>
               <StaleDataNotice query={query} />
               {renderStats()}
-              {items.length > 0 && (
-                <View style={styles.portfolioLabel}>
-                  <SectionLabel title={`Portfolio · ${items.length}`} />
-                </View>
-              )}
+              {model && <PortfolioHeading model={model} itemCount={items.length} />}
             </View>
           </>
         }
@@ -134,8 +125,6 @@ export function ProfileContent({ summary, query }: ProfileContentProps): ReactNo
 
 const styles = StyleSheet.create({
   sections: { paddingHorizontal: spacing.gutter },
-  portfolioLabel: { marginTop: spacing.xl, marginBottom: spacing.md },
-  stats: { gap: spacing.md },
   notice: { marginTop: spacing.md },
   footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
   skeleton: { gap: 23, paddingTop: 15 },

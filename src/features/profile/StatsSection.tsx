@@ -10,9 +10,12 @@ import { UnitControl } from '@/features/models/UnitControl';
 import { useMeasurementUnit } from '@/stores/preferences';
 import { getStatRows, type Stat } from './stats';
 
-function StatCell({ label, value, suffix }: Stat): ReactNode {
+// A longer label, such as "Bust/Chest", is wider than a quarter of the card.
+const MAX_COLUMN_LABEL_LENGTH = 6;
+
+function StatCell({ label, value, suffix, isInColumn }: Stat & { isInColumn: boolean }): ReactNode {
   return (
-    <View accessible aria-label={`${label}: ${value} ${suffix ?? ''}`.trim()} style={styles.cell}>
+    <View accessible aria-label={`${label}: ${value} ${suffix ?? ''}`.trim()} style={[styles.cell, isInColumn && styles.column]}>
       <Text variant="overline" color="textMuted">
         {label}
       </Text>
@@ -20,6 +23,18 @@ function StatCell({ label, value, suffix }: Stat): ReactNode {
         {value}
         {suffix && <Text variant="caption" color="textSecondary">{` ${suffix}`}</Text>}
       </Text>
+    </View>
+  );
+}
+
+/** Lines its cells up in four columns, or spreads them evenly when a label is too long for one. */
+function StatRow({ stats }: { stats: Stat[] }): ReactNode {
+  const hasColumns = stats.every(({ label }) => label.length <= MAX_COLUMN_LABEL_LENGTH);
+  return (
+    <View style={[styles.row, hasColumns ? styles.columns : styles.spread]}>
+      {stats.map((stat) => (
+        <StatCell key={stat.label} {...stat} isInColumn={hasColumns} />
+      ))}
     </View>
   );
 }
@@ -33,11 +48,7 @@ export function StatsSection({ model }: { model: Model }): ReactNode {
         {statRows.map((stats, index) => (
           <Fragment key={index}>
             {index > 0 && <Divider />}
-            <View style={styles.row}>
-              {stats.map((stat) => (
-                <StatCell key={stat.label} {...stat} />
-              ))}
-            </View>
+            <StatRow stats={stats} />
           </Fragment>
         ))}
       </Card>
@@ -48,6 +59,9 @@ export function StatsSection({ model }: { model: Model }): ReactNode {
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   card: { gap: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginRight: -spacing.md },
-  cell: { minWidth: '24%', maxWidth: '100%', gap: 2, paddingRight: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  columns: { marginRight: -spacing.md },
+  spread: { justifyContent: 'space-between', columnGap: spacing.sm },
+  cell: { maxWidth: '100%', gap: 2 },
+  column: { minWidth: '24%', paddingRight: spacing.md },
 });

@@ -48,5 +48,5 @@ export const ModelCard = memo(function ModelCard({
 const styles = StyleSheet.create({
   card: { marginHorizontal: COLUMN_GAP / 2, marginBottom: spacing.gutter },
   name: { marginTop: spacing.sm },
-  details: { letterSpacing: 0.8 },
+  details: { letterSpacing: 0.4 },
 });

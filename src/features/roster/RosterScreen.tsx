@@ -103,7 +103,7 @@ export function RosterScreen(): ReactNode {
         icon={SearchX}
         title={`No one called “${search}”`}
         message="Check the spelling, or try just the first name."
-        action={{ label: 'Show everyone', onPress: () => changeSearchText('') }}
+        action={{ label: 'Clear search', onPress: () => changeSearchText('') }}
       />
     );
   }

@@ -69,6 +69,7 @@ function SharedShortlist({ ids }: { ids: string[] }): ReactNode {
           <EmptyState
             title="No one here is on our roster now"
             message="Ask the sender for a new link."
+            action={isVisitor ? { label: 'Browse the roster', onPress: () => router.dismissTo('/') } : undefined}
           />
         }
       />

@@ -46,6 +46,14 @@ describe('calendar', () => {
     );
   });
 
+  test('the next call opens its booking', async () => {
+    await renderCalendar([buildBooking()]);
+
+    fireEvent.press(await screen.findByRole('link', { name: /^Next call/ }));
+
+    expect(await screen.findByText('Amer Road, Jaipur 302002')).toBeOnTheScreen();
+  });
+
   test('a New York shoot is on its own date, though that is the next day in India', async () => {
     await renderCalendar([NEW_YORK_NIGHT_SHOOT]);
 

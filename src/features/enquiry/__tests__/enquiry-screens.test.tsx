@@ -88,6 +88,16 @@ describe('the form', () => {
     expect(api.getRequests('POST /enquiries')[0].body.modelIds).toEqual(['kabir']);
   });
 
+  test('a removed model can be added again without being shortlisted', async () => {
+    await renderForm();
+
+    for (const name of ['Remove Meher Sethi', 'Add models', /^Meher Sethi/, 'Done']) {
+      await pressButton(name);
+    }
+
+    expect(screen.getByLabelText('Remove Meher Sethi')).toBeOnTheScreen();
+  });
+
   test('leaves out a shortlisted model who has left the roster', async () => {
     addToShortlist({ ...kabir, published: false });
 

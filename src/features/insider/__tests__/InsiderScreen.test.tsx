@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildArticle } from '@test/factories/articles';
-import { createPage, createProblem } from '@test/fakes/api';
+import { createPage, createProblem, throwNetworkError } from '@test/fakes/api';
 import { renderApp } from '@test/render-app';
 import type { ArticleSpan } from '../types';
 
@@ -32,6 +32,30 @@ test('a chip shows only its category', async () => {
 
   expect(await screen.findByText('Five new faces')).toBeOnTheScreen();
   expect(screen.queryByText('The weight of silk')).toBeNull();
+});
+
+describe('paging', () => {
+  const firstPage = { items: [silk], nextCursor: 'second' };
+
+  test('the end of the list loads older stories', async () => {
+    const listPages = ({ query }) => (query.cursor === 'second' ? createPage([newFaces]) : firstPage);
+
+    await renderApp({ url: '/insider', routes: { 'GET /articles': listPages } });
+
+    expect(await screen.findByText('Five new faces')).toBeOnTheScreen();
+    expect(screen.getByText('The weight of silk')).toBeOnTheScreen();
+  });
+
+  test('a page that failed to load can be retried', async () => {
+    const failSecondPage = ({ query }) => (query.cursor ? throwNetworkError() : firstPage);
+    const { api } = await renderApp({ url: '/insider', routes: { 'GET /articles': failSecondPage } });
+    const retryButton = await screen.findByRole('button', { name: 'Couldn’t load more. Retry' });
+    api.on('GET /articles', createPage([newFaces]));
+
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByText('Five new faces')).toBeOnTheScreen();
+  });
 });
 
 test('a story opens its article', async () => {

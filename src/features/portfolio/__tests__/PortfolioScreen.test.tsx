@@ -128,15 +128,25 @@ describe('adding items', () => {
     expect(screen.queryByLabelText(/^Draft/)).toBeNull();
   });
 
-  test('a failed upload can be retried', async () => {
+  test('one tap retries a failed upload', async () => {
     const { device } = await openPortfolio();
     const request = await startUpload(device);
     await act(async () => request.fail());
 
-    await runTileAction('Draft photo, upload failed');
-    await pressButton('Retry upload');
+    await runTileAction('Draft photo, upload failed, retry');
 
     await waitFor(() => expect(device.uploader.requests).toHaveLength(2));
+  });
+
+  test('a failed upload can be removed', async () => {
+    const { device } = await openPortfolio();
+    const request = await startUpload(device);
+    await act(async () => request.fail());
+
+    await pressButton('Options for this draft photo');
+    await pressButton('Remove draft');
+
+    await waitFor(() => expect(screen.queryByLabelText(/^Draft/)).toBeNull());
   });
 
   test('names the file that is refused and uploads the rest', async () => {

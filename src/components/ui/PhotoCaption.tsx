@@ -1,0 +1,23 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { CANVAS_FADE, colors } from '@/constants/theme';
+
+interface PhotoCaptionProps {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Fades a photo into the canvas. `children` start below the fade, so they read on a white photo. */
+export function PhotoCaption({ style, children }: PhotoCaptionProps): ReactNode {
+  return (
+    <View style={style}>
+      <LinearGradient colors={CANVAS_FADE} style={styles.fade} />
+      <LinearGradient colors={[colors.canvasVeil, colors.canvas]} locations={[0, 0.8]}>
+        {children}
+      </LinearGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fade: { height: 120 } });
