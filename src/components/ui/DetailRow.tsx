@@ -25,17 +25,21 @@ export function DetailRow({
     <View style={styles.row}>
       <Icon size={sizes.icon} color={colors.textMuted} />
       <View style={styles.text}>
-        <Text variant="overline" color="textMuted">
-          {label}
-        </Text>
-        <Text selectable>{value}</Text>
+        <View style={styles.heading}>
+          <View style={styles.text}>
+            <Text variant="overline" color="textMuted">
+              {label}
+            </Text>
+            <Text selectable>{value}</Text>
+          </View>
+          {accessory}
+        </View>
         {caption ? (
           <Text selectable variant="caption" color="textSecondary">
             {caption}
           </Text>
         ) : null}
       </View>
-      {accessory}
     </View>
   );
 }
@@ -47,5 +51,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.xs,
   },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { colors, spacing } from '@/constants/theme';
 import { Button } from './Button';
 import { LogoMark } from './LogoMark';
 import { Text } from './Text';
+import { useIsShortScreen } from './use-is-short-screen';
 
 // A list does not stretch its empty component, so this height centres the content there.
 const MIN_WINDOW_HEIGHT_SHARE = 0.45;
@@ -19,13 +20,14 @@ interface EmptyStateProps {
 
 export function EmptyState({ title, message, icon: Icon, action }: EmptyStateProps): ReactNode {
   const minHeight = useWindowDimensions().height * MIN_WINDOW_HEIGHT_SHARE;
+  const artworkScale = useIsShortScreen() ? 0.7 : 1;
   return (
     <View style={[styles.container, { minHeight }]}>
       <View style={styles.artwork}>
         {Icon ? (
-          <Icon size={64} strokeWidth={1.25} color={colors.ornament} />
+          <Icon size={64 * artworkScale} strokeWidth={1.25} color={colors.ornament} />
         ) : (
-          <LogoMark height={80} color="ornament" />
+          <LogoMark height={80 * artworkScale} color="ornament" />
         )}
       </View>
       <Text role="heading" variant="heading" align="center">

@@ -6,7 +6,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
-  options: readonly Option<Value>[];
+  /** With a `shortLabel`, only screen readers get `label`. */
+  options: readonly (Option<Value> & { shortLabel?: string })[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -23,13 +24,14 @@ export function SegmentedControl<Value>({
         <Touchable
           key={option.label}
           role="radio"
+          aria-label={option.label}
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
           style={styles.touchTarget}
         >
           <View style={[styles.segment, option.value === value && styles.selected]}>
             <Text variant="label" color={option.value === value ? 'canvas' : 'textSecondary'}>
-              {option.label}
+              {option.shortLabel ?? option.label}
             </Text>
           </View>
         </Touchable>

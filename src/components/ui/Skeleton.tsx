@@ -27,7 +27,7 @@ export function SkeletonBlock({
   height,
   radius = radii.small,
 }: SkeletonBlockProps): ReactNode {
-  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.input }} />;
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />;
 }
 
 /** Pulses the blocks inside it, and is announced once as loading. */

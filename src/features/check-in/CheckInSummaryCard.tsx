@@ -23,6 +23,7 @@ export function CheckInSummaryCard({ checkIn }: { checkIn: CheckInSummary }): Re
   return (
     <Card style={styles.card}>
       <Icon size={sizes.icon} color={colors[TONE_COLORS[badge.tone].text]} />
+<View style={styles.body}>
       <View style={styles.text}>
         <Text variant="bodyStrong">Checked in at {formatTime(checkIn.localTime)}</Text>
         <Text variant="caption" color="textSecondary">
@@ -30,11 +31,14 @@ export function CheckInSummaryCard({ checkIn }: { checkIn: CheckInSummary }): Re
         </Text>
       </View>
       <Badge {...badge} />
+</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  // On a narrow screen the badge wraps under the text.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  text: { flexGrow: 1, flexBasis: 170 },
 });

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useIsShortScreen } from '@/components/ui/use-is-short-screen';
 import { spacing } from '@/constants/theme';
 import { getHomePath, useCurrentUser } from '@/stores/session';
 import { DELIVERY_TITLES, describeDelivery, describeRefusal } from './delivery-wording';
@@ -21,9 +22,6 @@ import { useEnquiryActions } from './use-enquiry-actions';
 import { useVisitorEnquiries, type VisitorEnquiry } from './visitor-enquiries';
 import { formatShoot } from './wording';
 
-/** Below this, large pictures would push the reference out of view. */
-const MIN_TALL_SCREEN_HEIGHT = 640;
-
 interface EnquiryStatusProps {
   enquiry: VisitorEnquiry;
   /** Follows the form directly, so it leads on to the roster and does not repeat the input. */
@@ -34,7 +32,7 @@ function EnquiryStatus({ enquiry, isConfirmation }: EnquiryStatusProps): ReactNo
   const { status, values, refCode, isSending } = enquiry;
   const { retryEnquiry, editEnquiry, removeEnquiry } = useEnquiryActions(enquiry);
   const homePath = getHomePath(useCurrentUser());
-  const hasLargePictures = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT && isConfirmation;
+  const hasLargePictures = !useIsShortScreen() && isConfirmation;
 
   function renderMainAction(): ReactNode {
     if (status === 'refused') return <Button label="Edit and send again" onPress={editEnquiry} />;

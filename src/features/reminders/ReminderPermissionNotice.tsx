@@ -16,11 +16,11 @@ export function ReminderPermissionNotice(): ReactNode {
     <Notice
       tone="accent"
       icon={BellOff}
-      message="Notifications are off for Chhavi, so reminders can’t reach you."
+      message="Notifications are off, so reminders can’t reach you."
       action={
         permission === 'askable'
           ? { label: 'Allow', onPress: requestPermission }
-          : { label: 'Open settings', onPress: () => notifications.openSettings() }
+          : { label: 'Turn on', onPress: () => notifications.openSettings() }
       }
       style={styles.notice}
     />

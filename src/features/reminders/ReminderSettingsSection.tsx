@@ -2,10 +2,10 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Section } from '@/components/ui/SectionLabel';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { spacing } from '@/constants/theme';
@@ -45,17 +45,11 @@ export function ReminderSettingsSection(): ReactNode {
               <Text variant="label" color="textSecondary">
                 How long before call
               </Text>
-              <ChipWrap>
-                {LEAD_TIME_OPTIONS.map(({ value, label, shortLabel }) => (
-                  <Chip
-                    key={value}
-                    label={shortLabel}
-                    accessibilityLabel={label}
-                    isSelected={value === reminderLeadMin}
-                    onPress={() => update.mutate({ reminderLeadMin: value })}
-                  />
-                ))}
-              </ChipWrap>
+              <SegmentedControl
+                options={LEAD_TIME_OPTIONS}
+                value={reminderLeadMin}
+                onChange={(value) => update.mutate({ reminderLeadMin: value })}
+              />
             </View>
           )}
           {remindersOn && openExactAlarmSettings && (

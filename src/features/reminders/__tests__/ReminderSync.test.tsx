@@ -181,7 +181,7 @@ describe('settings', () => {
     const device = createDevice({ permission: 'blocked' });
     await renderTalentApp({ url: '/account/settings', device });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
 
     expect(device.notifications.openSettings).toHaveBeenCalledTimes(1);
   });
