@@ -1,7 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
-import { colors, radii, spacing, type ColorName } from '@/constants/theme';
+import { colors, radii, sizes, spacing, type ColorName } from '@/constants/theme';
 import { parseWallClock } from '@/utils/dates';
 import { getMonth } from '@/utils/months';
 import { Text } from './Text';
@@ -56,7 +56,7 @@ function DayCell({ date }: { date?: DateData }): ReactNode {
 /** The days of `month` under their weekdays. */
 export function MonthCalendar({ month, onChangeMonth, renderDay }: MonthCalendarProps): ReactNode {
   return (
-    <View>
+    <View style={styles.month}>
       <View aria-hidden style={styles.weekdays}>
         {WEEKDAY_INITIALS.map((initial, index) => (
           <Text
@@ -90,6 +90,12 @@ export function MonthCalendar({ month, onChangeMonth, renderDay }: MonthCalendar
 }
 
 const styles = StyleSheet.create({
+  // On a narrow screen it extends into the gutters, so that a day remains a full touch target.
+  month: {
+    width: '100%',
+    minWidth: WEEKDAY_INITIALS.length * sizes.touchTarget,
+    alignSelf: 'center',
+  },
   weekdays: { flexDirection: 'row', marginBottom: spacing.sm },
   weekday: { flex: 1 },
   // The caller draws the title and arrows; this header stays mounted because it handles swipes.

@@ -80,7 +80,9 @@ export function Sheet({
                 {children}
               </ScrollView>
             )}
-            {footer ? <View style={[styles.footer, isFullHeight && styles.ruledFooter]}>{footer}</View> : null}
+            {footer ? (
+              <View style={[styles.footer, isFullHeight && styles.ruledFooter]}>{footer}</View>
+            ) : null}
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

@@ -22,8 +22,12 @@ export function SignInHero(): ReactNode {
   const insets = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
   if (isShortScreen) {
- return <View style={{ paddingTop: insets.top + spacing.sm }}><TitleBlock {...HEADING} /></View>;
-}
+    return (
+      <View style={{ paddingTop: insets.top + spacing.sm }}>
+        <TitleBlock {...HEADING} />
+      </View>
+    );
+  }
 
   const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, windowHeight - FORM_HEIGHT));
   return (

@@ -18,10 +18,20 @@ interface CalendarHeaderProps {
 }
 
 /** Unlike `TabHeader`, it gives the overline the full width, which the next call needs. */
-export function CalendarHeader({ overline, onPressOverline, month, onChangeMonth }: CalendarHeaderProps): ReactNode {
+export function CalendarHeader({
+  overline,
+  onPressOverline,
+  month,
+  onChangeMonth,
+}: CalendarHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <Touchable role={onPressOverline ? 'link' : 'none'} disabled={!onPressOverline} onPress={onPressOverline} style={styles.overline}>
+      <Touchable
+        role={onPressOverline ? 'link' : 'none'}
+        disabled={!onPressOverline}
+        onPress={onPressOverline}
+        style={styles.overline}
+      >
         <Text variant="overline" color="accent" style={styles.overlineText}>
           {overline}
         </Text>
@@ -49,8 +59,20 @@ export function CalendarHeader({ overline, onPressOverline, month, onChangeMonth
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   // The bottom of the touch target overlaps the month's row, which keeps the two lines together.
-  overline: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md, marginBottom: -spacing.md },
+  overline: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    marginBottom: -spacing.md,
+  },
   overlineText: { flexShrink: 1 },
-  monthRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
+  monthRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   month: { flex: 1, pointerEvents: 'none' },
 });

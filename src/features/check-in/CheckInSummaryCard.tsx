@@ -23,15 +23,15 @@ export function CheckInSummaryCard({ checkIn }: { checkIn: CheckInSummary }): Re
   return (
     <Card style={styles.card}>
       <Icon size={sizes.icon} color={colors[TONE_COLORS[badge.tone].text]} />
-<View style={styles.body}>
-      <View style={styles.text}>
-        <Text variant="bodyStrong">Checked in at {formatTime(checkIn.localTime)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {distanceM === null ? 'No location' : `${formatDistance(distanceM)} from the set`}
-        </Text>
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Text variant="bodyStrong">Checked in at {formatTime(checkIn.localTime)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {distanceM === null ? 'No location' : `${formatDistance(distanceM)} from the set`}
+          </Text>
+        </View>
+        <Badge {...badge} />
       </View>
-      <Badge {...badge} />
-</View>
     </Card>
   );
 }

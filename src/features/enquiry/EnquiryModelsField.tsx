@@ -14,7 +14,11 @@ import { TILE_SIZE } from './model-tile';
 import { formatModelNames } from './wording';
 
 /** Edits the form's `models`. */
-export function EnquiryModelsField({ requestedModels }: { requestedModels: EnquiryModel[] }): ReactNode {
+export function EnquiryModelsField({
+  requestedModels,
+}: {
+  requestedModels: EnquiryModel[];
+}): ReactNode {
   const {
     field: { ref, value: models, onChange },
     fieldState: { error },
@@ -59,7 +63,8 @@ export function EnquiryModelsField({ requestedModels }: { requestedModels: Enqui
       </View>
       {isSheetOpen && (
         <AddModelsSheet
-          selectedModels={models} requestedModels={requestedModels}
+          selectedModels={models}
+          requestedModels={requestedModels}
           onToggle={toggleModel}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -121,9 +121,11 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps):
         />
         <Animated.View style={[styles.topBar, { top: insets.top + spacing.sm }, controlsStyle]}>
           <IconButton icon={X} label="Close" onPress={closeViewer} style={styles.closeButton} />
-{items.length > 1 && (<View style={styles.position}>
-            <Text variant="overline">{formatPosition(activeIndex, items.length)}</Text>
-          </View>)}
+          {items.length > 1 && (
+            <View style={styles.position}>
+              <Text variant="overline">{formatPosition(activeIndex, items.length)}</Text>
+            </View>
+          )}
         </Animated.View>
         <Animated.View style={[styles.bottomBar, { bottom: bottomClearance }, controlsStyle]}>
           {activeVideo && activeVideo.url === activeItem?.url && (

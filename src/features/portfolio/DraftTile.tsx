@@ -43,30 +43,43 @@ export function DraftTile({ draft, size, onShowDetails }: DraftTileProps): React
 
   return (
     <View>
-<TileButton label={`Draft ${draft.kind}, ${stateLabel}`} onPress={hasFailed ? () => queue.retry(draft.id) : onShowDetails}>
-      <View style={[styles.tile, size]}>
-        {imageUri && <Image source={imageUri} cachePolicy="none" style={StyleSheet.absoluteFill} />}
-        <View style={styles.veil}>
-          {percentage === null ? (
-            <>
-              <Icon size={sizes.icon} color={colors[color]} />
-              <Text variant="label" color={color} align="center">
-                {text}
-              </Text>
-            </>
-          ) : (
-            <>
-              <Text variant="bodyStrong">{percentage}%</Text>
-              <View style={styles.track}>
-                <View style={[styles.bar, { width: `${percentage}%` }]} />
-              </View>
-            </>
+      <TileButton
+        label={`Draft ${draft.kind}, ${stateLabel}`}
+        onPress={hasFailed ? () => queue.retry(draft.id) : onShowDetails}
+      >
+        <View style={[styles.tile, size]}>
+          {imageUri && (
+            <Image source={imageUri} cachePolicy="none" style={StyleSheet.absoluteFill} />
           )}
+          <View style={styles.veil}>
+            {percentage === null ? (
+              <>
+                <Icon size={sizes.icon} color={colors[color]} />
+                <Text variant="label" color={color} align="center">
+                  {text}
+                </Text>
+              </>
+            ) : (
+              <>
+                <Text variant="bodyStrong">{percentage}%</Text>
+                <View style={styles.track}>
+                  <View style={[styles.bar, { width: `${percentage}%` }]} />
+                </View>
+              </>
+            )}
+          </View>
         </View>
-      </View>
-    </TileButton>
-{hasFailed && <IconButton icon={Ellipsis} label={`Options for this draft ${draft.kind}`} variant="plain" onPress={onShowDetails} style={styles.options} />}
-</View>
+      </TileButton>
+      {hasFailed && (
+        <IconButton
+          icon={Ellipsis}
+          label={`Options for this draft ${draft.kind}`}
+          variant="plain"
+          onPress={onShowDetails}
+          style={styles.options}
+        />
+      )}
+    </View>
   );
 }
 

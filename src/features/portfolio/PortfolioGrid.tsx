@@ -38,7 +38,8 @@ export function PortfolioGrid({
 
   function renderTile({ item, index }: { item: Media | Draft; index: number }): ReactNode {
     const selectTile = (): void => onSelect(item.id);
-    if ('ownerId' in item) return <DraftTile draft={item} size={tileSize} onShowDetails={selectTile} />;
+    if ('ownerId' in item)
+      return <DraftTile draft={item} size={tileSize} onShowDetails={selectTile} />;
     return (
       <MediaTile
         item={item}

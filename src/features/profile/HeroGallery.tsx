@@ -78,7 +78,9 @@ export function HeroGallery({
         onScroll={({ nativeEvent }) =>
           setScrolledIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
-        ListEmptyComponent={<RemoteImage image={null} width={width} height={height - NAME_HEIGHT} radius={0} />}
+        ListEmptyComponent={
+          <RemoteImage image={null} width={width} height={height - NAME_HEIGHT} radius={0} />
+        }
         renderItem={({ item, index }) => (
           <Pressable
             role="button"
@@ -96,38 +98,46 @@ export function HeroGallery({
           </Pressable>
         )}
       />
-      <LinearGradient colors={CANVAS_FADE} start={{ x: 0, y: 1 }} end={{ x: 0, y: 0 }} style={[styles.statusBarScrim, { height: insets.top + STATUS_BAR_FADE_HEIGHT }]} />
+      <LinearGradient
+        colors={CANVAS_FADE}
+        start={{ x: 0, y: 1 }}
+        end={{ x: 0, y: 0 }}
+        style={[styles.statusBarScrim, { height: insets.top + STATUS_BAR_FADE_HEIGHT }]}
+      />
       <PhotoCaption style={styles.caption}>
-<View style={styles.captionText}>
-        <Text variant="overline" color="accent">
-          {formatDivisionAndCity(model)}
-        </Text>
-        <View style={styles.nameRow}>
-          <Text
-            role="heading"
-            variant={model.displayName.length > LONG_NAME_LENGTH ? 'title' : 'display'}
-            numberOfLines={3}
-            style={styles.name}
-          >
-            {model.displayName}
+        <View style={styles.captionText}>
+          <Text variant="overline" color="accent">
+            {formatDivisionAndCity(model)}
           </Text>
-          {items.length > 1 && (
-            <Text variant="overline" style={styles.position}>
-              {formatPosition(activeIndex, items.length)}
+          <View style={styles.nameRow}>
+            <Text
+              role="heading"
+              variant={model.displayName.length > LONG_NAME_LENGTH ? 'title' : 'display'}
+              numberOfLines={3}
+              style={styles.name}
+            >
+              {model.displayName}
             </Text>
-          )}
+            {items.length > 1 && (
+              <Text variant="overline" style={styles.position}>
+                {formatPosition(activeIndex, items.length)}
+              </Text>
+            )}
+          </View>
+          <View style={styles.track}>
+            {items.length > 1 && (
+              <View
+                style={[
+                  styles.indicator,
+                  {
+                    width: `${100 / items.length}%`,
+                    left: `${(100 * activeIndex) / items.length}%`,
+                  },
+                ]}
+              />
+            )}
+          </View>
         </View>
-        <View style={styles.track}>
-          {items.length > 1 && (
-            <View
-              style={[
-                styles.indicator,
-                { width: `${100 / items.length}%`, left: `${(100 * activeIndex) / items.length}%` },
-              ]}
-            />
-          )}
-        </View>
-</View>
       </PhotoCaption>
     </View>
   );

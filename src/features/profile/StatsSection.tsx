@@ -15,7 +15,11 @@ const MAX_COLUMN_LABEL_LENGTH = 6;
 
 function StatCell({ label, value, suffix, isInColumn }: Stat & { isInColumn: boolean }): ReactNode {
   return (
-    <View accessible aria-label={`${label}: ${value} ${suffix ?? ''}`.trim()} style={[styles.cell, isInColumn && styles.column]}>
+    <View
+      accessible
+      aria-label={`${label}: ${value} ${suffix ?? ''}`.trim()}
+      style={[styles.cell, isInColumn && styles.column]}
+    >
       <Text variant="overline" color="textMuted">
         {label}
       </Text>

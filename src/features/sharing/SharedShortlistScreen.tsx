@@ -69,7 +69,11 @@ function SharedShortlist({ ids }: { ids: string[] }): ReactNode {
           <EmptyState
             title="No one here is on our roster now"
             message="Ask the sender for a new link."
-            action={isVisitor ? { label: 'Browse the roster', onPress: () => router.dismissTo('/') } : undefined}
+            action={
+              isVisitor
+                ? { label: 'Browse the roster', onPress: () => router.dismissTo('/') }
+                : undefined
+            }
           />
         }
       />

@@ -38,7 +38,8 @@ describe('paging', () => {
   const firstPage = { items: [silk], nextCursor: 'second' };
 
   test('the end of the list loads older stories', async () => {
-    const listPages = ({ query }) => (query.cursor === 'second' ? createPage([newFaces]) : firstPage);
+    const listPages = ({ query }) =>
+      query.cursor === 'second' ? createPage([newFaces]) : firstPage;
 
     await renderApp({ url: '/insider', routes: { 'GET /articles': listPages } });
 
@@ -48,7 +49,10 @@ describe('paging', () => {
 
   test('a page that failed to load can be retried', async () => {
     const failSecondPage = ({ query }) => (query.cursor ? throwNetworkError() : firstPage);
-    const { api } = await renderApp({ url: '/insider', routes: { 'GET /articles': failSecondPage } });
+    const { api } = await renderApp({
+      url: '/insider',
+      routes: { 'GET /articles': failSecondPage },
+    });
     const retryButton = await screen.findByRole('button', { name: 'Couldn’t load more. Retry' });
     api.on('GET /articles', createPage([newFaces]));
 
