@@ -5,18 +5,18 @@ import type { Option } from './Chip';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface SegmentedControlProps<Value> {
+interface SegmentedControlProps<Value, OptionValue extends Value> {
   /** With a `shortLabel`, only screen readers get `label`. */
-  options: readonly (Option<Value> & { shortLabel?: string })[];
+  options: readonly (Option<OptionValue> & { shortLabel?: string })[];
   value: Value;
-  onChange: (value: Value) => void;
+  onChange: (value: OptionValue) => void;
 }
 
-export function SegmentedControl<Value>({
+export function SegmentedControl<Value, OptionValue extends Value>({
   options,
   value,
   onChange,
-}: SegmentedControlProps<Value>): ReactNode {
+}: SegmentedControlProps<Value, OptionValue>): ReactNode {
   return (
     <View role="radiogroup" style={styles.control}>
       <View style={styles.track} />

@@ -42,7 +42,7 @@ test('the time is the audition’s local time', async () => {
     buildAudition({ startsAt: '2099-02-12T09:30:00-05:00', timeZoneAbbreviation: 'EST' }),
   );
 
-  expect(screen.getByText('9:30 am EST')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Starts 9:30 am EST')).toBeOnTheScreen();
 });
 
 test('an answer given offline shows as waiting to send', async () => {
