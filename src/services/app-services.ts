@@ -8,9 +8,9 @@ import { useShortlistStore } from '@/stores/shortlist';
 import { createApiClient, type ApiClient } from './api/client';
 import { createTransport } from './api/transport';
 import { createOfflineQueue, type OfflineQueue } from './offline-queue/offline-queue';
-import { createQueryClient } from './query-client';
+import { createQueryClient, invalidateResources } from './query-client';
 import { createQueryPersistence, type QueryPersistence } from './query-persistence';
-import { connectRealtime, invalidateResources } from './realtime';
+import { connectRealtime } from './realtime';
 import { createSessionManager, type SessionManager } from './session-manager';
 
 export interface AppServices {
@@ -51,7 +51,7 @@ export function startSynchronization(services: AppServices): () => void {
   const { offlineQueue, queryClient, queryPersistence } = services;
   let disconnectRealtime: (() => void) | undefined;
 
-  function followAccount(): void {
+  function handleAccountChange(): void {
     const userId = getCurrentUserId();
     disconnectRealtime?.();
     disconnectRealtime = userId ? connectRealtime(services, userId) : undefined;
@@ -62,7 +62,7 @@ export function startSynchronization(services: AppServices): () => void {
   const unsubscribeSession = useSessionStore.subscribe((state, previousState) => {
     if (state.user?.id === previousState.user?.id) return;
     queryClient.clear();
-    followAccount();
+    handleAccountChange();
   });
   // By default, NetInfo on iOS polls a Google server to test reachability, which the app never reads.
   NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -74,7 +74,7 @@ export function startSynchronization(services: AppServices): () => void {
     focusManager.setFocused(appState === 'active');
     if (appState === 'active') void offlineQueue.flush();
   });
-  followAccount();
+  handleAccountChange();
 
   return () => {
     stopSaving();

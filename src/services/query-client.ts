@@ -44,3 +44,8 @@ export function findListedItem<Item extends { id: string }>(
     .flatMap((page) => page.items)
     .find((item) => item.id === itemId);
 }
+
+/** Marks stale every query whose key starts with one of `resources`. */
+export function invalidateResources(queryClient: QueryClient, resources: string[]): void {
+  for (const resource of resources) void queryClient.invalidateQueries({ queryKey: [resource] });
+}

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 import type { ApiClient } from './api/client';
+import { invalidateResources } from './query-client';
 import type { SessionManager } from './session-manager';
 
 const RECONNECT_DELAY_MS = 5000;
@@ -11,10 +12,6 @@ const INVALIDATED_KEYS = {
   'enquiry:new': ['enquiries', 'dashboard'],
   'media:pending': ['media', 'models', 'dashboard'],
 };
-
-export function invalidateResources(queryClient: QueryClient, resources: string[]): void {
-  for (const resource of resources) void queryClient.invalidateQueries({ queryKey: [resource] });
-}
 
 interface RealtimeServices {
   apiUrl: string;

@@ -68,6 +68,12 @@ export function isInOtherTimeZone(zonedTime: string): boolean {
   return dayjs(zonedTime).format('Z') !== zonedTime.slice(-6);
 }
 
+/** "6:30 am", followed by the zone when the phone's clock reads differently. */
+export function formatShootTime(zonedTime: string, zoneAbbreviation: string): string {
+  const time = formatTime(zonedTime);
+  return isInOtherTimeZone(zonedTime) ? `${time} ${zoneAbbreviation}` : time;
+}
+
 /** "0:24" */
 export function formatDuration(durationSec: number): string {
   return dayjs.utc(Math.round(durationSec) * 1000).format('m:ss');

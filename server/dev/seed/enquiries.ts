@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DateTime } from 'luxon';
 import type { Dependencies } from '../../src/dependencies.js';
-import { toSearchText } from '../../src/modules/enquiries/mapping.js';
+import { buildSearchText } from '../../src/modules/enquiries/mapping.js';
 import { generateRefCode } from '../../src/modules/enquiries/ref-code.js';
 import { enquiries, type EnquiryRow } from '../../src/modules/enquiries/table.js';
 import { models } from '../../src/modules/models/table.js';
@@ -149,7 +149,7 @@ export async function seedEnquiries({ database, clock, config }: Dependencies): 
     return {
       ...fields,
       refCode,
-      searchText: toSearchText({ ...fields, refCode }),
+      searchText: buildSearchText({ ...fields, refCode }),
       modelIds: modelNames.map(getModelId),
       dateFrom: getDate(dayOffsets[0]),
       dateTo: getDate(dayOffsets[1]),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { toSearchText } from '../../src/modules/enquiries/mapping.js';
+import { buildSearchText } from '../../src/modules/enquiries/mapping.js';
 import { generateRefCode } from '../../src/modules/enquiries/ref-code.js';
 import { enquiries } from '../../src/modules/enquiries/table.js';
 
@@ -25,7 +25,7 @@ export async function insertEnquiry({ database, clock }, modelIds, values = {}) 
   const [enquiry] = await database
     .insert(enquiries)
     .values({
-      searchText: toSearchText(fields),
+      searchText: buildSearchText(fields),
       deviceId: randomUUID(),
       deviceSequence: 1,
       createdAt: clock.now(),

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing } from '@/constants/theme';
-import { formatTime, getToday, isInOtherTimeZone, parseWallClock } from '@/utils/dates';
+import { formatShootTime, getToday, parseWallClock } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import type { Audition } from './queries';
 
@@ -24,7 +24,6 @@ export function AuditionCard({
 }: AuditionCardProps): ReactNode {
   const date = parseWallClock(startsAt);
   const isCurrentYear = date.isSame(parseWallClock(getToday()), 'year');
-  const zoneSuffix = isInOtherTimeZone(startsAt) ? ` ${timeZoneAbbreviation}` : '';
   return (
     <Card onPress={onPress} style={[styles.card, isHighlighted && styles.highlighted]}>
       <View style={styles.date}>
@@ -38,7 +37,7 @@ export function AuditionCard({
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {joinDetails(date.format('dddd'), formatTime(startsAt) + zoneSuffix)}
+          {joinDetails(date.format('dddd'), formatShootTime(startsAt, timeZoneAbbreviation))}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={1}>
           {place}

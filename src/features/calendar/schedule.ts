@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { Booking } from '@/features/bookings/queries';
-import { addDays, DATE_FORMAT, formatDay, formatTime, isInOtherTimeZone } from '@/utils/dates';
+import { addDays, DATE_FORMAT, formatDay, formatShootTime, isInOtherTimeZone } from '@/utils/dates';
 import { getMonth } from '@/utils/months';
 
 /** Groups by the date at the shoot, which can differ from the phone's date. */
@@ -28,12 +28,6 @@ export function getDefaultDate(month: string, today: string, bookings: Booking[]
   if (getMonth(today) === month) return today;
   const firstBooking = bookings.find(({ callDate }) => getMonth(callDate) === month);
   return firstBooking?.callDate ?? `${month}-01`;
-}
-
-/** "6:30 am", followed by the zone when the phone's clock reads differently. */
-export function formatShootTime(zonedTime: string, zoneAbbreviation: string): string {
-  const time = formatTime(zonedTime);
-  return isInOtherTimeZone(zonedTime) ? `${time} ${zoneAbbreviation}` : time;
 }
 
 function formatCallDay({ callTime, callDate }: Booking, now: number): string {

@@ -1,5 +1,5 @@
 import type { Booking } from '@/features/bookings/queries';
-import { formatShootTime } from '@/features/calendar/schedule';
+import { formatShootTime } from '@/utils/dates';
 import { MINUTE_MS } from '@/utils/use-now';
 
 const WINDOW_LEAD_MS = 60 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
-import { formatShootTime } from '@/features/calendar/schedule';
 import type { Schemas } from '@/services/api/types';
+import { formatShootTime } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 import { formatDistance } from './distance';
 import type { CheckIn } from './queries';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { navigateBack, StackHeader } from '@/components/ui/Header';
-import { getAvailableData, QueryView } from '@/components/ui/QueryView';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { navigateBack } from '@/components/ui/Header';
+import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
+import { getAvailableData } from '@/components/ui/QueryView';
 import { useQueuedChanges } from '@/features/offline/use-queued-changes';
 import { useWriteFeedback } from '@/features/offline/use-write-feedback';
 import { getChangedFields } from '@/utils/changes';
@@ -17,18 +17,19 @@ function EditClientForm({ client }: { client: Client }): ReactNode {
   const queuedChanges = useQueuedChanges('/clients/{id}')(client.id);
   // A refetch may bring a colleague's edits, which must not count as changes made here.
   const [initialValues] = useState(() => toClientFormValues({ ...client, ...queuedChanges }));
-  const submitChanges = useUpdateClient(client);
-  const showWriteFeedback = useWriteFeedback();
+  const updateClient = useUpdateClient(client);
+  const showFeedback = useWriteFeedback();
 
-  async function updateClient(fields: ClientFormOutput): Promise<void> {
-    const outcome = await submitChanges(
-      getChangedFields({ ...initialValues, gstin: initialValues.gstin || null }, fields),
+  async function saveChanges(fields: ClientFormOutput): Promise<void> {
+    const changes = getChangedFields(
+      { ...initialValues, gstin: initialValues.gstin || null },
+      fields,
     );
-    showWriteFeedback(outcome, 'Client saved');
+    if (Object.keys(changes).length > 0) showFeedback(await updateClient(changes), 'Client saved');
     navigateBack();
   }
 
-  return <ClientForm title={TITLE} initialValues={initialValues} onSubmit={updateClient} />;
+  return <ClientForm title={TITLE} initialValues={initialValues} onSubmit={saveChanges} />;
 }
 
 export function EditClientScreen(): ReactNode {
@@ -36,11 +37,5 @@ export function EditClientScreen(): ReactNode {
   const query = useClient(id);
   const client = getAvailableData(query);
   if (client) return <EditClientForm client={client} />;
-  return (
-    <Screen header={<StackHeader title={TITLE} />}>
-      <ScrollContent>
-        <QueryView query={query}>{() => null}</QueryView>
-      </ScrollContent>
-    </Screen>
-  );
+  return <QueryFallbackScreen query={query} title={TITLE} />;
 }

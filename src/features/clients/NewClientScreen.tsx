@@ -11,18 +11,18 @@ import { useCreateClient } from './mutations';
 export function NewClientScreen(): ReactNode {
   const isForBooking = useLocalSearchParams<{ origin?: string }>().origin === 'booking';
   const [id] = useState(randomUUID);
-  const submitNewClient = useCreateClient();
-  const showWriteFeedback = useWriteFeedback();
+  const createClient = useCreateClient();
+  const showFeedback = useWriteFeedback();
 
-  async function createClient(fields: ClientFormOutput): Promise<void> {
-    const outcome = await submitNewClient({ ...fields, id });
-    showWriteFeedback(outcome, 'Client added');
+  async function saveClient(fields: ClientFormOutput): Promise<void> {
+    const outcome = await createClient({ ...fields, id });
+    showFeedback(outcome, 'Client added');
     if (isForBooking) useAddedClientStore.setState({ client: { id, company: fields.company } });
     if (outcome.status === 'sent' && !isForBooking) router.replace(`/staff/clients/${id}`);
     else navigateBack();
   }
 
   return (
-    <ClientForm title="New client" initialValues={toClientFormValues()} onSubmit={createClient} />
+    <ClientForm title="New client" initialValues={toClientFormValues()} onSubmit={saveClient} />
   );
 }

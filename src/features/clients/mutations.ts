@@ -3,10 +3,10 @@ import { useSubmitWrite } from '@/services/offline-queue/hooks';
 import type { WriteOutcome } from '@/services/offline-queue/offline-queue';
 import type { Client } from './queries';
 
-type NewClient = Body<'post', '/clients'> & { id: string };
+type ClientInput = Body<'post', '/clients'> & { id: string };
 type ClientChanges = Body<'patch', '/clients/{id}'>;
 
-export function useCreateClient(): (body: NewClient) => Promise<WriteOutcome> {
+export function useCreateClient(): (body: ClientInput) => Promise<WriteOutcome> {
   const submitWrite = useSubmitWrite();
   return (body) =>
     submitWrite('post', '/clients', {

@@ -1,7 +1,7 @@
 import { BOOKING_WRITE_RESOURCES } from '@/features/bookings/mutations';
 import type { Result, Schemas } from '@/services/api/types';
 import { useServices } from '@/services/context';
-import { invalidateResources } from '@/services/realtime';
+import { invalidateResources } from '@/services/query-client';
 
 /** Online only: a queued conversion could lose to another booker long after it seemed saved. */
 export function useConvertEnquiry(

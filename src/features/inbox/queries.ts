@@ -8,7 +8,7 @@ export type InboxEnquiry = Schemas['InboxEnquiry'];
 export type EnquiryDetail = Schemas['EnquiryDetail'];
 type EnquiryFilters = Pick<Query<'get', '/enquiries'>, 'status' | 'search'>;
 
-export const enquiryKeys = {
+const enquiryKeys = {
   list: (filters: EnquiryFilters): unknown[] => ['enquiries', 'list', filters],
   detail: (enquiryId: string): unknown[] => ['enquiries', 'detail', enquiryId],
 };

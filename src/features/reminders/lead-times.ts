@@ -1,7 +1,7 @@
 import type { Option } from '@/components/ui/Chip';
 import type { Schemas } from '@/services/api/types';
 
-type LeadTime = NonNullable<Schemas['UserSettingsUpdate']['reminderLeadMin']>;
+type LeadTime = NonNullable<Schemas['UserSettingsChanges']['reminderLeadMin']>;
 
 export const LEAD_TIME_OPTIONS: (Option<LeadTime> & { shortLabel: string })[] = [
   { value: 30, label: '30 min', shortLabel: '30 min' },

@@ -4,14 +4,16 @@ import { useServices } from '@/services/context';
 import { useSubmitWrite } from '@/services/offline-queue/hooks';
 import { useCurrentUser } from '@/stores/session';
 
-type SettingsChanges = Schemas['UserSettingsUpdate'];
-
-export function useUpdateReminderSettings(): UseMutationResult<void, Error, SettingsChanges> {
+export function useUpdateReminderSettings(): UseMutationResult<
+  void,
+  Error,
+  Schemas['UserSettingsChanges']
+> {
   const { session } = useServices();
   const user = useCurrentUser();
   const submitWrite = useSubmitWrite();
   return useMutation({
-    mutationFn: async (body: SettingsChanges) => {
+    mutationFn: async (body) => {
       const outcome = await submitWrite('patch', '/me', {
         body,
         label: 'Change reminder settings',

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
 import { useServices } from '@/services/context';
-import { invalidateResources } from '@/services/realtime';
+import { invalidateResources } from '@/services/query-client';
 import { playHaptic } from '@/utils/haptics';
 import type { Invitation, TeamMember } from './queries';
 

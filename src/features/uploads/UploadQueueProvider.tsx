@@ -3,7 +3,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { modelKeys, type Model } from '@/features/models/queries';
 import type { Schemas } from '@/services/api/types';
 import { useServices } from '@/services/context';
-import { invalidateResources } from '@/services/realtime';
+import { invalidateResources } from '@/services/query-client';
 import { useCurrentUser } from '@/stores/session';
 import { createUploadQueue, type UploadQueue } from './upload-queue';
 

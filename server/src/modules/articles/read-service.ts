@@ -1,15 +1,10 @@
-import { and, desc, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
+import { and, desc, eq, isNull, not, sql } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import { isStaff, type Caller } from '../../http/caller.js';
 import { createNotFoundError } from '../../http/errors.js';
-import { idSchema } from '../../http/field-schemas.js';
 import {
   buildCursorCondition,
   createInstantSortKey,
-  decodeCursor,
-  instantKeySchema,
   toPage,
   type Page,
 } from '../../http/pagination.js';

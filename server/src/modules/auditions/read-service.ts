@@ -1,14 +1,10 @@
-import { and, asc, desc, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, asc, desc, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import { isStaff, type Caller } from '../../http/caller.js';
 import { createNotFoundError } from '../../http/errors.js';
-import { idSchema } from '../../http/field-schemas.js';
 import {
   buildCursorCondition,
   createInstantSortKey,
-  decodeCursor,
-  instantKeySchema,
   toPage,
   type Page,
 } from '../../http/pagination.js';

@@ -6,7 +6,7 @@ export function toEnquiry(row: EnquiryRow): Enquiry {
   return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
-export function toSearchText({
+export function buildSearchText({
   refCode,
   name,
   company,

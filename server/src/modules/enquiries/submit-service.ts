@@ -8,7 +8,7 @@ import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../http/ra
 import { buildEnqueueExpression } from '../../jobs/job.js';
 import { models } from '../models/table.js';
 import { mailEnquiryJob } from './jobs.js';
-import { toEnquiry, toSearchText } from './mapping.js';
+import { toEnquiry, buildSearchText } from './mapping.js';
 import { generateRefCode } from './ref-code.js';
 import type { Enquiry, EnquiryInput } from './schemas.js';
 import { enquiries, type EnquiryRow } from './table.js';
@@ -103,7 +103,7 @@ function buildRow(
     company,
     budgetNote: input.budgetNote || null,
     status: 'new',
-    searchText: toSearchText({ refCode, name: input.name, company }),
+    searchText: buildSearchText({ refCode, name: input.name, company }),
     deviceId: origin.deviceId,
     deviceSequence,
     idempotencyKey: origin.idempotencyKey ?? null,

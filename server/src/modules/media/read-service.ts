@@ -1,14 +1,10 @@
 import { and, eq, inArray, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.js';
 import { isStaff, type Caller } from '../../http/caller.js';
-import { idSchema } from '../../http/field-schemas.js';
 import {
   buildCursorCondition,
   createInstantSortKey,
-  decodeCursor,
-  instantKeySchema,
   toPage,
   type Page,
 } from '../../http/pagination.js';

@@ -4,7 +4,12 @@ import { defineRoute } from '../../http/route.js';
 import { credentialsSchema } from '../auth/schemas.js';
 import { deletionPageRoutes } from './deletion-page.js';
 import { deleteCurrentUser, removeUser } from './deletion-service.js';
-import { teamMemberSchema, userListQuerySchema, userSchema, userSettingsUpdateSchema } from './schemas.js';
+import {
+  teamMemberSchema,
+  userListQuerySchema,
+  userSchema,
+  userSettingsChangesSchema,
+} from './schemas.js';
 import { getCurrentUser, listUsers, updateCurrentUser } from './service.js';
 
 export const userRoutes = [
@@ -23,7 +28,7 @@ export const userRoutes = [
     method: 'patch',
     path: '/me',
     access: 'user',
-    body: userSettingsUpdateSchema,
+    body: userSettingsChangesSchema,
     result: userSchema,
     handle: ({ caller, dependencies, body }) => updateCurrentUser(caller, dependencies, body),
   }),

@@ -20,15 +20,15 @@ export const userSchema = z
 
 export type User = z.infer<typeof userSchema>;
 
-export const userSettingsUpdateSchema = z
+export const userSettingsChangesSchema = z
   .object({
     reminderLeadMin: z.literal([30, 60, 120, 720]),
     remindersOn: z.boolean(),
   })
   .partial()
-  .meta({ id: 'UserSettingsUpdate' });
+  .meta({ id: 'UserSettingsChanges' });
 
-export type UserSettingsUpdate = z.infer<typeof userSettingsUpdateSchema>;
+export type UserSettingsChanges = z.infer<typeof userSettingsChangesSchema>;
 
 export const teamMemberSchema = userSchema
   .pick({ id: true, email: true, role: true, modelId: true, createdAt: true })

@@ -9,7 +9,7 @@ import { decodeCursor, toPage, type Page } from '../../http/pagination.js';
 import { toContainsPattern } from '../../text/search.js';
 import { models } from '../models/table.js';
 import { loadLinkedModels, toUser } from './mapping.js';
-import type { TeamMember, User, UserListQuery, UserSettingsUpdate } from './schemas.js';
+import type { TeamMember, User, UserListQuery, UserSettingsChanges } from './schemas.js';
 import { users } from './table.js';
 
 export function decodeEmailCursor(cursor: string): string {
@@ -25,7 +25,7 @@ export async function getCurrentUser(caller: Caller, { database }: Dependencies)
 export async function updateCurrentUser(
   caller: Caller,
   dependencies: Dependencies,
-  changes: UserSettingsUpdate,
+  changes: UserSettingsChanges,
 ): Promise<User> {
   if (Object.keys(changes).length > 0) {
     await dependencies.database.update(users).set(changes).where(eq(users.id, caller.userId));
@@ -61,11 +61,11 @@ export async function listUsers(
         .orderBy(users.email)
         .limit(limit + 1)
     : selectMatches());
-  const getModel = await loadLinkedModels(dependencies, rows);
+  const getLinkedModel = await loadLinkedModels(dependencies, rows);
   return toPage(
     rows,
     limit,
     (row) => [row.email],
-    (row) => ({ ...toUser(row), model: getModel(row) }),
+    (row) => ({ ...toUser(row), model: getLinkedModel(row) }),
   );
 }
