@@ -19,6 +19,15 @@ function listRecordIds(scenario) {
   return Object.values(scenario).flatMap((record) => record.id ?? []);
 }
 
+/** Runs the jobs that the accepted requests enqueued, such as mail built from their values. */
+async function collectJobErrors() {
+  await server.runJobs();
+  const { rows } = await server.database.$client.query(
+    'select last_error from graphile_worker.jobs where last_error is not null',
+  );
+  return rows;
+}
+
 const operationsWithInput = operations.filter((operation) => listInputFields(operation).length > 0);
 
 test.each(operationsWithInput)(
@@ -51,6 +60,8 @@ test.each(operationsWithInput)(
       }
     });
     await fc.assert(property, { seed: SEED, numRuns: fields.length * RUNS_PER_FIELD });
+
+    expect(await collectJobErrors()).toEqual([]);
   },
 );
 
@@ -65,6 +76,7 @@ describe.each(operations.filter(getBodyContentType))('$operationId', (operation)
       [{ 'Content-Type': `${contentType}; charset=koi8-r` }, '{}'],
       [{ 'Content-Type': contentType, 'Content-Encoding': 'gzip' }, 'not gzip'],
       [{ 'Content-Type': contentType }, '['.repeat(5000) + ']'.repeat(5000)],
+      [{ 'Content-Type': 'text/plain' }, JSON.stringify(request.body)],
     ];
 
     for (const [headers, body] of brokenBodies) {

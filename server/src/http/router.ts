@@ -3,7 +3,12 @@ import { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import { authenticate } from '../modules/auth/sessions.js';
 import type { Caller, Role } from './caller.js';
-import { createForbiddenError, createNotFoundError, createUnauthorizedError } from './errors.js';
+import {
+  ApiError,
+  createForbiddenError,
+  createNotFoundError,
+  createUnauthorizedError,
+} from './errors.js';
 import type { Access, Route } from './route.js';
 import { parseInput } from './validation.js';
 
@@ -38,6 +43,9 @@ async function runRoute(
   const caller = await authorizeRequest(dependencies, request, route.access);
   const params = route.params?.safeParse(request.params);
   if (params?.error) throw createNotFoundError('page');
+  // Express skips a body of another type, which would turn a PATCH into a silent no-op.
+  if (route.body && request.is('json') === false)
+    throw new ApiError(415, 'We couldn’t read that request.');
 
   const result = await route.handle({
     caller,
