@@ -27,7 +27,7 @@ export const colors = {
   viewer: '#000000',
   /** The canvas at zero opacity; `transparent` would tint a gradient towards black. */
   canvasClear: 'rgba(17, 16, 19, 0)',
-  canvasVeil: 'rgba(17, 16, 19, 0.82)',
+  canvasOverlay: 'rgba(17, 16, 19, 0.82)',
 } as const;
 
 export type ColorName = keyof typeof colors;
@@ -39,7 +39,7 @@ export const CANVAS_FADE = [
   'rgba(17, 16, 19, 0.19)',
   'rgba(17, 16, 19, 0.42)',
   'rgba(17, 16, 19, 0.66)',
-  colors.canvasVeil,
+  colors.canvasOverlay,
 ] as const;
 
 export const fonts = {

@@ -16,7 +16,7 @@ interface FormScreenProps<Values extends FieldValues, Output> extends FormSubmit
   submitLabel: string;
   isDestructive?: boolean;
   /** Skips the question on leaving, for a form that stores its own draft. */
-  canLeaveFreely?: boolean;
+  skipsLeaveGuard?: boolean;
   headerAccessory?: ReactNode;
   children: ReactNode;
 }
@@ -26,7 +26,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   title,
   submitLabel,
   isDestructive,
-  canLeaveFreely,
+  skipsLeaveGuard,
   headerAccessory,
   children,
   ...submitOptions
@@ -36,7 +36,7 @@ export function FormScreen<Values extends FieldValues, Output>({
     control: form.control,
   });
   const submitForm = useFormSubmit(submitOptions);
-  useLeaveGuard(isDirty && !canLeaveFreely && !isSubmitting && !isSubmitSuccessful);
+  useLeaveGuard(isDirty && !skipsLeaveGuard && !isSubmitting && !isSubmitSuccessful);
 
   return (
     <FormProvider {...form}>

@@ -7,7 +7,7 @@ import type { Page } from '@/services/api/types';
 import { Button } from './Button';
 import { LoadErrorState, StaleDataNotice } from './QueryStates';
 import { useContentBottomPadding } from './Screen';
-import { RowsSkeleton } from './Skeleton';
+import { ListSkeleton } from './Skeleton';
 import { useQueryRefresh } from './use-query-refresh';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
@@ -54,7 +54,7 @@ export function QueryList<Row>({
 
   function renderEmptyList(): ReactElement {
     if (query.data) return emptyState;
-    return query.error ? <LoadErrorState query={query} /> : (skeleton ?? <RowsSkeleton />);
+    return query.error ? <LoadErrorState query={query} /> : (skeleton ?? <ListSkeleton />);
   }
 
   function renderFooter(): ReactElement | null {

@@ -16,17 +16,17 @@ import { colors, radii, spacing } from '@/constants/theme';
 
 const PULSE_DURATION_MS = 900;
 
-interface SkeletonBlockProps {
+interface SkeletonShapeProps {
   width?: DimensionValue;
   height: number;
   radius?: number;
 }
 
-export function SkeletonBlock({
+export function SkeletonShape({
   width = '100%',
   height,
   radius = radii.small,
-}: SkeletonBlockProps): ReactNode {
+}: SkeletonShapeProps): ReactNode {
   return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />;
 }
 
@@ -51,7 +51,7 @@ export function Skeleton({
 }
 
 /** The geometry of a list of `ListRow`s. */
-export function RowsSkeleton({
+export function ListSkeleton({
   hasThumbnails = false,
   rowCount = 6,
 }: {
@@ -62,10 +62,10 @@ export function RowsSkeleton({
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
-          {hasThumbnails && <SkeletonBlock width={45} height={60} radius={radii.control} />}
+          {hasThumbnails && <SkeletonShape width={45} height={60} radius={radii.control} />}
           <View style={styles.rowText}>
-            <SkeletonBlock width="55%" height={20} />
-            <SkeletonBlock width="80%" height={14} />
+            <SkeletonShape width="55%" height={20} />
+            <SkeletonShape width="80%" height={14} />
           </View>
         </View>
       ))}
@@ -77,12 +77,12 @@ export function RowsSkeleton({
 export function DetailSkeleton(): ReactNode {
   return (
     <Skeleton style={styles.detail}>
-      <SkeletonBlock width="40%" height={12} />
-      <SkeletonBlock width="75%" height={32} />
-      <SkeletonBlock height={88} radius={radii.card} />
-      <SkeletonBlock width="60%" height={40} />
-      <SkeletonBlock width="80%" height={40} />
-      <SkeletonBlock width="50%" height={40} />
+      <SkeletonShape width="40%" height={12} />
+      <SkeletonShape width="75%" height={32} />
+      <SkeletonShape height={88} radius={radii.card} />
+      <SkeletonShape width="60%" height={40} />
+      <SkeletonShape width="80%" height={40} />
+      <SkeletonShape width="50%" height={40} />
     </Skeleton>
   );
 }

@@ -90,7 +90,7 @@ export function DeleteAccountScreen(): ReactNode {
       title="Delete account"
       submitLabel="Delete my account"
       isDestructive
-      canLeaveFreely
+      skipsLeaveGuard
       form={form}
       onSubmit={confirmDeletion}
     >

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing } from '@/constants/theme';
 import { formatShootTime, getToday, parseWallClock } from '@/utils/dates';
@@ -52,7 +52,7 @@ export function AuditionCardsSkeleton(): ReactNode {
   return (
     <Skeleton style={styles.skeleton}>
       {Array.from({ length: 3 }, (_, index) => (
-        <SkeletonBlock key={index} height={134} radius={radii.card} />
+        <SkeletonShape key={index} height={134} radius={radii.card} />
       ))}
     </Skeleton>
   );

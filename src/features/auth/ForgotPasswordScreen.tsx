@@ -43,7 +43,7 @@ export function ForgotPasswordScreen(): ReactNode {
   }
 
   return (
-    <FormScreen title="" submitLabel="Send link" canLeaveFreely form={form} onSubmit={requestLink}>
+    <FormScreen title="" submitLabel="Send link" skipsLeaveGuard form={form} onSubmit={requestLink}>
       <TitleBlock
         overline="Reset password"
         title="Forgot your password?"

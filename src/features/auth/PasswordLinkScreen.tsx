@@ -58,7 +58,7 @@ function PasswordForm({
     <FormScreen
       title=""
       submitLabel={screen.submitLabel}
-      canLeaveFreely
+      skipsLeaveGuard
       form={form}
       onSubmit={savePassword}
     >

@@ -41,7 +41,7 @@ export function SignInHero(): ReactNode {
           style={StyleSheet.absoluteFill}
         />
         <LinearGradient
-          colors={[colors.canvasClear, colors.canvasVeil, colors.canvas]}
+          colors={[colors.canvasClear, colors.canvasOverlay, colors.canvas]}
           locations={[0.52, 0.87, 1]}
           style={StyleSheet.absoluteFill}
         />

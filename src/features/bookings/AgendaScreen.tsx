@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { QueryList, usePagedItems } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { PendingChangesNotice } from '@/features/offline/PendingChangesNotice';
@@ -91,7 +91,7 @@ export function AgendaScreen(): ReactNode {
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
-        skeleton={<RowsSkeleton hasThumbnails />}
+        skeleton={<ListSkeleton hasThumbnails />}
         emptyState={emptyState}
         header={
           <View style={styles.header}>

@@ -7,7 +7,7 @@ import { OptionRow } from '@/components/ui/OptionSheet';
 import { QueryView } from '@/components/ui/QueryView';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Sheet } from '@/components/ui/Sheet';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { useBookingLocations, type BookingLocation } from './queries';
 
@@ -30,7 +30,7 @@ export function LocationPickerSheet({ onSelect, onClose }: LocationPickerSheetPr
         placeholder="Search by name or address"
       />
       <View style={styles.list}>
-        <QueryView query={query} skeleton={<RowsSkeleton />}>
+        <QueryView query={query} skeleton={<ListSkeleton />}>
           {({ items }) => (
             <FlashList
               data={items.filter(({ locationName, address }) =>

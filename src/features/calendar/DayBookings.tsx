@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { radii, sizes, spacing } from '@/constants/theme';
 import type { Booking } from '@/features/bookings/queries';
@@ -35,7 +35,7 @@ export function DayBookings({
       <View style={styles.bookings}>
         {!bookings && (
           <Skeleton>
-            <SkeletonBlock height={BOOKING_CARD_HEIGHT} radius={radii.card} />
+            <SkeletonShape height={BOOKING_CARD_HEIGHT} radius={radii.card} />
           </Skeleton>
         )}
         {bookings?.length === 0 && <Text color="textSecondary">{emptyMessage}</Text>}

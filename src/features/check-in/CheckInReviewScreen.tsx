@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { QueryList, usePagedItems } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/constants/theme';
 import { CheckInReviewCard } from './CheckInReviewCard';
 import { useCheckIns, type ReviewStatus } from './queries';
@@ -53,8 +53,8 @@ export function CheckInReviewScreen(): ReactNode {
         emptyState={<EmptyState icon={MapPinCheck} {...EMPTY_TEXTS[reviewStatus]} />}
         skeleton={
           <Skeleton style={styles.skeleton}>
-            <SkeletonBlock height={CARD_HEIGHT} radius={radii.card} />
-            <SkeletonBlock height={CARD_HEIGHT} radius={radii.card} />
+            <SkeletonShape height={CARD_HEIGHT} radius={radii.card} />
+            <SkeletonShape height={CARD_HEIGHT} radius={radii.card} />
           </Skeleton>
         }
       />

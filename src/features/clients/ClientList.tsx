@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryList, usePagedItems } from '@/components/ui/QueryList';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { PendingMark } from '@/features/offline/PendingMark';
 import { useDebouncedValue } from '@/utils/use-debounced-value';
@@ -68,7 +68,7 @@ export function ClientList({
         keyExtractor={(client) => client.id}
         extraData={selectedId}
         header={header}
-        skeleton={<RowsSkeleton hasThumbnails />}
+        skeleton={<ListSkeleton hasThumbnails />}
         emptyState={renderEmptyState()}
         renderItem={({ item: client }) => (
           <ListRow

@@ -20,7 +20,7 @@ import { QueryList, usePagedItems } from '@/components/ui/QueryList';
 import { getAvailableData } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useRefetchOnFocus } from '@/components/ui/use-query-refresh';
 import { spacing } from '@/constants/theme';
 import { BookingRow } from '@/features/bookings/BookingRow';
@@ -57,7 +57,7 @@ function BookingHistory({ clientId, header }: { clientId: string; header: ReactN
       rows={bookings}
       keyExtractor={(booking) => booking.id}
       header={header}
-      skeleton={<RowsSkeleton hasThumbnails rowCount={3} />}
+      skeleton={<ListSkeleton hasThumbnails rowCount={3} />}
       emptyState={
         <Notice
           icon={CalendarDays}

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { EqualColumns } from '@/components/ui/Row';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Dashboard } from './queries';
@@ -25,11 +25,22 @@ interface CountTileProps {
   isUrgent?: boolean;
 }
 
-function CountTile({ icon: Icon, count, singularLabel, pluralLabel, path, isUrgent }: CountTileProps): ReactNode {
+function CountTile({
+  icon: Icon,
+  count,
+  singularLabel,
+  pluralLabel,
+  path,
+  isUrgent,
+}: CountTileProps): ReactNode {
   const label = count === 1 ? singularLabel : pluralLabel;
   const iconColor = isUrgent ? colors.accent : colors.textMuted;
   return (
-    <Card accessibilityLabel={`${label}: ${count}`} onPress={() => router.navigate(path)} style={[styles.tile, isUrgent && styles.urgentTile]}>
+    <Card
+      accessibilityLabel={`${label}: ${count}`}
+      onPress={() => router.navigate(path)}
+      style={[styles.tile, isUrgent && styles.urgentTile]}
+    >
       <View style={styles.icons}>
         <Icon size={sizes.icon} color={iconColor} />
         <ArrowUpRight size={18} color={iconColor} />
@@ -48,19 +59,44 @@ export function CountTiles({ dashboard }: { dashboard: Dashboard }): ReactNode {
   return (
     <View style={styles.grid}>
       <EqualColumns>
-        <CountTile icon={Inbox} count={dashboard.newEnquiryCount} singularLabel="New enquiry" pluralLabel="New enquiries" path="/staff/enquiries?status=new" isUrgent={dashboard.newEnquiryCount > 0} />
-        <CountTile icon={CalendarDays} count={dashboard.todayBookingCount} singularLabel="Booking today" pluralLabel="Bookings today" path={`/staff/bookings?date=${dashboard.today}`} />
+        <CountTile
+          icon={Inbox}
+          count={dashboard.newEnquiryCount}
+          singularLabel="New enquiry"
+          pluralLabel="New enquiries"
+          path="/staff/enquiries?status=new"
+          isUrgent={dashboard.newEnquiryCount > 0}
+        />
+        <CountTile
+          icon={CalendarDays}
+          count={dashboard.todayBookingCount}
+          singularLabel="Booking today"
+          pluralLabel="Bookings today"
+          path={`/staff/bookings?date=${dashboard.today}`}
+        />
       </EqualColumns>
       <EqualColumns>
-        <CountTile icon={MapPinCheck} count={dashboard.pendingCheckInCount} singularLabel="Check-in to review" pluralLabel="Check-ins to review" path="/staff/check-ins" />
-        <CountTile icon={Images} count={dashboard.pendingMediaCount} singularLabel="Media to approve" pluralLabel="Media to approve" path="/staff/media-approvals" />
+        <CountTile
+          icon={MapPinCheck}
+          count={dashboard.pendingCheckInCount}
+          singularLabel="Check-in to review"
+          pluralLabel="Check-ins to review"
+          path="/staff/check-ins"
+        />
+        <CountTile
+          icon={Images}
+          count={dashboard.pendingMediaCount}
+          singularLabel="Media to approve"
+          pluralLabel="Media to approve"
+          path="/staff/media-approvals"
+        />
       </EqualColumns>
     </View>
   );
 }
 
 export function CountTilesSkeleton(): ReactNode {
-  const tile = <SkeletonBlock height={TILE_HEIGHT} radius={radii.card} />;
+  const tile = <SkeletonShape height={TILE_HEIGHT} radius={radii.card} />;
   const row = (
     <EqualColumns>
       {tile}

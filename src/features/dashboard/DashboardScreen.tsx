@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { TabHeader } from '@/components/ui/Header';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { PendingChangesNotice } from '@/features/offline/PendingChangesNotice';
 import { formatLongDay, getToday } from '@/utils/dates';
 import { CountTiles, CountTilesSkeleton } from './CountTiles';
@@ -29,7 +29,7 @@ export function DashboardScreen(): ReactNode {
           skeleton={
             <>
               <CountTilesSkeleton />
-              <RowsSkeleton hasThumbnails rowCount={3} />
+              <ListSkeleton hasThumbnails rowCount={3} />
             </>
           }
         >

@@ -107,7 +107,7 @@ export function EnquiryForm({ modelIdsParam, requestedModels }: EnquiryFormProps
     <FormScreen
       title={ENQUIRY_FORM_TITLE}
       submitLabel="Send enquiry"
-      canLeaveFreely
+      skipsLeaveGuard
       form={form}
       fieldNames={FIELD_NAMES}
       onSubmit={sendEnquiry}

@@ -5,7 +5,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { ActionRow } from '@/components/ui/Row';
 import { ScrollContent } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { DIVISION_LABELS } from '@/features/models/divisions';
 import type { ModelFilters } from '@/features/models/queries';
@@ -29,8 +29,8 @@ function FilterSkeleton(): ReactNode {
   return (
     <Skeleton style={styles.skeleton}>
       {MEASUREMENT_FIELDS.flatMap((field) => [
-        <SkeletonBlock key={`${field}-label`} width="25%" height={14} />,
-        <SkeletonBlock key={`${field}-slider`} height={26} />,
+        <SkeletonShape key={`${field}-label`} width="25%" height={14} />,
+        <SkeletonShape key={`${field}-slider`} height={26} />,
       ])}
     </Skeleton>
   );

@@ -8,7 +8,7 @@ import { StackHeader } from '@/components/ui/Header';
 import { QueryList, usePagedItems } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useDebouncedValue } from '@/utils/use-debounced-value';
 import { InboxRow } from './InboxRow';
 import { useEnquiries } from './queries';
@@ -20,10 +20,19 @@ const STATUS_OPTIONS = [
 ];
 
 const EMPTY_STATES: Record<EnquiryStatus | 'all', { title: string; message: string }> = {
-  all: { title: 'No enquiries yet', message: 'Enquiries sent from the roster arrive here, and by email.' },
+  all: {
+    title: 'No enquiries yet',
+    message: 'Enquiries sent from the roster arrive here, and by email.',
+  },
   new: { title: 'You’re all caught up', message: 'New enquiries appear here as they arrive.' },
-  in_progress: { title: 'Nothing in progress', message: 'Mark an enquiry as in progress when you pick it up.' },
-  converted: { title: 'None converted yet', message: 'Open an enquiry to convert it to a booking.' },
+  in_progress: {
+    title: 'Nothing in progress',
+    message: 'Mark an enquiry as in progress when you pick it up.',
+  },
+  converted: {
+    title: 'None converted yet',
+    message: 'Open an enquiry to convert it to a booking.',
+  },
   closed: { title: 'None closed', message: 'Close an enquiry that isn’t going ahead.' },
 };
 
@@ -43,7 +52,11 @@ export function InboxScreen(): ReactNode {
 
   return (
     <Screen header={<StackHeader title="Enquiries" />}>
-      <SearchBox value={searchText} onChange={changeSearchText} placeholder="Reference, name or company" />
+      <SearchBox
+        value={searchText}
+        onChange={changeSearchText}
+        placeholder="Reference, name or company"
+      />
       <ChipRow options={STATUS_OPTIONS} value={status} onChange={setStatus} />
       <QueryList
         key={`${status}:${search}`}
@@ -51,10 +64,14 @@ export function InboxScreen(): ReactNode {
         rows={enquiries}
         keyExtractor={(enquiry) => enquiry.id}
         renderItem={({ item }) => <InboxRow enquiry={item} />}
-        skeleton={<RowsSkeleton hasThumbnails />}
+        skeleton={<ListSkeleton hasThumbnails />}
         emptyState={
           search ? (
-            <EmptyState icon={SearchX} title="No enquiries found" message="Check the reference, or try part of a name." />
+            <EmptyState
+              icon={SearchX}
+              title="No enquiries found"
+              message="Check the reference, or try part of a name."
+            />
           ) : (
             <EmptyState icon={Inbox} {...EMPTY_STATES[status ?? 'all']} />
           )

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/constants/theme';
 import { useThumbnailSize } from './ArticleRow';
 import { useCoverSize } from './ArticleView';
@@ -11,15 +11,15 @@ export function ArticleListSkeleton({ hasLeadStory }: { hasLeadStory?: boolean }
   const thumbnailSize = useThumbnailSize();
   return (
     <Skeleton style={styles.list}>
-      {hasLeadStory && <SkeletonBlock {...leadStorySize} radius={radii.card} />}
+      {hasLeadStory && <SkeletonShape {...leadStorySize} radius={radii.card} />}
       {Array.from({ length: 4 }, (_, index) => (
         <View key={index} style={styles.row}>
           <View style={styles.rowText}>
-            <SkeletonBlock width="60%" height={12} />
-            <SkeletonBlock height={20} />
-            <SkeletonBlock width="45%" height={20} />
+            <SkeletonShape width="60%" height={12} />
+            <SkeletonShape height={20} />
+            <SkeletonShape width="45%" height={20} />
           </View>
-          <SkeletonBlock {...thumbnailSize} radius={radii.control} />
+          <SkeletonShape {...thumbnailSize} radius={radii.control} />
         </View>
       ))}
     </Skeleton>
@@ -29,10 +29,10 @@ export function ArticleListSkeleton({ hasLeadStory }: { hasLeadStory?: boolean }
 export function ArticleSkeleton(): ReactNode {
   return (
     <Skeleton>
-      <SkeletonBlock {...useCoverSize()} radius={0} />
+      <SkeletonShape {...useCoverSize()} radius={0} />
       <View style={styles.body}>
         {(['100%', '94%', '98%', '90%', '55%'] as const).map((width) => (
-          <SkeletonBlock key={width} width={width} height={18} />
+          <SkeletonShape key={width} width={width} height={18} />
         ))}
       </View>
     </Skeleton>

@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.round,
-    backgroundColor: colors.canvasVeil,
+    backgroundColor: colors.canvasOverlay,
   },
   spinner: { width: sizes.touchTarget },
   notice: { marginHorizontal: spacing.lg },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { TitleBlock } from '@/components/ui/Header';
 import { RemoteImage } from '@/components/ui/RemoteImage';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { colors, radii, spacing } from '@/constants/theme';
 import { formatDivisionAndCity } from '@/features/models/divisions';
 import type { Model } from '@/features/models/queries';
@@ -23,7 +23,7 @@ export function CoverCard({ model }: { model: Model }): ReactNode {
   return (
     <RemoteImage image={model.cover} {...size} radius={radii.card}>
       <LinearGradient
-        colors={[colors.canvasClear, colors.canvasVeil, colors.surface]}
+        colors={[colors.canvasClear, colors.canvasOverlay, colors.surface]}
         locations={[0, 0.42, 1]}
         style={styles.scrim}
       >
@@ -36,8 +36,8 @@ export function CoverCard({ model }: { model: Model }): ReactNode {
 export function CoverCardSkeleton(): ReactNode {
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock {...useCoverSize()} radius={radii.card} />
-      <SkeletonBlock height={200} radius={radii.card} />
+      <SkeletonShape {...useCoverSize()} radius={radii.card} />
+      <SkeletonShape height={200} radius={radii.card} />
     </Skeleton>
   );
 }

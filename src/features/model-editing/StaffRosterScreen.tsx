@@ -13,7 +13,7 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { QueryList, usePagedItems } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { DIVISION_LABELS, DIVISION_OPTIONS, type Division } from '@/features/models/divisions';
 import { ModelRow } from '@/features/models/ModelRow';
@@ -126,7 +126,7 @@ export function StaffRosterScreen(): ReactNode {
         keyExtractor={(model) => model.id}
         renderItem={({ item }) => <RosterRow model={item} />}
         header={<PendingChangesNotice />}
-        skeleton={<RowsSkeleton hasThumbnails />}
+        skeleton={<ListSkeleton hasThumbnails />}
         emptyState={renderEmptyState()}
       />
       <OptionSheet

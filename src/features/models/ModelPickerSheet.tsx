@@ -5,7 +5,7 @@ import { QueryList, usePagedItems } from '@/components/ui/QueryList';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Sheet } from '@/components/ui/Sheet';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useDebouncedValue } from '@/utils/use-debounced-value';
 import { formatDivisionAndCity } from './divisions';
 import { ModelRow } from './ModelRow';
@@ -41,7 +41,7 @@ export function ModelPickerSheet({
         rows={models}
         keyExtractor={(model) => model.id}
         extraData={selectedIds}
-        skeleton={<RowsSkeleton hasThumbnails />}
+        skeleton={<ListSkeleton hasThumbnails />}
         emptyState={
           <EmptyState
             icon={SearchX}

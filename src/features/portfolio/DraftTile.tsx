@@ -51,7 +51,7 @@ export function DraftTile({ draft, size, onShowDetails }: DraftTileProps): React
           {imageUri && (
             <Image source={imageUri} cachePolicy="none" style={StyleSheet.absoluteFill} />
           )}
-          <View style={styles.veil}>
+          <View style={styles.overlay}>
             {percentage === null ? (
               <>
                 <Icon size={sizes.icon} color={colors[color]} />
@@ -85,12 +85,12 @@ export function DraftTile({ draft, size, onShowDetails }: DraftTileProps): React
 
 const styles = StyleSheet.create({
   tile: { overflow: 'hidden', borderRadius: radii.photo, backgroundColor: colors.ornament },
-  veil: {
+  overlay: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    backgroundColor: colors.canvasVeil,
+    backgroundColor: colors.canvasOverlay,
   },
   options: { position: 'absolute', top: 0, right: 0 },
   track: {

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { QueryList, usePagedItems } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { ApprovalCard, ApprovalGroupHeader } from './ApprovalRows';
 import { usePendingMedia, type Media, type PendingMediaGroup } from './queries';
@@ -33,10 +33,10 @@ function renderRow({ item: row }: { item: Row }): ReactElement {
 function ApprovalsSkeleton(): ReactNode {
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock width="55%" height={52} radius={radii.control} />
-      <SkeletonBlock height={466} radius={radii.photo} />
-      <SkeletonBlock width="40%" height={16} />
-      <SkeletonBlock height={sizes.touchTarget} radius={radii.control} />
+      <SkeletonShape width="55%" height={52} radius={radii.control} />
+      <SkeletonShape height={466} radius={radii.photo} />
+      <SkeletonShape width="40%" height={16} />
+      <SkeletonShape height={sizes.touchTarget} radius={radii.control} />
     </Skeleton>
   );
 }

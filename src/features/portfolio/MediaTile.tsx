@@ -18,8 +18,8 @@ interface Mark {
 
 const COVER_MARK: Mark = { label: 'Cover', color: 'canvas', background: 'textPrimary' };
 const STATUS_MARKS: Partial<Record<Media['status'], Mark>> = {
-  pending: { label: 'Pending', color: 'accent', background: 'canvasVeil' },
-  rejected: { label: 'Rejected', color: 'danger', background: 'canvasVeil' },
+  pending: { label: 'Pending', color: 'accent', background: 'canvasOverlay' },
+  rejected: { label: 'Rejected', color: 'danger', background: 'canvasOverlay' },
 };
 
 interface MediaTileProps {
@@ -47,7 +47,7 @@ export function MediaTile({
   return (
     <TileButton label={label} {...handlers}>
       <RemoteImage image={item} {...size}>
-        {item.status === 'rejected' && <View style={[StyleSheet.absoluteFill, styles.veil]} />}
+        {item.status === 'rejected' && <View style={[StyleSheet.absoluteFill, styles.overlay]} />}
         {mark && (
           <View style={[styles.pill, styles.mark, { backgroundColor: colors[mark.background] }]}>
             <Text variant="badge" color={mark.color} numberOfLines={1}>
@@ -69,12 +69,12 @@ export function MediaTile({
 const INSET = 6;
 
 const styles = StyleSheet.create({
-  veil: { backgroundColor: colors.scrim },
+  overlay: { backgroundColor: colors.scrim },
   pill: {
     position: 'absolute',
     padding: spacing.xs,
     borderRadius: radii.round,
-    backgroundColor: colors.canvasVeil,
+    backgroundColor: colors.canvasOverlay,
   },
   mark: { top: INSET, left: INSET, paddingHorizontal: 10 },
   unsent: { bottom: INSET, right: INSET },

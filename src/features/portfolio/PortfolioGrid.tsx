@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { MOTION_DURATION_MS, radii, spacing } from '@/constants/theme';
 import { describeItem } from '@/features/media-viewer/media-labels';
 import type { Draft } from '@/features/uploads/drafts';
@@ -76,10 +76,10 @@ export function PortfolioSkeleton(): ReactNode {
   const { columnCount, tileSize } = useTileLayout();
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock width="80%" height={40} />
+      <SkeletonShape width="80%" height={40} />
       <View style={styles.skeletonTiles}>
         {Array.from({ length: columnCount * 3 }, (_, index) => (
-          <SkeletonBlock
+          <SkeletonShape
             key={index}
             width={Math.floor(tileSize.width)}
             height={tileSize.height}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '@/components/ui/Notice';
 import { StaleDataNotice } from '@/components/ui/QueryStates';
 import { useContentBottomPadding } from '@/components/ui/Screen';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { useQueryRefresh } from '@/components/ui/use-query-refresh';
 import { radii, spacing } from '@/constants/theme';
 import { MediaViewer } from '@/features/media-viewer/MediaViewer';
@@ -34,8 +34,8 @@ export function useHeroHeight(): number {
 export function StatsSkeleton(): ReactNode {
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock width="30%" height={14} />
-      <SkeletonBlock height={146} radius={radii.card} />
+      <SkeletonShape width="30%" height={14} />
+      <SkeletonShape height={146} radius={radii.card} />
     </Skeleton>
   );
 }

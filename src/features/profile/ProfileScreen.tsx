@@ -8,7 +8,7 @@ import { OverlayHeader } from '@/components/ui/OverlayHeader';
 import { LoadErrorState } from '@/components/ui/QueryStates';
 import { ActionRow } from '@/components/ui/Row';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { SkeletonShape } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { HeartButton } from '@/features/models/HeartButton';
 import { useKnownModel, useModel } from '@/features/models/queries';
@@ -19,7 +19,7 @@ import { ProfileContent, StatsSkeleton, useHeroHeight } from './ProfileContent';
 function ProfileSkeleton(): ReactNode {
   return (
     <Screen isFullBleed>
-      <SkeletonBlock height={useHeroHeight()} radius={0} />
+      <SkeletonShape height={useHeroHeight()} radius={0} />
       <View style={styles.stats}>
         <StatsSkeleton />
       </View>

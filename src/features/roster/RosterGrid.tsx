@@ -3,7 +3,7 @@ import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { QueryList, type PagedQuery } from '@/components/ui/QueryList';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/constants/theme';
 import type { ModelSummary } from '@/features/models/queries';
 import { COLUMN_GAP, getGridLayout, type GridLayout } from './grid-layout';
@@ -16,9 +16,9 @@ function GridSkeleton({ columnCount, cardWidth, coverHeight }: GridLayout): Reac
     <Skeleton style={styles.skeleton}>
       {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
         <View key={index} style={[styles.skeletonCard, { width: Math.floor(cardWidth) }]}>
-          <SkeletonBlock height={coverHeight} radius={radii.photo} />
-          <SkeletonBlock width="70%" height={20} />
-          <SkeletonBlock width="50%" height={12} />
+          <SkeletonShape height={coverHeight} radius={radii.photo} />
+          <SkeletonShape width="70%" height={20} />
+          <SkeletonShape width="50%" height={12} />
         </View>
       ))}
     </Skeleton>

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { QueryList, usePagedItems } from '@/components/ui/QueryList';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { joinDetails } from '@/utils/text';
 import { describeInvitationExpiry, getInvitationBadge } from './account-status';
 import { AccountRow } from './AccountRow';
@@ -34,7 +34,7 @@ export function InvitationList({ actions }: { actions: TeamActions }): ReactNode
             onPress={() => setSelectedInvitation(invitation)}
           />
         )}
-        skeleton={<RowsSkeleton hasThumbnails />}
+        skeleton={<ListSkeleton hasThumbnails />}
         emptyState={
           <EmptyState
             icon={MailOpen}

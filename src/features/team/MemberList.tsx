@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { QueryList, usePagedItems } from '@/components/ui/QueryList';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useCurrentUser } from '@/stores/session';
 import { joinDetails } from '@/utils/text';
 import { useDebouncedValue } from '@/utils/use-debounced-value';
@@ -53,7 +53,7 @@ export function MemberList({ roles, actions }: { roles: Role[]; actions: TeamAct
         rows={usePagedItems(query)}
         keyExtractor={(member) => member.id}
         renderItem={renderMember}
-        skeleton={<RowsSkeleton hasThumbnails />}
+        skeleton={<ListSkeleton hasThumbnails />}
         emptyState={
           search ? (
             <EmptyState

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/SectionLabel';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useRefetchOnFocus } from '@/components/ui/use-query-refresh';
 import { radii, spacing } from '@/constants/theme';
@@ -130,7 +130,7 @@ export function ModelAccountSection({ modelId }: { modelId: string }): ReactNode
     }
     return (
       <Skeleton>
-        <SkeletonBlock height={78} radius={radii.card} />
+        <SkeletonShape height={78} radius={radii.card} />
       </Skeleton>
     );
   }

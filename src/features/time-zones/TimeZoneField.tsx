@@ -9,7 +9,7 @@ import { OptionRow } from '@/components/ui/OptionSheet';
 import { QueryView } from '@/components/ui/QueryView';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Sheet } from '@/components/ui/Sheet';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/types';
 import { joinDetails } from '@/utils/text';
@@ -36,7 +36,7 @@ function TimeZoneSheet({ value, onSelect, onClose }: PickerControls<string>): Re
     <Sheet title="Time zone" isOpen isFullHeight onClose={onClose}>
       <SearchBox value={searchText} onChange={setSearchText} placeholder="Search by city or zone" />
       <View style={styles.list}>
-        <QueryView query={query} skeleton={<RowsSkeleton />}>
+        <QueryView query={query} skeleton={<ListSkeleton />}>
           {({ items }) => (
             <FlashList
               data={filterTimeZones(items, searchText, value)}
