@@ -13,6 +13,7 @@ const launchOptions = { executablePath: findChromium() };
 export default defineConfig({
   outputDir: 'output/playwright',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
