@@ -1,16 +1,27 @@
-import { join } from 'node:path';
+import { delimiter, join } from 'node:path';
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
 import { createEmptyDatabase, replaceDatabaseName } from '../../dev/databases.js';
+import { systemClock } from '../../src/time/clock.js';
+import { insertBooking } from '../factories/bookings.js';
+import { insertClient } from '../factories/clients.js';
+import { insertEnquiry } from '../factories/enquiries.js';
 import { createJpeg, postMedia } from '../factories/media-files.js';
 import { PASSWORD } from '../factories/users.js';
 import { createTestDirectory } from '../support/temporary-directory.js';
 import { createAgent, getVisitorEmail, postEnquiry } from './support/clients.js';
 import { ADMIN_EMAIL, useDeployment } from './support/deployment.js';
-import { getPostgresBinary } from './support/postgres-cluster.js';
+import { readDocumentedScript } from './support/documentation.js';
+import { POSTGRES_BINARY_DIRECTORY } from './support/postgres-cluster.js';
 import { runCommand } from './support/run-command.js';
 
 const deployment = useDeployment();
+
+async function runDocumentedScript(marker, cwd, overrides = {}) {
+  const PATH = [POSTGRES_BINARY_DIRECTORY, process.env.PATH].join(delimiter);
+  const env = { ...deployment.environment, PATH, ...overrides };
+  await runCommand('sh', ['-ec', await readDocumentedScript(marker)], { cwd, env });
+}
 
 test('`npm start` refuses a missing secret and names it', async () => {
   delete deployment.environment.JWT_SECRET;
@@ -44,7 +55,7 @@ test.each([
 });
 
 test('a restored backup has the accounts, the photos and the unsent mail', async () => {
-  const { cluster, smtpServer, environment, modelId } = deployment;
+  const { cluster, smtpServer, modelId } = deployment;
   const server = await deployment.startServer();
   const admin = createAgent(server, await deployment.createAdmin(server));
   const { body: photo } = await postMedia(admin, modelId, await createJpeg()).expect(201);
@@ -54,32 +65,37 @@ test('a restored backup has the accounts, the photos and the unsent mail', async
   await expect.poll(() => server.hasLogged('Job failed')).toBe(true);
 
   const directory = await createTestDirectory();
-  const dumpPath = join(directory, 'database.dump');
-  const archivePath = join(directory, 'media.tar');
-  await runCommand(getPostgresBinary('pg_dump'), [
-    '--format=custom',
-    '--file',
-    dumpPath,
-    cluster.url,
-  ]);
-  await runCommand('tar', ['-cf', archivePath, '-C', environment.MEDIA_DIRECTORY, '.']);
+  await runDocumentedScript('pg_dump', directory);
   await server.kill();
 
   const DATABASE_URL = replaceDatabaseName(cluster.url, 'restored');
   const MEDIA_DIRECTORY = await createTestDirectory();
   await createEmptyDatabase(DATABASE_URL);
-  await runCommand(getPostgresBinary('pg_restore'), [
-    '--no-owner',
-    '--single-transaction',
-    '--dbname',
-    DATABASE_URL,
-    dumpPath,
-  ]);
-  await runCommand('tar', ['-xf', archivePath, '-C', MEDIA_DIRECTORY]);
+  await runDocumentedScript('pg_restore', directory, { DATABASE_URL, MEDIA_DIRECTORY });
   await smtpServer.start();
   const visitor = supertest((await deployment.startServer({ DATABASE_URL, MEDIA_DIRECTORY })).url);
 
   await visitor.post('/auth/login').send({ email: ADMIN_EMAIL, password: PASSWORD }).expect(200);
   expect((await visitor.get(photo.url)).body).toEqual(photoContent);
   await expect.poll(() => smtpServer.listRecipients()).toContain(getVisitorEmail(0));
+});
+
+test('the documented erasure removes a person and keeps their booking readable', async () => {
+  const { database, modelId } = deployment;
+  const email = 'person@example.com';
+  const enquiry = await insertEnquiry({ database, clock: systemClock }, [modelId], { email });
+  const client = await insertClient(deployment, { email });
+  const booking = await insertBooking(deployment, { clientId: client.id, enquiryId: enquiry.id });
+
+  await runDocumentedScript('delete from enquiries', await createTestDirectory());
+
+  const server = await deployment.startServer();
+  const admin = createAgent(server, await deployment.createAdmin(server));
+  await admin.get(`/enquiries/${enquiry.id}`).expect(404);
+  expect((await admin.get(`/clients/${client.id}`)).body).toMatchObject({
+    contactName: '',
+    email: '',
+    phone: '',
+  });
+  expect((await admin.get(`/bookings/${booking.id}`)).body.client.company).toBe('Erased client');
 });

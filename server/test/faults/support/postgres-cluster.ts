@@ -4,10 +4,10 @@ import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { runCommand } from './run-command.js';
 
-const binaryDirectory = await runCommand('pg_config', ['--bindir']);
+export const POSTGRES_BINARY_DIRECTORY = await runCommand('pg_config', ['--bindir']);
 
-export function getPostgresBinary(name) {
-  return join(binaryDirectory, name);
+function getPostgresBinary(name) {
+  return join(POSTGRES_BINARY_DIRECTORY, name);
 }
 
 /** PostgreSQL refuses to run as root. */
