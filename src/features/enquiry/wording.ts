@@ -16,14 +16,22 @@ export const USAGE_OPTIONS: Option<Usage>[] = [
 ];
 
 /** "12–14 Feb · Jaipur · Campaign" */
-export function formatShoot({ dateFrom, dateTo, city, usage }: Pick<Schemas['Enquiry'], 'dateFrom' | 'dateTo' | 'city' | 'usage'>): string {
+export function formatShoot({
+  dateFrom,
+  dateTo,
+  city,
+  usage,
+}: Pick<Schemas['Enquiry'], 'dateFrom' | 'dateTo' | 'city' | 'usage'>): string {
   const usageLabel = USAGE_OPTIONS.find(({ value }) => value === usage)?.label;
   return joinDetails(formatDateRange(dateFrom, dateTo), city, usageLabel);
 }
 
 /** "Meher Sethi", "Meher, Tara and Kabir" or "Meher, Tara and 3 more". */
 export function formatModelNames(models: { displayName: string }[]): string {
-  const names = models.map(({ displayName }) => models.length === 1 ? displayName : displayName.replace(/ .*/, ''));
+  const fullNames = models.map(({ displayName }) => displayName);
+  const firstNames = fullNames.map((name) => name.replace(/ .*/, ''));
+  const areFirstNamesUnique = new Set(firstNames).size === firstNames.length;
+  const names = models.length > 1 && areFirstNamesUnique ? firstNames : fullNames;
   if (names.length <= MAX_LISTED_NAMES) return joinNames(names);
   const listedNames = names.slice(0, MAX_LISTED_NAMES - 1);
   return joinNames([...listedNames, `${names.length - listedNames.length} more`]);

@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsShortScreen } from '@/components/ui/use-is-short-screen';
 import { colors, spacing } from '@/constants/theme';
 import { formatDivisionAndCity } from '@/features/models/divisions';
 import { ModelThumbnail } from '@/features/models/ModelRow';
@@ -30,6 +31,7 @@ interface ShortlistRowProps {
 
 export function ShortlistRow({ model, onRemove }: ShortlistRowProps): ReactNode {
   const unit = useMeasurementUnit();
+  const thumbnailWidth = useIsShortScreen() ? 66 : 90;
   return (
     <View style={styles.row}>
       <Touchable
@@ -38,7 +40,7 @@ export function ShortlistRow({ model, onRemove }: ShortlistRowProps): ReactNode 
         onPress={() => router.push(`/models/${model.id}`)}
         style={styles.link}
       >
-        <ModelThumbnail model={model} width={90} />
+        <ModelThumbnail model={model} width={thumbnailWidth} />
         <View style={styles.text}>
           <Text
             variant="heading"
