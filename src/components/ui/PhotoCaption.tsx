@@ -13,7 +13,7 @@ export function PhotoCaption({ style, children }: PhotoCaptionProps): ReactNode 
   return (
     <View style={style}>
       <LinearGradient colors={CANVAS_FADE} style={styles.fade} />
-      <LinearGradient colors={[colors.canvasOverlay, colors.canvas]} locations={[0, 0.8]}>
+      <LinearGradient colors={[colors.canvasOverlay, colors.canvas]} locations={[0, 0.55]}>
         {children}
       </LinearGradient>
     </View>
