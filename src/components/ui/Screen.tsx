@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
 import { useBottomClearance } from './use-bottom-clearance';
-import { useQueryRefresh, type RefreshableQuery } from './use-query-refresh';
+import { RefreshOffsetContext, useQueryRefresh, type RefreshableQuery } from './use-query-refresh';
 
 /** The height that the floating tab bar covers; 0 outside a tab root. */
 export const TabBarHeightContext = createContext(0);
@@ -42,7 +42,9 @@ export function Screen({ header, footer, isFullBleed, children }: ScreenProps): 
       {header}
       <ContentBottomPaddingContext value={spacing.xl + (footer ? 0 : coveredHeight)}>
         <FooterHeightContext value={footer ? footerHeight : 0}>
-          <View style={styles.body}>{children}</View>
+          <RefreshOffsetContext value={isFullBleed ? insets.top : 0}>
+            <View style={styles.body}>{children}</View>
+          </RefreshOffsetContext>
         </FooterHeightContext>
       </ContentBottomPaddingContext>
       {footer ? (

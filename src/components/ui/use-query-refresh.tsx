@@ -1,6 +1,14 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { colors } from '@/constants/theme';
 import { truncateCachedPages } from '@/services/query-pages';
@@ -8,6 +16,9 @@ import { truncateCachedPages } from '@/services/query-pages';
 export type RefreshableQuery = Pick<UseQueryResult, 'data' | 'error' | 'isFetching' | 'isStale'> & {
   refetch(options?: { cancelRefetch?: boolean }): Promise<unknown>;
 };
+
+/** Keeps the spinner below the status bar when content runs under it. */
+export const RefreshOffsetContext = createContext(0);
 
 /** Refetches stale data whenever the screen regains focus. */
 export function useRefetchOnFocus(query: RefreshableQuery | undefined): void {
@@ -31,6 +42,7 @@ export function useQueryRefresh(
 ): ReactElement<RefreshControlProps> | undefined {
   const queryClient = useQueryClient();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const progressViewOffset = use(RefreshOffsetContext);
   useRefetchOnFocus(query);
 
   async function refreshQuery(): Promise<void> {
@@ -46,6 +58,7 @@ export function useQueryRefresh(
       <RefreshControl
         refreshing={isRefreshing}
         onRefresh={refreshQuery}
+        progressViewOffset={progressViewOffset}
         tintColor={colors.accent}
         colors={[colors.accent]}
         progressBackgroundColor={colors.input}
