@@ -40,8 +40,10 @@ test('staff model', async ({ backend, page, phone }) => {
 
   await phone.pressButton('Edit details');
   await phone.captureScreen('model-editing/edit');
-  await page.getByRole('switch', { name: 'Published' }).click();
+  await phone.getText('On the public roster').scrollIntoViewIfNeeded();
   await phone.captureScreen('model-editing/edit-end');
+  await page.getByRole('switch', { name: 'Published' }).click();
+  await expect(phone.getText('Hidden from visitors')).toBeVisible();
 
   await phone.setOffline(true);
   await phone.pressButton('Save changes');
