@@ -75,6 +75,18 @@ test('a double tap zooms the picture', async ({ page }) => {
   await expect.poll(() => getPhotoWidth(viewer)).toBeGreaterThan(1000);
 });
 
+test('hiding the controls keeps the zoom', async ({ page }) => {
+  const viewer = await openViewer(page);
+  await page.touchscreen.tap(195, 400);
+  await page.touchscreen.tap(195, 400);
+  await expect.poll(() => getPhotoWidth(viewer)).toBe(1170);
+
+  await page.touchscreen.tap(195, 400);
+
+  await expect(viewer.getByRole('button', { name: 'Close' })).toBeHidden();
+  expect(await getPhotoWidth(viewer)).toBe(1170);
+});
+
 test('a tap hides the viewer’s controls', async ({ page }) => {
   const viewer = await openViewer(page);
 

@@ -1,31 +1,22 @@
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
-import {
-  fitContainer,
-  Gallery,
-  type GalleryRefType,
-  type VerticalPullOptions,
-} from 'react-native-zoom-toolkit';
+import type { GalleryRefType } from 'react-native-zoom-toolkit';
 import { IconButton } from '@/components/ui/IconButton';
-import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Text } from '@/components/ui/Text';
 import { useBottomClearance } from '@/components/ui/use-bottom-clearance';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/types';
-import { describeItem, formatPosition } from './media-labels';
+import { formatPosition } from './media-labels';
 import { ThumbnailStrip } from './ThumbnailStrip';
 import { VideoControls } from './VideoControls';
-import { VideoSurface, type ActiveVideo } from './VideoSurface';
-import { ZoomDetail } from './ZoomDetail';
+import type { ActiveVideo } from './VideoSurface';
+import { SlideStateContext } from './ViewerSlide';
+import { ZoomPager } from './ZoomPager';
 
-const MAX_ZOOM_SCALE = 3;
-const CLOSE_DISTANCE = 110;
-const CLOSE_VELOCITY = 900;
 const BACKDROP_FADE_DISTANCE = 500;
 
 type Media = Schemas['Media'];
@@ -38,8 +29,9 @@ interface MediaViewerProps {
 }
 
 /** A full-screen pager with zoom and video playback. It is open for as long as it is mounted. */
-export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps): ReactNode {
-  const { width, height } = useWindowDimensions();
+export function MediaViewer({ initialIndex, onClose, ...props }: MediaViewerProps): ReactNode {
+  // The list is fixed on opening, so that a refetch does not move or unzoom the picture.
+  const [items] = useState(props.items);
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
   const galleryRef = useRef<GalleryRefType>(null);
@@ -49,49 +41,21 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps):
   const [activeVideo, setActiveVideo] = useState<ActiveVideo | null>(null);
   const [isMuted, setIsMuted] = useState(false);
   const pullDistance = useSharedValue(0);
-  // Gallery keeps the first `onVerticalPull`, so that worklet cannot read `activeIndex`.
-  const sharedActiveIndex = useSharedValue(initialIndex);
   const activeItem = items[activeIndex];
 
   const closeViewer = (): void => onClose(activeIndex);
-
-  function handleIndexChange(index: number): void {
-    setActiveIndex(index);
-    sharedActiveIndex.set(index);
-  }
-
-  function handleVerticalPull({ translateY, released, velocityY }: VerticalPullOptions): void {
-    'worklet';
-    pullDistance.set(Math.abs(translateY));
-    if (released && (translateY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY))
-      scheduleOnRN(onClose, sharedActiveIndex.get());
-  }
+  const latestCloseViewer = useRef(closeViewer);
+  useEffect(() => {
+    latestCloseViewer.current = closeViewer;
+  });
+  const handlePullClose = useCallback(() => latestCloseViewer.current(), []);
+  const toggleControls = useCallback(() => setAreControlsVisible((areVisible) => !areVisible), []);
 
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0, 1 - pullDistance.get() / BACKDROP_FADE_DISTANCE),
   }));
 
   const controlsStyle = [fadeStyle, !areControlsVisible && styles.hidden];
-
-  const renderItem = useCallback(
-    (item: Media, index: number): ReactElement => (
-      <View aria-hidden={index !== activeIndex}>
-        <RemoteImage
-          image={item}
-          {...fitContainer(item.width / item.height, { width, height })}
-          fit="contain"
-          radius={0}
-          accessibilityLabel={describeItem(item.kind, index, items.length)}
-        >
-          {item.kind === 'photo' && index === zoomedIndex && <ZoomDetail url={item.url} />}
-          {item.kind === 'video' && index === activeIndex && (
-            <VideoSurface url={item.url} onActiveVideoChange={setActiveVideo} />
-          )}
-        </RemoteImage>
-      </View>
-    ),
-    [activeIndex, zoomedIndex, items.length, width, height],
-  );
 
   return (
     <Modal
@@ -104,21 +68,20 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps):
       {/* On Android, a Modal is outside the app's gesture root. */}
       <GestureHandlerRootView onAccessibilityEscape={closeViewer}>
         <Animated.View style={[styles.backdrop, fadeStyle]} />
-        <Gallery
-          ref={galleryRef}
-          data={items}
-          keyExtractor={(item) => item.id}
-          renderItem={renderItem}
-          initialIndex={initialIndex}
-          windowSize={3}
-          gap={spacing.lg}
-          maxScale={MAX_ZOOM_SCALE}
-          tapOnEdgeToItem={false}
-          onIndexChange={handleIndexChange}
-          onZoomBegin={setZoomedIndex}
-          onTap={() => setAreControlsVisible((areVisible) => !areVisible)}
-          onVerticalPull={handleVerticalPull}
-        />
+        <SlideStateContext
+          value={{ activeIndex, zoomedIndex, onActiveVideoChange: setActiveVideo }}
+        >
+          <ZoomPager
+            ref={galleryRef}
+            items={items}
+            initialIndex={initialIndex}
+            pullDistance={pullDistance}
+            onIndexChange={setActiveIndex}
+            onZoomBegin={setZoomedIndex}
+            onTap={toggleControls}
+            onPullClose={handlePullClose}
+          />
+        </SlideStateContext>
         <Animated.View style={[styles.topBar, { top: insets.top + spacing.sm }, controlsStyle]}>
           <IconButton icon={X} label="Close" onPress={closeViewer} style={styles.closeButton} />
           {items.length > 1 && (
