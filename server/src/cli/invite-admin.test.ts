@@ -13,17 +13,21 @@ const server = useTestServer();
 
 function runCommand(...commandArguments) {
   const { config } = server;
-  return promisify(execFile)(process.execPath, ['--import', 'tsx', SCRIPT_PATH, ...commandArguments], {
-    env: {
-      DATABASE_URL: config.databaseUrl,
-      PORT: '0',
-      PUBLIC_URL: config.publicUrl,
-      JWT_SECRET: config.jwtSecret,
-      SMTP_URL: config.smtpUrl,
-      MAIL_FROM: config.mailFrom,
-      MEDIA_DIRECTORY: config.mediaDirectory,
+  return promisify(execFile)(
+    process.execPath,
+    ['--import', 'tsx', SCRIPT_PATH, ...commandArguments],
+    {
+      env: {
+        DATABASE_URL: config.databaseUrl,
+        PORT: '0',
+        PUBLIC_URL: config.publicUrl,
+        JWT_SECRET: config.jwtSecret,
+        SMTP_URL: config.smtpUrl,
+        MAIL_FROM: config.mailFrom,
+        MEDIA_DIRECTORY: config.mediaDirectory,
+      },
     },
-  });
+  );
 }
 
 async function acceptPrintedLink({ stdout }) {
@@ -55,5 +59,8 @@ test('fails for an email that has an account', async () => {
 });
 
 test('prints the usage without an email', async () => {
-  await expect(runCommand()).rejects.toMatchObject({ code: 2, stderr: expect.stringContaining('Usage:') });
+  await expect(runCommand()).rejects.toMatchObject({
+    code: 2,
+    stderr: expect.stringContaining('Usage:'),
+  });
 });

@@ -17,7 +17,9 @@ const config = parseConfig(process.env);
 const database = createDatabase(config.databaseUrl, 1, createLogger(config.logLevel));
 try {
   const url = await createAdminInvitationLink({ database, config, clock: systemClock }, email);
-  console.log(`Single-use invitation for ${email}, valid for ${INVITATION_LIFETIME_DAYS} days:\n${url}`);
+  console.log(
+    `Single-use invitation for ${email}, valid for ${INVITATION_LIFETIME_DAYS} days:\n${url}`,
+  );
 } catch (error) {
   if (!(error instanceof ApiError)) throw error;
   console.error(`Cannot invite ${email}: ${error.message}`);

@@ -32,7 +32,11 @@ function hashKey(key: string): string {
 }
 
 /** Counts one request against `key` and throws a 429 once the limit is exceeded. */
-export async function consumeRateLimit(database: Database, rateLimit: RateLimit, key: string): Promise<void> {
+export async function consumeRateLimit(
+  database: Database,
+  rateLimit: RateLimit,
+  key: string,
+): Promise<void> {
   try {
     await createLimiter(database, rateLimit).consume(hashKey(key));
   } catch (error) {
@@ -43,6 +47,10 @@ export async function consumeRateLimit(database: Database, rateLimit: RateLimit,
 }
 
 /** Reverses one `consumeRateLimit`, for a limit that counts only failures. */
-export async function refundRateLimit(database: Database, rateLimit: RateLimit, key: string): Promise<void> {
+export async function refundRateLimit(
+  database: Database,
+  rateLimit: RateLimit,
+  key: string,
+): Promise<void> {
   await createLimiter(database, rateLimit).reward(hashKey(key));
 }

@@ -17,8 +17,20 @@ export function ContactButtons({ phone, email, subject }: ContactButtonsProps): 
   const mailQuery = subject ? `?subject=${encodeURIComponent(subject)}` : '';
   return (
     <EqualColumns>
-      <Button label="Call" variant="secondary" icon={Phone} isCompact onPress={() => openLink(`tel:${phone}`)} />
-      <Button label="Email" variant="secondary" icon={Mail} isCompact onPress={() => openLink(`mailto:${email}${mailQuery}`)} />
+      <Button
+        label="Call"
+        variant="secondary"
+        icon={Phone}
+        isCompact
+        onPress={() => openLink(`tel:${phone}`)}
+      />
+      <Button
+        label="Email"
+        variant="secondary"
+        icon={Mail}
+        isCompact
+        onPress={() => openLink(`mailto:${email}${mailQuery}`)}
+      />
     </EqualColumns>
   );
 }

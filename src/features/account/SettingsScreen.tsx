@@ -25,8 +25,11 @@ export function SettingsScreen(): ReactNode {
 
   async function confirmSignOut(): Promise<void> {
     const consequences = [
-      isTalent ? 'Call-time reminders stop until you sign in again.' : 'You’ll need your password to sign in again.',
-      unsentCount > 0 && `${formatCount(unsentCount, 'unsent change')} will wait on this phone until you’re back.`,
+      isTalent
+        ? 'Call-time reminders stop until you sign in again.'
+        : 'You’ll need your password to sign in again.',
+      unsentCount > 0 &&
+        `${formatCount(unsentCount, 'unsent change')} will wait on this phone until you’re back.`,
     ];
     const isConfirmed = await askConfirmation({
       title: 'Sign out?',
@@ -40,7 +43,7 @@ export function SettingsScreen(): ReactNode {
     <Screen header={<StackHeader title="Settings" />}>
       <ScrollContent>
         <AccountSummary />
-{isTalent && <ReminderSettingsSection />}
+        {isTalent && <ReminderSettingsSection />}
         <Section title="Your data">
           <MenuGroup>
             <MenuRow
@@ -49,13 +52,22 @@ export function SettingsScreen(): ReactNode {
               accessory={unsentCount > 0 && <Badge label={String(unsentCount)} tone="info" />}
               onPress={() => router.push('/account/pending-changes')}
             />
-            <MenuRow icon={ShieldCheck} title="Privacy notice" onPress={() => router.push('/privacy')} />
+            <MenuRow
+              icon={ShieldCheck}
+              title="Privacy notice"
+              onPress={() => router.push('/privacy')}
+            />
           </MenuGroup>
         </Section>
         <Section title="Account">
           <MenuGroup>
             <MenuRow icon={LogOut} title="Sign out" onPress={confirmSignOut} />
-            <MenuRow icon={Trash} title="Delete account" isDestructive onPress={() => router.push('/account/delete')} />
+            <MenuRow
+              icon={Trash}
+              title="Delete account"
+              isDestructive
+              onPress={() => router.push('/account/delete')}
+            />
           </MenuGroup>
         </Section>
       </ScrollContent>

@@ -12,7 +12,10 @@ export function ResetPasswordScreen(): ReactNode {
       introduction="You’ll be signed in here, and signed out on every other phone."
       submitLabel="Save and sign in"
       successMessage="Password changed"
-      invalidLinkAction={{ label: 'Get a new link', onPress: () => router.replace('/forgot-password') }}
+      invalidLinkAction={{
+        label: 'Get a new link',
+        onPress: () => router.replace('/forgot-password'),
+      }}
     />
   );
 }

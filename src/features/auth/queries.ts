@@ -4,7 +4,10 @@ import { useApi } from '@/services/context';
 export type LinkDetailsPath = '/auth/reset-details' | '/auth/invite-details';
 
 /** The account that a mailed link is for. The error is a 410 once the link is invalid. */
-export function useLinkAccount(path: LinkDetailsPath, token: string): UseQueryResult<{ email: string }> {
+export function useLinkAccount(
+  path: LinkDetailsPath,
+  token: string,
+): UseQueryResult<{ email: string }> {
   const api = useApi();
   return useQuery({
     queryKey: ['auth', path, token],

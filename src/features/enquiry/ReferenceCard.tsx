@@ -30,7 +30,13 @@ export function ReferenceCard({ refCode, caption }: ReferenceCardProps): ReactNo
         <Text selectable variant="reference" color="accent" aria-label={[...refCode].join(' ')}>
           {refCode}
         </Text>
-        <IconButton icon={Copy} label="Copy reference" variant="plain" color="textSecondary" onPress={copyReference} />
+        <IconButton
+          icon={Copy}
+          label="Copy reference"
+          variant="plain"
+          color="textSecondary"
+          onPress={copyReference}
+        />
       </View>
       <Text variant="caption" color="textSecondary" align="center">
         {caption}

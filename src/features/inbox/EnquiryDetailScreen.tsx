@@ -17,11 +17,21 @@ export function EnquiryDetailScreen(): ReactNode {
 
   return (
     <Screen
-      header={<StackHeader accessory={enquiry && <Badge {...ENQUIRY_STATUS_BADGES[enquiry.status]} />} />}
+      header={
+        <StackHeader accessory={enquiry && <Badge {...ENQUIRY_STATUS_BADGES[enquiry.status]} />} />
+      }
       footer={enquiry && enquiry.status !== 'converted' && <EnquiryActions enquiry={enquiry} />}
     >
       <ScrollContent query={query}>
-        <QueryView query={query} notFound={<EmptyState title="We couldn’t find that enquiry" message="Search for its reference in the inbox." />}>
+        <QueryView
+          query={query}
+          notFound={
+            <EmptyState
+              title="We couldn’t find that enquiry"
+              message="Search for its reference in the inbox."
+            />
+          }
+        >
           {(data) => <EnquiryDetails enquiry={data} />}
         </QueryView>
       </ScrollContent>

@@ -11,7 +11,11 @@ export function AdminGuard({ children }: { children: ReactNode }): ReactNode {
   return (
     <Screen header={<StackHeader />}>
       <ScrollContent>
-        <EmptyState icon={Lock} title="For admins only" message="Ask an admin to invite or remove someone." />
+        <EmptyState
+          icon={Lock}
+          title="For admins only"
+          message="Ask an admin to invite or remove someone."
+        />
       </ScrollContent>
     </Screen>
   );

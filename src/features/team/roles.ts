@@ -2,4 +2,8 @@ import type { Schemas } from '@/services/api/types';
 
 export type Role = Schemas['Role'];
 
-export const ROLE_LABELS: Record<Role, string> = { talent: 'Talent', staff: 'Staff', admin: 'Admin' };
+export const ROLE_LABELS: Record<Role, string> = {
+  talent: 'Talent',
+  staff: 'Staff',
+  admin: 'Admin',
+};

@@ -7,6 +7,12 @@ export async function isArticleImagePublic(database: Database, imageId: string):
     .select({ id: articleImages.id })
     .from(articleImages)
     .innerJoin(articles, eq(articles.id, articleImages.articleId))
-    .where(and(eq(articleImages.id, imageId), isNull(articleImages.unusedSince), eq(articles.published, true)));
+    .where(
+      and(
+        eq(articleImages.id, imageId),
+        isNull(articleImages.unusedSince),
+        eq(articles.published, true),
+      ),
+    );
   return rows.length > 0;
 }

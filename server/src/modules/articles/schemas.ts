@@ -28,11 +28,9 @@ export const articleChangesSchema = articleFieldsSchema.partial().meta({ id: 'Ar
 export const articleImageSchema = imageSchema
   .extend({
     id: z.string(),
-    focalX: z
-      .number()
-      .meta({
-        description: 'The subject’s horizontal position, from 0 to 1, which a crop keeps in view.',
-      }),
+    focalX: z.number().meta({
+      description: 'The subject’s horizontal position, from 0 to 1, which a crop keeps in view.',
+    }),
   })
   .meta({ id: 'ArticleImage' });
 

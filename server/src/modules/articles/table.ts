@@ -1,5 +1,16 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgEnum, pgTable, real, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  real,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, INSTANT } from '../../db/columns.js';
 import type { ArticleBlock } from './body-schema.js';
 import { ARTICLE_CATEGORIES } from './schemas.js';
@@ -22,8 +33,12 @@ export const articles = pgTable(
     ...createdAtColumn,
   },
   (table) => [
-    index('articles_published_index').on(table.publishedAt, table.id).where(sql`${table.published}`),
-    index('articles_draft_index').on(table.updatedAt, table.id).where(sql`not ${table.published}`),
+    index('articles_published_index')
+      .on(table.publishedAt, table.id)
+      .where(sql`${table.published}`),
+    index('articles_draft_index')
+      .on(table.updatedAt, table.id)
+      .where(sql`not ${table.published}`),
   ],
 );
 

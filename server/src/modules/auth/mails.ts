@@ -13,7 +13,10 @@ export function composeResetMail(publicUrl: string, email: string, token: string
       `We received a request to reset the password for ${email}.`,
       `The link works once, for the next ${RESET_LIFETIME_MINUTES} minutes.`,
     ],
-    action: { label: 'Choose a new password', url: `${publicUrl}${RESET_PAGE_PATH}?token=${token}` },
+    action: {
+      label: 'Choose a new password',
+      url: `${publicUrl}${RESET_PAGE_PATH}?token=${token}`,
+    },
     footnote: 'If you didn’t ask for this, ignore this email. Your password stays as it is.',
   });
 }

@@ -51,9 +51,22 @@ function sendForm(
         <label for="email">Email</label>
         <input id="email" type="email" value="${email}" autocomplete="username" readonly />
         <label for="password">New password (at least ${MIN_PASSWORD_LENGTH} characters)</label>
-        <input id="password" name="password" type="password" autocomplete="new-password" minlength="${MIN_PASSWORD_LENGTH}" required />
+        <input
+          id="password"
+          name="password"
+          type="password"
+          autocomplete="new-password"
+          minlength="${MIN_PASSWORD_LENGTH}"
+          required
+        />
         <label for="confirmation">Type it again</label>
-        <input id="confirmation" name="confirmation" type="password" autocomplete="new-password" required />
+        <input
+          id="confirmation"
+          name="confirmation"
+          type="password"
+          autocomplete="new-password"
+          required
+        />
         ${errorMessage && html`<p class="error" role="alert">${errorMessage}</p>`}
         <button class="button secondary" style="margin-top: 24px">${page.submitLabel}</button>
       </form>`,

@@ -3,7 +3,13 @@ import { userSchema } from '../users/schemas.js';
 import { RESET_PAGE_PATH } from './mails.js';
 import { createPasswordPageRoutes } from './password-page.js';
 import { confirmPasswordReset, getPasswordReset, requestPasswordReset } from './reset-service.js';
-import { credentialsSchema, linkQuerySchema, passwordChoiceSchema, refreshTokenBodySchema, sessionSchema } from './schemas.js';
+import {
+  credentialsSchema,
+  linkQuerySchema,
+  passwordChoiceSchema,
+  refreshTokenBodySchema,
+  sessionSchema,
+} from './schemas.js';
 import { logIn, logOut } from './service.js';
 import { refreshSession, startUserSession } from './sessions.js';
 

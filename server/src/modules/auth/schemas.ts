@@ -6,7 +6,9 @@ export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 128;
 
 const tokenSchema = z.string().max(128);
-const passwordSchema = z.string().max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer`);
+const passwordSchema = z
+  .string()
+  .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer`);
 
 export const credentialsSchema = z.object({
   email: emailSchema,
@@ -23,7 +25,10 @@ export const linkQuerySchema = z.object({ token: tokenSchema.catch('') });
 export const passwordChoiceSchema = z
   .object({
     token: tokenSchema,
-    password: passwordSchema.min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`),
+    password: passwordSchema.min(
+      MIN_PASSWORD_LENGTH,
+      `Use at least ${MIN_PASSWORD_LENGTH} characters`,
+    ),
   })
   .meta({ id: 'PasswordChoice' });
 

@@ -28,7 +28,9 @@ function getCalendarProperty(mail, name) {
 }
 
 test('mails the model a new confirmed booking, with its local call time', async () => {
-  await staff.post('/bookings').send(await buildBookingInput(server, { modelId, status: 'confirmed' }));
+  await staff
+    .post('/bookings')
+    .send(await buildBookingInput(server, { modelId, status: 'confirmed' }));
 
   expect(await deliverMails()).toMatchObject([
     {
@@ -40,7 +42,10 @@ test('mails the model a new confirmed booking, with its local call time', async 
 });
 
 test('does not mail a new option', async () => {
-  await staff.post('/bookings').send(await buildBookingInput(server, { modelId })).expect(201);
+  await staff
+    .post('/bookings')
+    .send(await buildBookingInput(server, { modelId }))
+    .expect(201);
 
   expect(await deliverMails()).toEqual([]);
 });

@@ -165,7 +165,12 @@ describe('POST /bookings/overlap-search', () => {
   async function searchOverlapIds(modelId, callTime, wrapTime, options = {}) {
     const { body } = await staff
       .post('/bookings/overlap-search')
-      .send({ modelIds: [modelId], days: [{ callTime, wrapTime }], timeZone: 'Asia/Kolkata', ...options })
+      .send({
+        modelIds: [modelId],
+        days: [{ callTime, wrapTime }],
+        timeZone: 'Asia/Kolkata',
+        ...options,
+      })
       .expect(200);
     return body.items.map((booking) => booking.id);
   }
@@ -180,7 +185,9 @@ describe('POST /bookings/overlap-search', () => {
     const { id, modelId } = await insertBooking(server);
     const options = { timeZone: 'America/New_York' };
 
-    expect(await searchOverlapIds(modelId, '2027-02-11T19:00', '2027-02-11T21:00', options)).toEqual([id]);
+    expect(
+      await searchOverlapIds(modelId, '2027-02-11T19:00', '2027-02-11T21:00', options),
+    ).toEqual([id]);
   });
 
   test('does not count back-to-back bookings', async () => {
@@ -193,7 +200,9 @@ describe('POST /bookings/overlap-search', () => {
     const { id, modelId } = await insertBooking(server);
     const options = { excludedBookingId: id };
 
-    expect(await searchOverlapIds(modelId, '2027-02-12T08:00', '2027-02-12T12:00', options)).toEqual([]);
+    expect(
+      await searchOverlapIds(modelId, '2027-02-12T08:00', '2027-02-12T12:00', options),
+    ).toEqual([]);
   });
 
   test('ignores other models', async () => {

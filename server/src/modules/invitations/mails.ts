@@ -23,6 +23,7 @@ export function composeInvitationMail({ email, role }: InvitationRow, url: strin
       `Choose a password to get started. The link works once, for the next ${INVITATION_LIFETIME_DAYS} days.`,
     ],
     action: { label: 'Accept invitation', url },
-    footnote: 'If you weren’t expecting this, ignore this email. No account is made until you accept.',
+    footnote:
+      'If you weren’t expecting this, ignore this email. No account is made until you accept.',
   });
 }

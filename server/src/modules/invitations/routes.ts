@@ -7,7 +7,13 @@ import { startUserSession } from '../auth/sessions.js';
 import { acceptInvitation, getInvitationByToken } from './acceptance-service.js';
 import { INVITATION_PAGE_PATH } from './links.js';
 import { invitationInputSchema, invitationSchema, modelAccountSchema } from './schemas.js';
-import { createInvitation, getModelAccount, listInvitations, resendInvitation, revokeInvitation } from './service.js';
+import {
+  createInvitation,
+  getModelAccount,
+  listInvitations,
+  resendInvitation,
+  revokeInvitation,
+} from './service.js';
 
 export const invitationRoutes = [
   defineRoute({

@@ -20,7 +20,10 @@ export const invitations = pgTable(
     ...createdAtColumn,
   },
   (table) => [
-    check('invitations_talent_has_model', sql`(${table.role} = 'talent') = (${table.modelId} is not null)`),
+    check(
+      'invitations_talent_has_model',
+      sql`(${table.role} = 'talent') = (${table.modelId} is not null)`,
+    ),
   ],
 );
 

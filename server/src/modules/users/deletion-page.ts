@@ -14,11 +14,32 @@ const deletionFormSchema = credentialsSchema.extend({
 });
 
 const FORM_STYLES = html`<style>
-  ul { margin: 0; padding-left: 20px }
-  li + li { margin-top: 6px }
-  .confirmation { display: flex; align-items: center; gap: 12px; min-height: 44px; font-size: 16px; font-weight: 400 }
-  .confirmation input { flex: none; width: 22px; height: 22px; margin: 0; accent-color: var(--danger) }
-  .button { background: var(--danger); margin-bottom: 24px }
+  ul {
+    margin: 0;
+    padding-left: 20px;
+  }
+  li + li {
+    margin-top: 6px;
+  }
+  .confirmation {
+    display: flex;
+    align-items: center;
+    gap: 12px;
+    min-height: 44px;
+    font-size: 16px;
+    font-weight: 400;
+  }
+  .confirmation input {
+    flex: none;
+    width: 22px;
+    height: 22px;
+    margin: 0;
+    accent-color: var(--danger);
+  }
+  .button {
+    background: var(--danger);
+    margin-bottom: 24px;
+  }
 </style>`;
 
 function sendForm(response: Response, config: Config, email = '', errorMessage?: string): void {
@@ -28,24 +49,48 @@ function sendForm(response: Response, config: Config, email = '', errorMessage?:
     body: html`<p class="overline">Talent and staff</p>
       <h1>Delete your account</h1>
       ${errorMessage && html`<p class="error" role="alert">Nothing was deleted. ${errorMessage}</p>`}
-      <p>Deleting takes effect at once and can’t be undone. You can do it here, or under Settings in the Chhavi app.</p>
+      <p>
+        Deleting takes effect at once and can’t be undone. You can do it here, or under Settings in
+        the Chhavi app.
+      </p>
       <h2>What goes</h2>
       <ul>
         <li>Your email, password and settings</li>
-        <li>For talent: your place on the public roster, your bio, Instagram and every measurement except height</li>
-        <li>For talent: photos and videos that weren’t approved, and the locations of your check-ins</li>
+        <li>
+          For talent: your place on the public roster, your bio, Instagram and every measurement
+          except height
+        </li>
+        <li>
+          For talent: photos and videos that weren’t approved, and the locations of your check-ins
+        </li>
       </ul>
       <h2>What stays with the agency</h2>
       <ul>
-        <li>For talent: an unpublished record (name, division, city, height, hair and eyes), your approved portfolio and booking history</li>
+        <li>
+          For talent: an unpublished record (name, division, city, height, hair and eyes), your
+          approved portfolio and booking history
+        </li>
         <li>For staff: the bookings, clients and other records you worked on</li>
       </ul>
       <h2>Confirm it’s you</h2>
       <form method="post">
         <label for="email">Email</label>
-        <input id="email" name="email" type="email" value="${email}" autocomplete="username" required />
+        <input
+          id="email"
+          name="email"
+          type="email"
+          value="${email}"
+          autocomplete="username"
+          required
+        />
         <label for="password">Password</label>
-        <input id="password" name="password" type="password" autocomplete="current-password" required />
+        <input
+          id="password"
+          name="password"
+          type="password"
+          autocomplete="current-password"
+          required
+        />
         <label class="confirmation">
           <input name="confirmed" type="checkbox" value="yes" required />
           I understand this can’t be undone
@@ -53,8 +98,9 @@ function sendForm(response: Response, config: Config, email = '', errorMessage?:
         <button class="button">Delete my account</button>
       </form>
       <p>
-        Can’t sign in? Write to <a href="mailto:${config.agencyEmail}">${config.agencyEmail}</a> from
-        your account’s email. Our <a href="/privacy">privacy notice</a> has the details.
+        Can’t sign in? Write to
+        <a href="mailto:${config.agencyEmail}">${config.agencyEmail}</a> from your account’s email.
+        Our <a href="/privacy">privacy notice</a> has the details.
       </p>`,
   });
 }
@@ -92,7 +138,10 @@ export const deletionPageRoutes = [
       sendPage(response, {
         title: 'Account deleted',
         body: html`<h1>Your account is deleted</h1>
-          <p>You’ve been signed out everywhere. Uninstall the app to remove anything still saved on your phone.</p>`,
+          <p>
+            You’ve been signed out everywhere. Uninstall the app to remove anything still saved on
+            your phone.
+          </p>`,
       });
     },
   }),

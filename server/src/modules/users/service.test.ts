@@ -10,7 +10,10 @@ describe('PATCH /me', () => {
 
     await talent.patch('/me').send({ reminderLeadMin: 60, remindersOn: false }).expect(200);
 
-    expect((await talent.get('/me')).body).toMatchObject({ reminderLeadMin: 60, remindersOn: false });
+    expect((await talent.get('/me')).body).toMatchObject({
+      reminderLeadMin: 60,
+      remindersOn: false,
+    });
   });
 
   test('refuses a lead time outside the options', async () => {
@@ -52,7 +55,10 @@ describe('GET /users', () => {
 
     const { body } = await admin.get('/users').query({ cursor: firstPage.body.nextCursor });
 
-    expect(body).toMatchObject({ items: [{ model: { displayName: 'Zoë Dias' } }], nextCursor: null });
+    expect(body).toMatchObject({
+      items: [{ model: { displayName: 'Zoë Dias' } }],
+      nextCursor: null,
+    });
   });
 
   test('is forbidden to staff', async () => {

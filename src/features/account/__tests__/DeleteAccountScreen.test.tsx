@@ -14,7 +14,12 @@ beforeEach(() => {
 });
 
 function renderDeletion({ device = createFakeDevice(), response = undefined } = {}) {
-  return renderApp({ url: '/account/delete', user: talent, device, routes: { 'DELETE /me': response } });
+  return renderApp({
+    url: '/account/delete',
+    user: talent,
+    device,
+    routes: { 'DELETE /me': response },
+  });
 }
 
 async function submitDeletion(answerLabel = 'Delete for good') {
@@ -49,7 +54,9 @@ test('deletion clears cached records and images', async () => {
 test('deletion discards unsent writes', async () => {
   const { services } = await renderDeletion();
   const request = { method: 'patch', path: '/me', body: { remindersOn: false } };
-  await act(() => services.offlineQueue.submit({ request, label: 'Settings', recordIds: [], invalidates: [] }));
+  await act(() =>
+    services.offlineQueue.submit({ request, label: 'Settings', recordIds: [], invalidates: [] }),
+  );
 
   await deleteAccount();
 
@@ -62,7 +69,10 @@ test('deletion removes only this account’s upload drafts', async () => {
     { id: 'own', ownerId: talent.id, modelId: 'meher', kind: 'photo', failure },
     { id: 'other', ownerId: 'other-user', modelId: 'kabir', kind: 'photo', failure },
   ];
-  await AsyncStorage.setItem('chhavi.upload-drafts', JSON.stringify({ state: { drafts }, version: 1 }));
+  await AsyncStorage.setItem(
+    'chhavi.upload-drafts',
+    JSON.stringify({ state: { drafts }, version: 1 }),
+  );
   const device = createFakeDevice();
   for (const { id } of drafts) await device.draftFiles.saveFile(`${id}.jpg`, `file:///${id}.jpg`);
   await renderDeletion({ device });
@@ -96,6 +106,8 @@ test('declining the confirmation sends nothing', async () => {
 
   await submitDeletion('Keep my account');
 
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Delete my account' })).not.toBeBusy());
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Delete my account' })).not.toBeBusy(),
+  );
   expect(api.getRequests('DELETE /me')).toEqual([]);
 });

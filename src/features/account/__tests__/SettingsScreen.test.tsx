@@ -20,7 +20,9 @@ test('staff have no reminder settings', async () => {
 test('the sign-out question names unsent changes', async () => {
   const { services } = await renderApp({ url, user: buildUser('staff') });
   const request = { method: 'patch', path: '/me', body: {} };
-  await act(() => services.offlineQueue.submit({ request, label: 'Settings', recordIds: [], invalidates: [] }));
+  await act(() =>
+    services.offlineQueue.submit({ request, label: 'Settings', recordIds: [], invalidates: [] }),
+  );
 
   fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
 

@@ -16,8 +16,11 @@ test.each([
   ['pending', 'far', 1200, '1.2 km away'],
   ['pending', 'no_location', null, 'No location'],
   ['pending', 'ok', 100, 'To review'],
-])('a check-in that is %s and %s at %s m is "%s"', (reviewStatus, flag, distanceM, expectedLabel) => {
-  const checkIn = { reviewStatus, flag, distanceM };
+])(
+  'a check-in that is %s and %s at %s m is "%s"',
+  (reviewStatus, flag, distanceM, expectedLabel) => {
+    const checkIn = { reviewStatus, flag, distanceM };
 
-  expect(getAttendanceBadge({ callTime, checkIn }, new Date(callTime)).label).toBe(expectedLabel);
-});
+    expect(getAttendanceBadge({ callTime, checkIn }, new Date(callTime)).label).toBe(expectedLabel);
+  },
+);
