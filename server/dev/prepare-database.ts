@@ -1,6 +1,8 @@
+import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { migrateDatabase } from '../src/db/migrate.js';
+import { media } from '../src/modules/media/table.js';
 import { users } from '../src/modules/users/table.js';
 import { loadDevelopmentConfig } from './config.js';
 import { createEmptyDatabase, dropDatabase, hasDatabase } from './databases.js';
@@ -25,7 +27,14 @@ if (options.reset) {
 if (options.reset || !isExistingDatabase) await createEmptyDatabase(config.databaseUrl);
 await migrateDatabase(config.databaseUrl);
 await runSeed(config, async (dependencies) => {
-  if ((await dependencies.database.$count(users)) > 0) return;
+  const { database } = dependencies;
+  if ((await database.$count(media)) > 0 && !existsSync(config.mediaDirectory)) {
+    console.error(
+      'The database lists media that this checkout does not have: run `npm run db:reset`, or set MEDIA_DIRECTORY in .env.',
+    );
+    process.exit(1);
+  }
+  if ((await database.$count(users)) > 0) return;
   console.log('Seeding the demo agency…');
   await seedAgency(dependencies);
 });

@@ -9,6 +9,9 @@ import { ApiError, createFieldError } from './errors.js';
 export const MEGABYTE = 1024 * 1024;
 export const MAX_PHOTO_BYTES = 10 * MEGABYTE;
 
+// A request can also hold a poster, text parts and multipart boundaries.
+const MAX_OTHER_PARTS_BYTES = MAX_PHOTO_BYTES + MEGABYTE;
+
 const TEXT_FIELD_LIMITS = { fields: 10, fieldSize: 1024, fieldNestingDepth: 0 };
 
 /** Documents a file part in a route's `formBody`. */
@@ -59,6 +62,9 @@ async function parseUpload(
 ): Promise<Upload> {
   // Multer would wait forever for a request that was aborted before it started listening.
   if (request.destroyed) throw createIncompleteUploadError();
+  if (Number(request.headers['content-length']) > maxFileBytes + MAX_OTHER_PARTS_BYTES) {
+    throw createFileSizeError('file', maxFileBytes);
+  }
   const parseMultipart = multer({
     dest: directory,
     limits: { ...TEXT_FIELD_LIMITS, fileSize: maxFileBytes },

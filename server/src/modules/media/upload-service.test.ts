@@ -133,6 +133,15 @@ describe('a refused upload', () => {
     expect(body.detail).toBe(`This file is over the limit of ${megabytes} MB.`);
   });
 
+  test('refuses an oversized Content-Length before the body arrives', async () => {
+    const response = await talent.post('/media').set({
+      'Content-Type': 'multipart/form-data; boundary=part',
+      'Content-Length': String(500 * MEGABYTE),
+    });
+
+    expect(response.status).toBe(413);
+  });
+
   test('says when the file is empty', async () => {
     const { body } = await postMedia(talent, model.id, Buffer.alloc(0)).expect(422);
 
