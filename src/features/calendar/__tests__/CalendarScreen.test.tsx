@@ -1,5 +1,5 @@
 import { pressButton } from '@test/interactions';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildBooking } from '@test/factories/bookings';
 import { buildUser } from '@test/factories/users';
 import { createPage, createProblem } from '@test/fakes/api';
