@@ -23,12 +23,17 @@ export const RefreshOffsetContext = createContext(0);
 /** Refetches stale data whenever the screen regains focus. */
 export function useRefetchOnFocus(query: RefreshableQuery | undefined): void {
   const latestQuery = useRef(query);
+  const hasBeenFocused = useRef(false);
   useEffect(() => {
     latestQuery.current = query;
   });
   useFocusEffect(
     useCallback(() => {
       const focusedQuery = latestQuery.current;
+      // An error state mounts when its query fails; refetching then would unmount it, in a loop.
+      const isNewErrorState = !hasBeenFocused.current && Boolean(focusedQuery?.error);
+      hasBeenFocused.current = true;
+      if (isNewErrorState) return;
       // A fetch from the last render may have finished by now, and must not be repeated.
       if (focusedQuery?.isStale && !focusedQuery.isFetching)
         void focusedQuery.refetch({ cancelRefetch: false });
