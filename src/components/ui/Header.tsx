@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { getHomePath, useSessionStore } from '@/stores/session';
+import { FittedTitle } from './FittedTitle';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -62,9 +63,9 @@ export function TitleBlock({ title, overline, subtitle }: TitleBlockProps): Reac
           {overline}
         </Text>
       ) : null}
-      <Text role="heading" variant="title">
+      <FittedTitle role="heading" variant="title">
         {title}
-      </Text>
+      </FittedTitle>
       {subtitle ? (
         <Text variant="caption" color="textSecondary" style={styles.subtitle}>
           {subtitle}

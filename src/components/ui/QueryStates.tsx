@@ -8,10 +8,14 @@ import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import type { RefreshableQuery } from './use-query-refresh';
 
+function isOfflineError(error: Error | null): boolean {
+  return error instanceof NetworkError && !error.isTimeout;
+}
+
 /** Replaces content that could not be loaded. */
 export function LoadErrorState({ query }: { query: RefreshableQuery }): ReactNode {
   const { error } = query;
-  const isOffline = error instanceof NetworkError && !error.isTimeout;
+  const isOffline = isOfflineError(error);
   return (
     <EmptyState
       icon={isOffline ? WifiOff : CloudAlert}
@@ -26,7 +30,7 @@ export function LoadErrorState({ query }: { query: RefreshableQuery }): ReactNod
 export function StaleDataNotice({ query }: { query: RefreshableQuery }): ReactNode {
   const { error } = query;
   if (!error || query.data === undefined) return null;
-  const isOffline = error instanceof NetworkError && !error.isTimeout;
+  const isOffline = isOfflineError(error);
   return (
     <Notice
       icon={isOffline ? WifiOff : CloudAlert}

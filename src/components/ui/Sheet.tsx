@@ -62,7 +62,7 @@ export function Sheet({
             ]}
           >
             <View style={styles.header}>
-              <Text role="heading" variant="heading" style={styles.fullHeight}>
+              <Text role="heading" variant="heading" style={styles.title}>
                 {title}
               </Text>
               <IconButton icon={X} label="Close" onPress={onClose} />
@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
     paddingBottom: spacing.md,
   },
+  title: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
   ruledFooter: { borderTopWidth: 1, borderTopColor: colors.border },

@@ -30,7 +30,7 @@ export function SkeletonShape({
   return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />;
 }
 
-/** Pulses the blocks inside it, and is announced once as loading. */
+/** Pulses the shapes inside it, and is announced once as loading. */
 export function Skeleton({
   children,
   style,

@@ -21,6 +21,10 @@ const MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
   badge: 1.5,
 };
 
+export function getMaxFontScale(variant: Variant): number {
+  return MAX_FONT_SCALES[variant] ?? 2;
+}
+
 // The Unicode blocks from Devanagari to Malayalam, which the phone draws in a fallback font.
 const INDIC_SCRIPT_PATTERN = /[\u0900-\u0D7F]/;
 const INDIC_LINE_HEIGHT_RATIO = 1.5;
@@ -56,7 +60,7 @@ export function Text({
   const textStyle = [typography[variant], { color: colors[color], textAlign: align }, style];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[textStyle, hasIndicScript(props.children) && getIndicStyle(textStyle)]}
       {...props}
     />

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FittedTitle } from '@/components/ui/FittedTitle';
 import type { Size } from '@/components/ui/image-source';
 import { OverlayHeader } from '@/components/ui/OverlayHeader';
 import { StaleDataNotice } from '@/components/ui/QueryStates';
@@ -54,9 +55,9 @@ export function ArticleView({ article, query, accessory, children }: ArticleView
             <Text variant="overline" color="accent">
               {formatDateline(article)}
             </Text>
-            <Text role="heading" variant={isHeadlineLong ? 'title' : 'display'}>
+            <FittedTitle role="heading" variant={isHeadlineLong ? 'title' : 'display'}>
               {headline}
-            </Text>
+            </FittedTitle>
             <Text variant="caption" color="textSecondary">
               {formatReadingTime(article.body)}
             </Text>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FittedTitle } from '@/components/ui/FittedTitle';
 import type { Size } from '@/components/ui/image-source';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -28,9 +29,9 @@ export function LeadStory({ article, onPress }: LeadStoryProps): ReactNode {
           <Text variant="overline" color="accent">
             {formatDateline(article)}
           </Text>
-          <Text variant="title" numberOfLines={4}>
+          <FittedTitle variant="title" numberOfLines={4}>
             {article.title}
-          </Text>
+          </FittedTitle>
         </View>
       </TitledCover>
     </Touchable>

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FittedTitle } from '@/components/ui/FittedTitle';
 import { getDisplayedWidthPx, selectVariantUrl, type Size } from '@/components/ui/image-source';
 import { PhotoCaption } from '@/components/ui/PhotoCaption';
 import { RemoteImage } from '@/components/ui/RemoteImage';
@@ -110,14 +111,14 @@ export function HeroGallery({
             {formatDivisionAndCity(model)}
           </Text>
           <View style={styles.nameRow}>
-            <Text
+            <FittedTitle
               role="heading"
               variant={model.displayName.length > LONG_NAME_LENGTH ? 'title' : 'display'}
               numberOfLines={3}
               style={styles.name}
             >
               {model.displayName}
-            </Text>
+            </FittedTitle>
             {items.length > 1 && (
               <Text variant="overline" style={styles.position}>
                 {formatPosition(activeIndex, items.length)}
