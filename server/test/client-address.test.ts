@@ -32,8 +32,20 @@ describe('without a proxy', () => {
 describe('behind one proxy', () => {
   const server = useLimitedServer('1');
 
-  test('each client has its own limit', async () => {
-    expect(await postEnquiriesFrom(server, ['192.0.2.1', '192.0.2.2'])).toEqual([201, 201]);
+  test.each([
+    ['192.0.2.1', '192.0.2.2'],
+    ['::ffff:192.0.2.1', '::ffff:192.0.2.2'],
+    ['2001:db8:0:1::1', '2001:db8:0:2::1'],
+  ])('%s and %s have separate limits', async (...addresses) => {
+    expect(await postEnquiriesFrom(server, addresses)).toEqual([201, 201]);
+  });
+
+  test.each([
+    ['2001:db8:0:1::1', '2001:0DB8:0:1:ffff::2'],
+    ['192.0.2.1', '::ffff:192.0.2.1'],
+    ['unknown', 'unknown'],
+  ])('%s and %s share one limit', async (...addresses) => {
+    expect(await postEnquiriesFrom(server, addresses)).toEqual([201, 429]);
   });
 
   test('an address that the client prepended does not evade the limit', async () => {

@@ -26,7 +26,7 @@ function createLimiter(database: Database, rateLimit: RateLimit): RateLimiterPos
   });
 }
 
-/** Keys are emails and IP addresses; only their hashes are stored. */
+/** Keys are emails and client networks; only their hashes are stored. */
 function hashKey(key: string): string {
   return createHash('sha256').update(key).digest('base64url');
 }

@@ -21,10 +21,10 @@ const FAILURES_PER_IP: RateLimit = { ...FAILURES_PER_EMAIL, name: 'password-ip',
 export async function verifyCredentials(
   { database }: Dependencies,
   { email, password }: Credentials,
-  ipAddress = '',
+  clientNetwork: string,
 ): Promise<UserRow | undefined> {
   // Counting before verifying keeps simultaneous guesses within the limits.
-  await consumeRateLimit(database, FAILURES_PER_IP, ipAddress);
+  await consumeRateLimit(database, FAILURES_PER_IP, clientNetwork);
   await consumeRateLimit(database, FAILURES_PER_EMAIL, email);
 
   const [user] = await database.select().from(users).where(eq(users.email, email));
@@ -35,7 +35,7 @@ export async function verifyCredentials(
   }
   if (!(await verifyPassword(user.passwordHash, password))) return undefined;
 
-  await refundRateLimit(database, FAILURES_PER_IP, ipAddress);
+  await refundRateLimit(database, FAILURES_PER_IP, clientNetwork);
   await refundRateLimit(database, FAILURES_PER_EMAIL, email);
   return user;
 }

@@ -30,9 +30,9 @@ function createInvalidLinkError(): ApiError {
 export async function requestPasswordReset(
   { database }: Dependencies,
   email: string,
-  ipAddress = '',
+  clientNetwork: string,
 ): Promise<void> {
-  await consumeRateLimit(database, REQUESTS_PER_IP, ipAddress);
+  await consumeRateLimit(database, REQUESTS_PER_IP, clientNetwork);
   await consumeRateLimit(database, REQUESTS_PER_EMAIL, email);
   await enqueueJob(database, sendPasswordResetJob, { email });
 }

@@ -1,3 +1,4 @@
+import { getClientNetwork } from '../../http/client-network.js';
 import { defineRoute } from '../../http/route.js';
 import { userSchema } from '../users/schemas.js';
 import { RESET_PAGE_PATH } from './mails.js';
@@ -22,7 +23,8 @@ export const authRoutes = [
     access: 'public',
     body: credentialsSchema,
     result: sessionSchema,
-    handle: ({ dependencies, body, request }) => logIn(dependencies, body, request.ip),
+    handle: ({ dependencies, body, request }) =>
+      logIn(dependencies, body, getClientNetwork(request)),
   }),
   defineRoute({
     operationId: 'refreshSession',
@@ -51,7 +53,7 @@ export const authRoutes = [
     access: 'public',
     body: credentialsSchema.pick({ email: true }),
     handle: ({ dependencies, body, request }) =>
-      requestPasswordReset(dependencies, body.email, request.ip),
+      requestPasswordReset(dependencies, body.email, getClientNetwork(request)),
   }),
   defineRoute({
     operationId: 'getPasswordReset',

@@ -10,9 +10,9 @@ import { sessions } from './table.js';
 export async function logIn(
   dependencies: Dependencies,
   credentials: Credentials,
-  ipAddress: string | undefined,
+  clientNetwork: string,
 ): Promise<Session> {
-  const user = await verifyCredentials(dependencies, credentials, ipAddress);
+  const user = await verifyCredentials(dependencies, credentials, clientNetwork);
   if (!user) throw new ApiError(401, CREDENTIALS_MISMATCH_MESSAGE);
   return startUserSession(dependencies, user);
 }

@@ -1,3 +1,4 @@
+import { getClientNetwork } from '../../http/client-network.js';
 import { idParamsSchema } from '../../http/field-schemas.js';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
@@ -20,7 +21,11 @@ export const compCardRoutes = [
     params: idParamsSchema,
     contentType: 'application/pdf',
     async handle({ dependencies, params, request, response }) {
-      await consumeRateLimit(dependencies.database, COMP_CARD_RATE_LIMIT, request.ip ?? '');
+      await consumeRateLimit(
+        dependencies.database,
+        COMP_CARD_RATE_LIMIT,
+        getClientNetwork(request),
+      );
       const { fileName, pdf } = await createCompCard(dependencies, params.id);
       response.attachment(fileName).set('Cache-Control', 'no-store').send(pdf);
     },

@@ -1,3 +1,4 @@
+import { getClientNetwork } from '../../http/client-network.js';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
 import { errorReportSchema } from './schemas.js';
@@ -18,7 +19,11 @@ export const diagnosticRoutes = [
     access: 'public',
     body: errorReportSchema,
     async handle({ dependencies, body, request }) {
-      await consumeRateLimit(dependencies.database, ERROR_REPORT_RATE_LIMIT, request.ip ?? '');
+      await consumeRateLimit(
+        dependencies.database,
+        ERROR_REPORT_RATE_LIMIT,
+        getClientNetwork(request),
+      );
       request.log.error({ report: body }, 'App render failed');
     },
   }),

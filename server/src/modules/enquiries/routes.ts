@@ -1,3 +1,4 @@
+import { getClientNetwork } from '../../http/client-network.js';
 import { idParamsSchema } from '../../http/field-schemas.js';
 import { defineRoute } from '../../http/route.js';
 import { getEnquiry, listEnquiries, updateEnquiry } from './inbox-service.js';
@@ -27,7 +28,7 @@ export const enquiryRoutes = [
       const origin = {
         deviceId: headers['x-device-id'],
         idempotencyKey: headers['idempotency-key'],
-        ipAddress: request.ip ?? '',
+        clientNetwork: getClientNetwork(request),
       };
       return submitEnquiry(dependencies, origin, body);
     },

@@ -19,7 +19,7 @@ const RATE_LIMIT_WINDOW_SECONDS = 60 * 60;
 export interface EnquiryOrigin {
   deviceId: string;
   idempotencyKey: string | undefined;
-  ipAddress: string;
+  clientNetwork: string;
 }
 
 type SubmissionState = {
@@ -146,13 +146,13 @@ export async function submitEnquiry(
     const state = await loadSubmissionState(dependencies, origin, input.modelIds);
     if (state.replayedId) return loadEnquiry(database, state.replayedId);
     assertAcceptable(state, input.modelIds);
-    await consumeRateLimit(database, ipRateLimit, origin.ipAddress);
+    await consumeRateLimit(database, ipRateLimit, origin.clientNetwork);
 
     const row = buildRow(input, origin, state.lastSequence + 1, clock.now());
     if (await insertWithMailJob(database, row)) {
       eventPublisher.publish({ name: 'enquiry:new', enquiryId: row.id });
       return toEnquiry(row);
     }
-    await refundRateLimit(database, ipRateLimit, origin.ipAddress);
+    await refundRateLimit(database, ipRateLimit, origin.clientNetwork);
   }
 }

@@ -1,4 +1,5 @@
 import type { Response } from 'express';
+import { getClientNetwork } from '../../http/client-network.js';
 import { idParamsSchema } from '../../http/field-schemas.js';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
@@ -45,7 +46,7 @@ export const shareRoutes = [
     params: idParamsSchema,
     contentType: 'image/jpeg',
     async handle({ dependencies, params, request, response }) {
-      await consumeRateLimit(dependencies.database, PREVIEW_RATE_LIMIT, request.ip ?? '');
+      await consumeRateLimit(dependencies.database, PREVIEW_RATE_LIMIT, getClientNetwork(request));
       sendJpeg(response, await createModelPreview(dependencies, params.id));
     },
   }),
@@ -71,7 +72,7 @@ export const shareRoutes = [
     query: shortlistQuerySchema,
     contentType: 'image/jpeg',
     async handle({ dependencies, query, request, response }) {
-      await consumeRateLimit(dependencies.database, PREVIEW_RATE_LIMIT, request.ip ?? '');
+      await consumeRateLimit(dependencies.database, PREVIEW_RATE_LIMIT, getClientNetwork(request));
       sendJpeg(response, await createShortlistPreview(dependencies, query.ids));
     },
   }),

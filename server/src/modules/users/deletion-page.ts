@@ -1,6 +1,7 @@
 import type { Response } from 'express';
 import { z } from 'zod';
 import type { Config } from '../../config.js';
+import { getClientNetwork } from '../../http/client-network.js';
 import { ApiError } from '../../http/errors.js';
 import { parseFormBody } from '../../http/form-body.js';
 import { sendPage } from '../../http/page.js';
@@ -127,7 +128,7 @@ export const deletionPageRoutes = [
     async handle({ dependencies, request, response }) {
       try {
         const credentials = await parseFormBody(request, response, deletionFormSchema);
-        await deleteAccountByCredentials(dependencies, credentials, request.ip);
+        await deleteAccountByCredentials(dependencies, credentials, getClientNetwork(request));
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
         const typedEmail = z.string().catch('').parse(request.body?.email);

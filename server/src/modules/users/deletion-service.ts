@@ -76,10 +76,10 @@ export async function deleteCurrentUser(
   caller: Caller,
   dependencies: Dependencies,
   password: string,
-  ipAddress: string | undefined,
+  clientNetwork: string,
 ): Promise<void> {
   const { email } = await getCurrentUser(caller, dependencies);
-  const user = await verifyCredentials(dependencies, { email, password }, ipAddress);
+  const user = await verifyCredentials(dependencies, { email, password }, clientNetwork);
   // Not a 401, which the app reads as an ended session.
   if (!user) throw createFieldError('password', 'That isn’t your password');
   await deleteAccount(dependencies, user);
@@ -88,9 +88,9 @@ export async function deleteCurrentUser(
 export async function deleteAccountByCredentials(
   dependencies: Dependencies,
   credentials: Credentials,
-  ipAddress: string | undefined,
+  clientNetwork: string,
 ): Promise<void> {
-  const user = await verifyCredentials(dependencies, credentials, ipAddress);
+  const user = await verifyCredentials(dependencies, credentials, clientNetwork);
   if (!user) throw createFieldError('password', CREDENTIALS_MISMATCH_MESSAGE);
   await deleteAccount(dependencies, user);
 }

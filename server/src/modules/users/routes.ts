@@ -1,3 +1,4 @@
+import { getClientNetwork } from '../../http/client-network.js';
 import { idParamsSchema } from '../../http/field-schemas.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
@@ -40,7 +41,7 @@ export const userRoutes = [
     access: 'user',
     body: credentialsSchema.pick({ password: true }),
     handle: ({ caller, dependencies, body, request }) =>
-      deleteCurrentUser(caller, dependencies, body.password, request.ip),
+      deleteCurrentUser(caller, dependencies, body.password, getClientNetwork(request)),
   }),
   defineRoute({
     operationId: 'listUsers',
