@@ -1,9 +1,13 @@
 import type { LocationProvider } from '@/device/location';
 import { browserToast } from './toast';
 
+// A browser has no switch for the phone's location services.
+const SERVICES_KEY = 'preview.locationServices';
+
 /** Reads the browser's position, which DevTools (Sensors) and Playwright can set. */
 export const browserLocationProvider: LocationProvider = {
   async requestAccess() {
+    if (localStorage.getItem(SERVICES_KEY) === 'off') return 'services_off';
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
     if (state !== 'prompt') return state;
     return new Promise((resolve) => {
@@ -25,5 +29,5 @@ export const browserLocationProvider: LocationProvider = {
 
   openSettings: async () => browserToast.show('A phone opens its location settings here.'),
 
-  openMap: async ({ lat, lng }) => browserToast.show(`A phone opens its map at ${lat}, ${lng}.`),
+  openMap: async () => browserToast.show('A phone opens its map app here.'),
 };

@@ -17,6 +17,10 @@ export function denyLocation(page) {
   return page.context().grantPermissions([]);
 }
 
+export function setLocationServices(page, state: 'on' | 'off') {
+  return page.evaluate((value) => localStorage.setItem('preview.locationServices', value), state);
+}
+
 export function blockNotifications(page) {
   return page.addInitScript(() => {
     localStorage.setItem('preview.notificationPermission', 'blocked');

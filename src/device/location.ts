@@ -13,6 +13,9 @@ export interface Position extends Coordinates {
   mocked: boolean;
 }
 
+/** A labelled pin, or an address that has no coordinates and is left to the map app to find. */
+export type MapDestination = (Coordinates & { locationName: string }) | { addressQuery: string };
+
 export type LocationAccess = 'granted' | 'denied' | 'services_off';
 export type LocationFailure = 'denied' | 'services_off' | 'no_fix';
 export type LocationResult =
@@ -25,8 +28,8 @@ export interface LocationProvider {
   readPosition(): Promise<Position>;
   /** Opens the system settings that resolve `access`. */
   openSettings(access: Exclude<LocationAccess, 'granted'>): Promise<void>;
-  /** Shows a pin in the phone's map app. Rejects when the phone has none. */
-  openMap(site: Coordinates & { locationName: string }): Promise<void>;
+  /** Shows `destination` in the phone's map app. Rejects when the phone has none. */
+  openMap(destination: MapDestination): Promise<void>;
 }
 
 /** Resolves `null` when the reading fails or exceeds `READING_TIMEOUT_MS`. */

@@ -1,6 +1,23 @@
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
-import type { LocationProvider } from '../location';
+import type { LocationProvider, MapDestination } from '../location';
+
+/** Parentheses delimit the label in a geo: URI, and `encodeURIComponent` leaves them as they are. */
+function encodeMapText(text: string): string {
+  return encodeURIComponent(text).replace(/\(/g, '%28').replace(/\)/g, '%29');
+}
+
+function getMapUrl(destination: MapDestination): string {
+  if ('addressQuery' in destination) {
+    const query = encodeMapText(destination.addressQuery);
+    return Platform.OS === 'ios' ? `https://maps.apple.com/?q=${query}` : `geo:0,0?q=${query}`;
+  }
+  const { lat, lng, locationName } = destination;
+  const label = encodeMapText(locationName);
+  return Platform.OS === 'ios'
+    ? `https://maps.apple.com/?ll=${lat},${lng}&q=${label}`
+    : `geo:${lat},${lng}?q=${lat},${lng}(${label})`;
+}
 
 export const nativeLocationProvider: LocationProvider = {
   async requestAccess() {
@@ -27,13 +44,7 @@ export const nativeLocationProvider: LocationProvider = {
       : Linking.openSettings();
   },
 
-  async openMap({ lat, lng, locationName }) {
-    // Parentheses delimit the label in a geo: URI, and `encodeURIComponent` leaves them as they are.
-    const label = encodeURIComponent(locationName).replace(/\(/g, '%28').replace(/\)/g, '%29');
-    await Linking.openURL(
-      Platform.OS === 'ios'
-        ? `https://maps.apple.com/?ll=${lat},${lng}&q=${label}`
-        : `geo:${lat},${lng}?q=${lat},${lng}(${label})`,
-    );
+  async openMap(destination) {
+    await Linking.openURL(getMapUrl(destination));
   },
 };

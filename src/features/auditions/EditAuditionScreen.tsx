@@ -15,8 +15,8 @@ import {
   toAuditionFields,
   toAuditionFormValues,
 } from './audition-form-schema';
-import { AuditionNotFound } from './AuditionDetails';
 import { AuditionFields } from './AuditionFields';
+import { AuditionNotFound } from './AuditionNotFound';
 import { useUpdateAudition } from './mutations';
 import { useAudition, type Audition } from './queries';
 

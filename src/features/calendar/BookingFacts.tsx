@@ -5,8 +5,8 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { DetailRow } from '@/components/ui/DetailRow';
+import { useOpenMap } from '@/components/ui/use-open-map';
 import type { Booking } from '@/features/bookings/queries';
-import { useOpenMap } from './use-open-map';
 
 /** Where to go, whom to ask for and what to bring. */
 export function BookingFacts({ booking }: { booking: Booking }): ReactNode {

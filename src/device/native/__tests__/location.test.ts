@@ -62,6 +62,17 @@ test('the map link uses the platform’s map app and escapes the label', async (
   );
 });
 
+test('the map link for an address without coordinates is a query', async () => {
+  await nativeLocationProvider.openMap({ addressQuery: 'Studio 4 (rear), Versova' });
+
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    Platform.select({
+      ios: 'https://maps.apple.com/?q=Studio%204%20%28rear%29%2C%20Versova',
+      android: 'geo:0,0?q=Studio%204%20%28rear%29%2C%20Versova',
+    }),
+  );
+});
+
 test('a denied permission leads to the app’s own settings', async () => {
   await nativeLocationProvider.openSettings('denied');
 

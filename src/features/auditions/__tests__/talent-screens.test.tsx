@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAssignment, buildAudition } from '@test/factories/auditions';
 import { buildUser } from '@test/factories/users';
 import { createPage, createProblem } from '@test/fakes/api';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const PAST_TIME = '2020-02-12T11:00:00+05:30';
@@ -43,6 +44,14 @@ test('the time is the audition’s local time', async () => {
   );
 
   expect(screen.getByLabelText('Starts 9:30 am EST')).toBeOnTheScreen();
+});
+
+test('the place opens in the map app', async () => {
+  const { device } = await openAudition(buildAudition());
+
+  await pressButton('Open in Maps');
+
+  expect(device.location.openMap).toHaveBeenCalledWith({ addressQuery: 'Kala Ghoda, Mumbai' });
 });
 
 test('an answer given offline shows as waiting to send', async () => {

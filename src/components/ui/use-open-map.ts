@@ -4,6 +4,6 @@ import { useDevice } from '@/services/context';
 /** Returns `LocationProvider.openMap`, with its failure reported to the user. */
 export function useOpenMap(): LocationProvider['openMap'] {
   const { location, toast } = useDevice();
-  return (site) =>
-    location.openMap(site).catch(() => toast.show('This phone has no map app to open.'));
+  return (destination) =>
+    location.openMap(destination).catch(() => toast.show('This phone has no map app to open.'));
 }

@@ -1,0 +1,15 @@
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import type { ReactNode } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { navigateBack } from '@/components/ui/Header';
+
+export function AuditionNotFound(): ReactNode {
+  return (
+    <EmptyState
+      icon={Clapperboard}
+      title="This audition is off"
+      message="It was cancelled, or it’s no longer on your list."
+      action={{ label: 'Go back', onPress: navigateBack }}
+    />
+  );
+}
