@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { DIVISION_OPTIONS, type Division } from '@/features/models/divisions';
 import type { Schemas } from '@/services/api/types';
 import { createTextSchema } from '@/utils/field-schemas';
+import { isInstagramProfile } from './instagram';
 import { parseDecimal } from './length-input';
 
 export const MIN_LENGTH_CM = 30;
@@ -9,6 +10,7 @@ export const MAX_LENGTH_CM = 250;
 
 const LENGTH_MESSAGE = `Enter whole centimetres from ${MIN_LENGTH_CM} to ${MAX_LENGTH_CM}`;
 const SHOE_MESSAGE = 'Enter an EU size from 30 to 50, like 39 or 39.5';
+const INSTAGRAM_MESSAGE = 'Enter a handle like @name, or paste the link to the profile';
 
 const lengthSchema = z
   .int(LENGTH_MESSAGE)
@@ -20,6 +22,11 @@ const shoeSizeSchema = z
   .min(30, SHOE_MESSAGE)
   .max(50, SHOE_MESSAGE)
   .multipleOf(0.5, SHOE_MESSAGE);
+
+const instagramSchema = createTextSchema(300).refine(
+  (text) => text === '' || isInstagramProfile(text),
+  INSTAGRAM_MESSAGE,
+);
 
 const numberTextSchema = z.string().transform(parseDecimal);
 const optionalLengthSchema = numberTextSchema.pipe(lengthSchema.nullable());
@@ -34,7 +41,7 @@ const profileFormSchema = z.object({
   hair: createTextSchema(40),
   eyes: createTextSchema(40),
   city: createTextSchema(80),
-  instagram: createTextSchema(300),
+  instagram: instagramSchema,
   bio: createTextSchema(2000),
 });
 

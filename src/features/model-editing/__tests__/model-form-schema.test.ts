@@ -25,7 +25,7 @@ test.each(['heightCm', 'bustCm', 'waistCm', 'hipsCm', 'shoeEu'])(
   },
 );
 
-test.each(['displayName', 'hair', 'eyes', 'city', 'instagram', 'bio'])(
+test.each(['displayName', 'hair', 'eyes', 'city', 'bio'])(
   '%s has the server’s maximum length',
   (field) => {
     const { maxLength } = getLimits(field);
@@ -34,6 +34,38 @@ test.each(['displayName', 'hair', 'eyes', 'city', 'instagram', 'bio'])(
     expect(isAccepted(field, 'a'.repeat(maxLength + 1))).toBe(false);
   },
 );
+
+test('instagram has the server’s maximum length', () => {
+  const { maxLength } = getLimits('instagram');
+  const link = 'instagram.com/meher?igsh=';
+
+  expect(isAccepted('instagram', link.padEnd(maxLength, 'a'))).toBe(true);
+  expect(isAccepted('instagram', link.padEnd(maxLength + 1, 'a'))).toBe(false);
+});
+
+test.each([
+  '',
+  'meher.sethi',
+  ' @Meher.Sethi ',
+  'instagram.com/meher.sethi',
+  'https://www.instagram.com/meher.sethi/?igsh=MWx4&utm_source=qr',
+  'https://instagram.com/_u/meher.sethi',
+])('instagram accepts %j', (text) => {
+  expect(isAccepted('instagram', text)).toBe(true);
+});
+
+test.each([
+  'two words',
+  '@meher.',
+  'a'.repeat(31),
+  'instagram.com',
+  'www.mehersethi.com',
+  'https://example.com/meher',
+  'https://www.instagram.com/p/C4xyz/',
+  'https://www.instagram.com/stories/highlights/1790/',
+])('instagram refuses %j', (text) => {
+  expect(isAccepted('instagram', text)).toBe(false);
+});
 
 test.each([
   ['shoeEu', '38.5', true],

@@ -1,8 +1,8 @@
-import { pressButton } from '@test/interactions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildMedia, buildModel } from '@test/factories/models';
 import { buildUser } from '@test/factories/users';
 import { createPage, createProblem } from '@test/fakes/api';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const user = buildUser('staff');
@@ -20,7 +20,7 @@ test('the visibility filter lists only unpublished models', async () => {
   expect(screen.queryByText('Meher Sethi')).toBeNull();
 });
 
-test('the model page counts pending media', async () => {
+test('the model screen counts pending media', async () => {
   const media = [buildMedia('first'), buildMedia('second', { status: 'pending' })];
   const routes = { 'GET /models/meher': buildModel({ media }) };
 
@@ -42,7 +42,7 @@ test('an empty new model form names the required fields and sends nothing', asyn
   const routes = { 'POST /models': meher };
   const { api } = await renderApp({ url: '/staff/models/new', user, routes });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Add to roster' }));
+  await pressButton('Add to roster');
 
   expect(await screen.findByText('Enter the model’s name')).toBeOnTheScreen();
   expect(screen.getByText('Choose a division')).toBeOnTheScreen();
@@ -83,13 +83,13 @@ describe('the edit form', () => {
   });
 
   test('shows a refusal beside its field and keeps the input', async () => {
-    const errors = [{ field: 'instagram', message: 'Enter a handle like @name' }];
+    const errors = [{ field: 'city', message: 'Remove the unreadable characters' }];
     await openForm(createProblem(422, errors[0].message, { errors }));
 
-    fireEvent.changeText(screen.getByLabelText('Instagram'), 'two words');
+    fireEvent.changeText(screen.getByLabelText('City'), 'Pune');
     await pressButton('Save changes');
 
-    expect(await screen.findByText('Enter a handle like @name')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Instagram')).toHaveDisplayValue('two words');
+    expect(await screen.findByText('Remove the unreadable characters')).toBeOnTheScreen();
+    expect(screen.getByLabelText('City')).toHaveDisplayValue('Pune');
   });
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildModel } from '@test/factories/models';
 import { buildUser } from '@test/factories/users';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 function renderTalentApp(url, modelValues = {}) {
@@ -23,11 +24,22 @@ test('the form omits the fields that only the agency may change', async () => {
   expect(screen.queryByRole('switch')).toBeNull();
 });
 
+test('an invalid Instagram handle is refused inline while offline', async () => {
+  const { api, services } = await renderTalentApp('/talent/edit-profile');
+  fireEvent.changeText(await screen.findByLabelText('Instagram'), 'meher sethi');
+  api.isOffline = true;
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(/^Enter a handle like @name/)).toBeOnTheScreen();
+  expect(services.offlineQueue.store.getState().entries).toEqual([]);
+});
+
 test('the form reopens with an edit that is waiting to send', async () => {
   await renderTalentApp('/talent/profile');
   fireEvent.press(await screen.findByText('Edit profile'));
   fireEvent.changeText(await screen.findByLabelText('City'), 'Goa');
-  fireEvent.press(screen.getByRole('button', { name: 'Save changes' }));
+  await pressButton('Save changes');
 
   fireEvent.press(await screen.findByText('Waiting to send'));
 
