@@ -17,8 +17,8 @@ export const MAX_BACK_PHOTO_COUNT = 4;
 const GAP = 6;
 const GRID: Frame = { x: MARGIN, y: MARGIN, width: CONTENT_WIDTH, height: 432 };
 
-function splitIntoColumns(frame: Frame, leftShare: number): [Frame, Frame] {
-  const leftWidth = (frame.width - GAP) * leftShare;
+function splitIntoColumns(frame: Frame, leftFraction: number): [Frame, Frame] {
+  const leftWidth = (frame.width - GAP) * leftFraction;
   return [
     { ...frame, width: leftWidth },
     { ...frame, x: frame.x + leftWidth + GAP, width: frame.width - GAP - leftWidth },

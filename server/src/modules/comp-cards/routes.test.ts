@@ -111,14 +111,29 @@ describe('GET /models/{id}/comp-card.pdf', () => {
     expect(await listDrawnText(model.id)).toContain('desk@example.com  ·  +91 22 5555 0100');
   });
 
-  test.each(['Zoë D’Souza', 'Kṛṣṇā Nguyễn', 'अनन्या जोशी'])(
-    'prints every letter of %s',
-    async (displayName) => {
-      const model = await insertModel(server, { displayName });
+  test.each([
+    ['Latin', 'Zoë D’Souza'],
+    ['extended Latin', 'Kṛṣṇā Nguyễn'],
+    ['Devanagari', 'अनन्या जोशी'],
+    ['Bengali', 'ঋতুপর্ণা সেনগুপ্ত'],
+    ['Gujarati', 'પ્રિયંકા પટેલ'],
+    ['Gurmukhi', 'ਹਰਪ੍ਰੀਤ ਕੌਰ'],
+    ['Kannada', 'ಶ್ರೀನಿಧಿ ಗೌಡ'],
+    ['Malayalam', 'ശ്രീലക്ഷ്മി നായർ'],
+    ['Odia', 'ପ୍ରିୟଙ୍କା ମହାପାତ୍ର'],
+    ['Tamil', 'சௌந்தர்யா கிருஷ்ணன்'],
+    ['Telugu', 'శ్రీలక్ష్మి రెడ్డి'],
+  ])('prints every letter of a name in %s', async (_script, displayName) => {
+    const model = await insertModel(server, { displayName });
 
-      expect((await listDrawnText(model.id)).join('')).toContain(displayName);
-    },
-  );
+    expect((await listDrawnText(model.id)).join('')).toContain(displayName);
+  });
+
+  test('omits a character that no font covers', async () => {
+    const model = await insertModel(server, { displayName: 'Ira🌸' });
+
+    expect(await listDrawnText(model.id)).toContain('Ira');
+  });
 
   test.each([
     ['several words', 'Rajalakshmi Venkatanarasimharajuvaripeta Subramaniam-Chattopadhyay'],

@@ -1,19 +1,10 @@
-import { createRequire } from 'node:module';
-import { FONT_FILES } from '../fonts/font-files.js';
+import { FALLBACK_FONT_FILES, FONT_FILES } from '../fonts/font-files.js';
 import { openFont } from '../fonts/open-font.js';
 
-const { resolve } = createRequire(import.meta.url);
-
-const FALLBACK_FONT_FILES = [
-  resolve('@expo-google-fonts/noto-serif/600SemiBold/NotoSerif_600SemiBold.ttf'),
-  resolve(
-    '@expo-google-fonts/noto-serif-devanagari/600SemiBold/NotoSerifDevanagari_600SemiBold.ttf',
-  ),
-];
 /** Matches the fallback fonts' x-height to that of the brand's fonts. */
 const FALLBACK_SIZE_RATIO = 0.9;
 const LINE_HEIGHT_RATIO = 1.25;
-/** Text wraps to a second line rather than shrinking below this share of its size. */
+/** Text wraps to a second line rather than shrinking below this fraction of its size. */
 const MIN_SINGLE_LINE_SCALE = 0.6;
 
 const graphemeSegmenter = new Intl.Segmenter();
@@ -66,7 +57,7 @@ function applyRunStyle(
 ): PDFKit.Mixins.TextOptions {
   const isFallback = run.fontFile !== FONT_FILES[style.font];
   document.font(run.fontFile, isFallback ? style.size * FALLBACK_SIZE_RATIO : style.size);
-  // Letter spacing would break the headline that joins Devanagari letters.
+  // Letter spacing would break the conjuncts and headlines of Indian scripts.
   const characterSpacing = isFallback ? 0 : (style.letterSpacing ?? 0) * style.size;
   return { characterSpacing, baseline: 'alphabetic', lineBreak: false };
 }
