@@ -86,7 +86,7 @@ test('a cancellation reaches another booker’s open screen', async ({
   await expect(secondPhone.getText('Cancelled', { exact: true })).toBeVisible();
 });
 
-test('two bookers’ edits to different fields both stay', async ({ phone, backend }) => {
+test('two bookers’ edits to different fields are both saved', async ({ phone, backend }) => {
   const { id } = await findBooking(backend, 'Watch commercial');
   await phone.openAs('staff', `/staff/bookings/${id}`);
   await phone.pressButton('Edit booking');

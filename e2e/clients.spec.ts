@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('staff add a client from details typed loosely', async ({ phone }) => {
+test('a new client’s phone and GST number are normalised', async ({ phone }) => {
   await phone.openAs('staff', '/staff/clients');
   await phone.pressButton('New client');
   await phone.getInput('Company').fill('Indigo Room');
@@ -17,6 +17,7 @@ test('staff add a client from details typed loosely', async ({ phone }) => {
 
 test('a client edited offline is marked until the change is sent', async ({ phone }) => {
   await phone.openAs('staff', '/staff/clients');
+  await expect(phone.getText('Loom Denim')).toBeVisible();
   await phone.getInput('Search clients').fill('neel');
   await expect(phone.getText('Loom Denim')).toBeHidden();
   await phone.pressButton(/Studio Neel/);

@@ -9,7 +9,7 @@ test('the dashboard’s count opens the new enquiries', async ({ phone }) => {
   await expect(phone.getText('Arora Events')).toBeHidden();
 });
 
-test('closing an enquiry takes it out of the list and the count', async ({ page, phone }) => {
+test('closing an enquiry removes it from the list and the count', async ({ page, phone }) => {
   await phone.openAs('staff', '/staff');
   await phone.pressButton('New enquiries: 4');
   await phone.pressButton(/Sahyadri Outdoors/);
@@ -27,6 +27,7 @@ test('closing an enquiry takes it out of the list and the count', async ({ page,
 test('a search by reference finds an enquiry in any status', async ({ phone, backend }) => {
   const { items } = await backend.callApi('staff', 'GET', '/enquiries?status=closed');
   await phone.openAs('staff', '/staff/enquiries?status=new');
+  await expect(phone.getText('Studio Neel')).toBeVisible();
 
   await phone.getInput('Reference, name or company').fill(items[0].refCode.toLowerCase());
 

@@ -6,11 +6,11 @@ test('clients', async ({ page, phone }) => {
   await phone.captureScreen('clients/list');
 
   await phone.getInput('Search clients').fill('Zzyzx');
-  await expect(phone.getText('No client matches')).toBeVisible();
+  await expect(phone.getText('No clients found')).toBeVisible();
   await phone.captureScreen('clients/no-results');
 
   await phone.getInput('Search clients').fill('neel');
-  await expect(phone.getText('No client matches')).toBeHidden();
+  await expect(phone.getText('No clients found')).toBeHidden();
   await phone.pressButton(/Studio Neel/);
   await phone.captureScreen('clients/detail');
   await page.mouse.move(160, 400);

@@ -1,5 +1,7 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '@/constants/theme';
@@ -9,9 +11,19 @@ import { IconButton } from '../ui/IconButton';
 import { DayNumber, MonthCalendar } from '../ui/MonthCalendar';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { OptionGrid, type GridOption } from './OptionGrid';
 
 const MAX_WEEK_COUNT = 6;
+const MONTHS_PER_YEAR = 12;
 const WEEKDAY_ROW_HEIGHT = 24;
+
+function listMonthOptions(year: string, minMonth: string): GridOption<string>[] {
+  return Array.from({ length: MONTHS_PER_YEAR }, (_, index) => {
+    const month = addMonths(`${year}-01`, index);
+    const label = parseWallClock(`${month}-01`).format('MMM');
+    return { value: month, label, isDisabled: month < minMonth };
+  });
+}
 
 interface DatePickerProps {
   /** The first selected date, or an empty string. */
@@ -34,6 +46,21 @@ export function DatePicker({
 }: DatePickerProps): ReactNode {
   const today = getToday();
   const [month, setMonth] = useState(getMonth(dateFrom || (minDate > today ? minDate : today)));
+  const [isYearView, setIsYearView] = useState(false);
+  const minMonth = getMonth(minDate);
+  const year = month.slice(0, 4);
+  const title = isYearView ? year : parseWallClock(`${month}-01`).format('MMMM YYYY');
+  const TitleIcon = isYearView ? ChevronUp : ChevronDown;
+
+  function changePage(direction: 1 | -1): void {
+    const nextMonth = addMonths(month, direction * (isYearView ? MONTHS_PER_YEAR : 1));
+    setMonth(nextMonth < minMonth ? minMonth : nextMonth);
+  }
+
+  function openMonth(selectedMonth: string): void {
+    setMonth(selectedMonth);
+    setIsYearView(false);
+  }
 
   function renderDay(date: string): ReactNode {
     const isInRange = dateFrom <= date && date <= dateTo;
@@ -72,21 +99,38 @@ export function DatePicker({
           icon={ChevronLeft}
           label="Previous"
           variant="plain"
-          isDisabled={month <= getMonth(minDate)}
-          onPress={() => setMonth(addMonths(month, -1))}
+          isDisabled={(isYearView ? `${year}-01` : month) <= minMonth}
+          onPress={() => changePage(-1)}
         />
-        <Text role="heading" variant="heading" align="center" style={styles.month}>
-          {parseWallClock(`${month}-01`).format('MMMM YYYY')}
-        </Text>
+        <Touchable
+          accessibilityHint={isYearView ? 'Shows the days' : 'Shows every month of the year'}
+          aria-expanded={isYearView}
+          onPress={() => setIsYearView(!isYearView)}
+          style={styles.title}
+        >
+          <Text variant="heading" align="center" style={styles.titleText}>
+            {title}
+          </Text>
+          <TitleIcon size={16} color={colors.textMuted} />
+        </Touchable>
         <IconButton
           icon={ChevronRight}
           label="Next"
           variant="plain"
-          onPress={() => setMonth(addMonths(month, 1))}
+          onPress={() => changePage(1)}
         />
       </View>
-      <View style={styles.weeks}>
-        <MonthCalendar month={month} onChangeMonth={setMonth} renderDay={renderDay} />
+      <View style={styles.page}>
+        {isYearView ? (
+          <OptionGrid
+            columnCount={3}
+            options={listMonthOptions(year, minMonth)}
+            value={month}
+            onChange={openMonth}
+          />
+        ) : (
+          <MonthCalendar month={month} onChangeMonth={setMonth} renderDay={renderDay} />
+        )}
       </View>
     </View>
   );
@@ -94,9 +138,17 @@ export function DatePicker({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm },
-  month: { flex: 1 },
-  // A constant height keeps the arrows under the finger from one month to the next.
-  weeks: { minHeight: WEEKDAY_ROW_HEIGHT + MAX_WEEK_COUNT * sizes.touchTarget },
+  title: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  titleText: { flexShrink: 1 },
+  // A constant height keeps the header's buttons at the same position on every page.
+  page: { minHeight: WEEKDAY_ROW_HEIGHT + MAX_WEEK_COUNT * sizes.touchTarget },
   day: {
     height: sizes.touchTarget,
     alignSelf: 'stretch',

@@ -1,15 +1,12 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes } from '@/constants/theme';
 import { formatTime } from '@/utils/dates';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/SectionLabel';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import type { FieldLabelProps } from './Field';
+import { OptionGrid } from './OptionGrid';
 import { PickerField, type PickerControls } from './PickerField';
 
 const DEFAULT_TIME = '09:00';
@@ -32,30 +29,6 @@ function padNumber(value: number): string {
 
 function formatTimeOfDay(time: string): string {
   return formatTime(`2000-01-01T${time}`);
-}
-
-interface NumberGridProps {
-  options: typeof HOUR_OPTIONS;
-  value: number;
-  onChange: (value: number) => void;
-}
-
-function NumberGrid({ options, value, onChange }: NumberGridProps): ReactNode {
-  return (
-    <View role="radiogroup" style={styles.grid}>
-      {options.map((option) => (
-        <Touchable
-          key={option.value}
-          role="radio"
-          aria-checked={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={[styles.cell, option.value === value && styles.selectedCell]}
-        >
-          <Text color={option.value === value ? 'canvas' : 'textPrimary'}>{option.label}</Text>
-        </Touchable>
-      ))}
-    </View>
-  );
 }
 
 function TimeSheet({
@@ -87,10 +60,10 @@ function TimeSheet({
           />
         }
       >
-        <NumberGrid options={HOUR_OPTIONS} value={hour} onChange={setHour} />
+        <OptionGrid columnCount={6} options={HOUR_OPTIONS} value={hour} onChange={setHour} />
       </Section>
       <Section title="Minutes">
-        <NumberGrid options={MINUTE_OPTIONS} value={minute} onChange={setMinute} />
+        <OptionGrid columnCount={6} options={MINUTE_OPTIONS} value={minute} onChange={setMinute} />
       </Section>
     </Sheet>
   );
@@ -108,15 +81,3 @@ export function TimeField(props: FieldLabelProps & { name: string }): ReactNode 
     />
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: {
-    width: '16.66%',
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-  },
-  selectedCell: { backgroundColor: colors.textPrimary },
-});

@@ -104,6 +104,7 @@ export function AgendaFilterChips({ filters, onChange }: AgendaFilterChipsProps)
       )}
       {openPicker === 'client' && (
         <ClientPickerSheet
+          title="Filter by client"
           onSelect={({ id, company }) => applyFilter({ clientId: id, clientName: company })}
           onClose={closePicker}
         />

@@ -37,37 +37,37 @@ export function BookingActions({ booking }: { booking: Booking }): ReactNode {
     if (await askConfirmation(question)) statusUpdate.mutate({ changes: { status }, ...wording });
   }
 
-  const edit: SheetOption = {
+  const editAction: SheetOption = {
     label: 'Edit booking',
     icon: Pencil,
     onPress: () => router.push(`/staff/bookings/${booking.id}/edit`),
   };
-  const duplicate: SheetOption = {
+  const duplicateAction: SheetOption = {
     label: 'Duplicate',
     description: 'For another model or another day',
     icon: Copy,
     onPress: () => router.push(`/staff/bookings/${booking.id}/duplicate`),
   };
-  const confirm: SheetOption = {
+  const confirmAction: SheetOption = {
     label: 'Confirm booking',
     onPress: () => changeStatus('confirmed'),
   };
-  const complete: SheetOption = {
+  const completeAction: SheetOption = {
     label: 'Mark completed',
     icon: CircleCheck,
     onPress: () => changeStatus('completed'),
   };
-  const cancel: SheetOption = {
+  const cancelAction: SheetOption = {
     label: currentStatus === 'option' ? 'Release option' : 'Cancel booking',
     icon: CircleX,
     isDestructive: true,
     onPress: () => changeStatus('cancelled'),
   };
   const actionsByStatus: Record<BookingStatus, [SheetOption, ...SheetOption[]]> = {
-    option: [confirm, edit, duplicate, cancel],
-    confirmed: [edit, duplicate, complete, cancel],
-    completed: [edit, duplicate],
-    cancelled: [{ ...duplicate, label: 'Book again' }, edit],
+    option: [confirmAction, editAction, duplicateAction, cancelAction],
+    confirmed: [editAction, duplicateAction, completeAction, cancelAction],
+    completed: [editAction, duplicateAction],
+    cancelled: [{ ...duplicateAction, label: 'Book again' }, editAction],
   };
   const [mainAction, ...otherActions] = actionsByStatus[currentStatus];
 

@@ -21,6 +21,7 @@ export function ClientField({ onAddClient, ...fieldProps }: ClientFieldProps): R
       formatValue={(client) => client?.company}
       renderPicker={({ value, onSelect, onClose }) => (
         <ClientPickerSheet
+          title="Choose a client"
           selectedId={value?.id}
           onSelect={({ id, company }) => onSelect({ id, company })}
           onClose={onClose}

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { TextField } from '@/components/forms/TextField';
@@ -8,11 +9,17 @@ import { Notice } from '@/components/ui/Notice';
 import {
   isImprecise,
   locateDevice,
+  type Coordinates,
   type LocationFailure,
   type LocationResult,
 } from '@/device/location';
 import { useDevice } from '@/services/context';
-import { formatCoordinates, parseCoordinates } from './coordinates';
+import {
+  formatCoordinates,
+  isProbablySwapped,
+  parseCoordinates,
+  swapCoordinates,
+} from './coordinates';
 import type { ShootFormValues } from './shoot-form-schema';
 
 const FAILURE_MESSAGES: Record<LocationFailure, string> = {
@@ -48,12 +55,14 @@ export function CoordinatesField(): ReactNode {
   const coordinates = parseCoordinates(text);
   const isConverted = coordinates && formatCoordinates(coordinates) !== text.trim();
 
+  function setCoordinates(point: Coordinates): void {
+    setValue('coordinates', formatCoordinates(point), { shouldDirty: true, shouldValidate: true });
+  }
+
   const positionReading = useMutation({
     mutationFn: () => locateDevice(location),
     onSuccess(result) {
-      if (result.status !== 'located') return;
-      const options = { shouldDirty: true, shouldValidate: true };
-      setValue('coordinates', formatCoordinates(result.position), options);
+      if (result.status === 'located') setCoordinates(result.position);
     },
   });
 
@@ -72,6 +81,14 @@ export function CoordinatesField(): ReactNode {
         autoCorrect={false}
         onChange={positionReading.reset}
       />
+      {coordinates && isProbablySwapped(coordinates) && (
+        <Notice
+          tone="accent"
+          icon={TriangleAlert}
+          message={`This point is in the ${coordinates.lat > 0 ? 'Arctic' : 'Antarctic'}. Are latitude and longitude swapped?`}
+          action={{ label: 'Swap', onPress: () => setCoordinates(swapCoordinates(coordinates)) }}
+        />
+      )}
       <Button
         label="Use this phone’s position"
         icon={LocateFixed}

@@ -28,7 +28,7 @@ export function formatDayHeading(date: string, today: string): string {
   );
 }
 
-/** Puts a heading above each day. `firstDate` gets one even when it is free and later days are not. */
+/** Inserts a heading before each day. Unless `bookings` is empty, `firstDate` always has one. */
 export function toAgendaRows(bookings: Booking[], firstDate: string): AgendaRow[] {
   const rows: AgendaRow[] = [];
   if (bookings[0] && bookings[0].callDate !== firstDate) {

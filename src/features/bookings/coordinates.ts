@@ -4,6 +4,7 @@ import type { Coordinates } from '@/device/location';
 const MAX_TEXT_LENGTH = 2000;
 // Six decimals locate a point to about 10 cm.
 const DECIMAL_COUNT = 6;
+const POLAR_CIRCLE_LATITUDE = 66.56;
 
 const DECIMAL = String.raw`(-?\d{1,3}\.\d+)`;
 const PAIR = String.raw`${DECIMAL},[\s+]*${DECIMAL}`;
@@ -34,7 +35,18 @@ function toDecimalDegrees(parts: (string | undefined)[]): number {
   return /[SW]/i.test(direction) ? -angle : angle;
 }
 
-function findCoordinates(text: string): Coordinates | null {
+function normalizeText(text: string): string {
+  return text
+    .slice(0, MAX_TEXT_LENGTH)
+    .replace(/%2C/gi, ',')
+    .replace(/%20/g, ' ')
+    .replace(/[−–]/g, '-')
+    .trim();
+}
+
+/** Returns the pair of angles in `rawText`, without checking their range. */
+function findCoordinates(rawText: string): Coordinates | null {
+  const text = normalizeText(rawText);
   const compassMatch = COMPASS_PAIR_PATTERN.exec(text);
   if (compassMatch) {
     return {
@@ -48,21 +60,31 @@ function findCoordinates(text: string): Coordinates | null {
   return match ? { lat: Number(match[1]), lng: Number(match[2]) } : null;
 }
 
+function isInRange({ lat, lng }: Coordinates): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+}
+
+export function swapCoordinates({ lat, lng }: Coordinates): Coordinates {
+  return { lat: lng, lng: lat };
+}
+
+/**
+ * Whether the point is inside a polar circle and would be outside with `lat` and `lng` swapped.
+ * India lies east of 68° E, so this covers all of it. It is also true of real locations such as
+ * Tromsø, so it must not fail validation.
+ */
+export function isProbablySwapped({ lat, lng }: Coordinates): boolean {
+  return Math.abs(lat) > POLAR_CIRCLE_LATITUDE && Math.abs(lng) < POLAR_CIRCLE_LATITUDE;
+}
+
 function roundDegrees(degrees: number): number {
   return Number(degrees.toFixed(DECIMAL_COUNT));
 }
 
 /** Reads decimal or compass coordinates, or those inside a map link. Makes no request. */
 export function parseCoordinates(text: string): Coordinates | null {
-  const decodedText = text
-    .slice(0, MAX_TEXT_LENGTH)
-    .replace(/%2C/gi, ',')
-    .replace(/%20/g, ' ')
-    .replace(/[−–]/g, '-')
-    .trim();
-  const coordinates = findCoordinates(decodedText);
-  if (!coordinates || Math.abs(coordinates.lat) > 90 || Math.abs(coordinates.lng) > 180)
-    return null;
+  const coordinates = findCoordinates(text);
+  if (!coordinates || !isInRange(coordinates)) return null;
   return { lat: roundDegrees(coordinates.lat), lng: roundDegrees(coordinates.lng) };
 }
 
@@ -75,7 +97,11 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${formatDegrees(lat)}, ${formatDegrees(lng)}`;
 }
 
-function describeUnreadableText(text: string): string {
+function describeInvalidText(text: string): string {
+  const coordinates = findCoordinates(text);
+  if (coordinates && isInRange(swapCoordinates(coordinates))) {
+    return `Latitude comes first. Did you mean ${formatCoordinates(swapCoordinates(coordinates))}?`;
+  }
   if (SHORT_LINK_PATTERN.test(text)) {
     return 'A short link has no coordinates in it. In Maps, hold the spot and copy its numbers';
   }
@@ -87,6 +113,6 @@ function describeUnreadableText(text: string): string {
 export const coordinatesSchema = z.string().transform((text, context) => {
   const coordinates = parseCoordinates(text);
   if (coordinates) return coordinates;
-  context.addIssue({ code: 'custom', message: describeUnreadableText(text) });
+  context.addIssue({ code: 'custom', message: describeInvalidText(text) });
   return z.NEVER;
 });

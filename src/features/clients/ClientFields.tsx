@@ -6,7 +6,10 @@ interface ClientFieldsProps {
   namePrefix?: string;
 }
 
-/** The inputs of `clientFormSchema`, apart from the notes. Autofill would offer the booker's own details, so it is off. */
+/**
+ * The inputs of `clientFormSchema`, apart from `notes`. Autofill is off because it would offer the
+ * booker's own details.
+ */
 export function ClientFields({ namePrefix = '' }: ClientFieldsProps): ReactNode {
   return (
     <>

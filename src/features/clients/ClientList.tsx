@@ -1,20 +1,18 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryList, usePagedItems } from '@/components/ui/QueryList';
-import { SearchBox } from '@/components/ui/SearchBox';
 import { ListSkeleton } from '@/components/ui/Skeleton';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, sizes } from '@/constants/theme';
 import { PendingMark } from '@/features/offline/PendingMark';
-import { useDebouncedValue } from '@/utils/use-debounced-value';
 import { ClientMonogram } from './ClientMonogram';
 import { useClients, type Client } from './queries';
 
 interface ClientListProps {
+  search: string;
   onPressClient: (client: Client) => void;
   /** Offered when the list is empty. */
   onAddClient?: () => void;
@@ -22,15 +20,13 @@ interface ClientListProps {
   header?: ReactNode;
 }
 
-/** A search box above the clients that match it. */
 export function ClientList({
+  search,
   onPressClient,
   onAddClient,
   selectedId,
   header,
 }: ClientListProps): ReactNode {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
   const query = useClients(search);
   const clients = usePagedItems(query);
 
@@ -40,7 +36,7 @@ export function ClientList({
       return (
         <EmptyState
           icon={SearchX}
-          title={`No client matches “${search}”`}
+          title="No clients found"
           message="Search by company, contact name or email."
           action={action}
         />
@@ -57,37 +53,29 @@ export function ClientList({
   }
 
   return (
-    <>
-      <View style={styles.search}>
-        <SearchBox value={searchText} onChange={setSearchText} placeholder="Search clients" />
-      </View>
-      <QueryList
-        key={search}
-        query={query}
-        rows={clients}
-        keyExtractor={(client) => client.id}
-        extraData={selectedId}
-        header={header}
-        skeleton={<ListSkeleton hasThumbnails />}
-        emptyState={renderEmptyState()}
-        renderItem={({ item: client }) => (
-          <ListRow
-            title={client.company}
-            subtitle={client.contactName}
-            leading={<ClientMonogram company={client.company} />}
-            accessory={
-              client.id === selectedId && (
-                <Check aria-label="Selected" size={sizes.icon} color={colors.accent} />
-              )
-            }
-            onPress={() => onPressClient(client)}
-          >
-            <PendingMark recordId={client.id} />
-          </ListRow>
-        )}
-      />
-    </>
+    <QueryList
+      query={query}
+      rows={clients}
+      keyExtractor={(client) => client.id}
+      extraData={selectedId}
+      header={header}
+      skeleton={<ListSkeleton hasThumbnails />}
+      emptyState={renderEmptyState()}
+      renderItem={({ item: client }) => (
+        <ListRow
+          title={client.company}
+          subtitle={client.contactName}
+          leading={<ClientMonogram company={client.company} />}
+          accessory={
+            client.id === selectedId && (
+              <Check aria-label="Selected" size={sizes.icon} color={colors.accent} />
+            )
+          }
+          onPress={() => onPressClient(client)}
+        >
+          <PendingMark recordId={client.id} />
+        </ListRow>
+      )}
+    />
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingBottom: spacing.sm } });

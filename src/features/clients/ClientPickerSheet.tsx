@@ -1,11 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { SearchSheet } from '@/components/forms/SearchSheet';
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
 import { ClientList } from './ClientList';
 import type { Client } from './queries';
 
 interface ClientPickerSheetProps {
+  title: string;
   selectedId?: string;
   onSelect: (client: Client) => void;
   onClose: () => void;
@@ -13,18 +14,17 @@ interface ClientPickerSheetProps {
   onAddClient?: () => void;
 }
 
-/** A searchable list of clients. It is open for as long as it is mounted. */
 export function ClientPickerSheet({
+  title,
   selectedId,
   onSelect,
   onClose,
   onAddClient,
 }: ClientPickerSheetProps): ReactNode {
   return (
-    <Sheet
-      title="Choose a client"
-      isOpen
-      isFullHeight
+    <SearchSheet
+      title={title}
+      placeholder="Search clients"
       onClose={onClose}
       footer={
         onAddClient && (
@@ -32,7 +32,7 @@ export function ClientPickerSheet({
         )
       }
     >
-      <ClientList selectedId={selectedId} onPressClient={onSelect} />
-    </Sheet>
+      {(search) => <ClientList search={search} selectedId={selectedId} onPressClient={onSelect} />}
+    </SearchSheet>
   );
 }

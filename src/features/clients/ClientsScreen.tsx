@@ -1,10 +1,14 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { TabHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { spacing } from '@/constants/theme';
 import { PendingChangesNotice } from '@/features/offline/PendingChangesNotice';
+import { useDebouncedValue } from '@/utils/use-debounced-value';
 import { ClientList } from './ClientList';
 
 function openNewClient(): void {
@@ -12,6 +16,8 @@ function openNewClient(): void {
 }
 
 export function ClientsScreen(): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
   return (
     <Screen
       header={
@@ -22,7 +28,12 @@ export function ClientsScreen(): ReactNode {
         />
       }
     >
+      <View style={styles.search}>
+        <SearchBox value={searchText} onChange={setSearchText} placeholder="Search clients" />
+      </View>
       <ClientList
+        key={search}
+        search={search}
         header={<PendingChangesNotice />}
         onPressClient={(client) => router.push(`/staff/clients/${client.id}`)}
         onAddClient={openNewClient}
@@ -30,3 +41,5 @@ export function ClientsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingBottom: spacing.sm } });

@@ -18,7 +18,7 @@ const clientKeys = {
 };
 
 /** `search` matches the company, contact name or email. */
-export function useClients(search = ''): PagedQuery<Client> {
+export function useClients(search: string): PagedQuery<Client> {
   const api = useApi();
   return useInfiniteQuery({
     ...CURSOR_PAGING,
@@ -29,7 +29,10 @@ export function useClients(search = ''): PagedQuery<Client> {
   });
 }
 
-/** Starts from a loaded list's copy, so a listed client opens at once and offline. An empty `clientId` loads nothing. */
+/**
+ * Starts from a loaded list, so that a listed client opens at once and offline. Idle while
+ * `clientId` is empty.
+ */
 export function useClient(clientId: string): UseQueryResult<Client> {
   const api = useApi();
   const queryClient = useQueryClient();

@@ -8,7 +8,7 @@ import { Section } from '@/components/ui/SectionLabel';
 import { useModels } from '@/features/models/queries';
 import { useCurrentUser } from '@/stores/session';
 
-/** Leads a new agency to its first records. Renders nothing once the roster has a model. */
+/** Links to the forms that a new agency needs first. Renders nothing once the roster has a model. */
 export function FirstSteps(): ReactNode {
   const user = useCurrentUser();
   const isRosterEmpty = useModels({}).data?.pages[0]?.items.length === 0;

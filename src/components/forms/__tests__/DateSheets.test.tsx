@@ -41,6 +41,33 @@ test('minDate is the first enabled day', () => {
   expect(screen.getByRole('button', { name: '10' })).toBeEnabled();
 });
 
+test('a month of another year is reached through the year view', () => {
+  render(<DateSheet {...sheetProps} value="" />);
+
+  pressButtons('February 2027', 'Next');
+  fireEvent.press(screen.getByRole('radio', { name: 'Nov' }));
+  pressButtons('5');
+
+  expect(onSelect).toHaveBeenCalledWith('2028-11-05');
+});
+
+test('the month of minDate is the first enabled month', () => {
+  render(<DateSheet {...sheetProps} value="" minDate="2027-02-10" />);
+
+  pressButtons('February 2027');
+
+  expect(screen.getByRole('radio', { name: 'Jan' })).toBeDisabled();
+  expect(screen.getByRole('radio', { name: 'Feb' })).toBeEnabled();
+});
+
+test('going back a year stops at the month of minDate', () => {
+  render(<DateSheet {...sheetProps} value="2028-01-15" minDate="2027-02-10" />);
+
+  pressButtons('January 2028', 'Previous');
+
+  expect(screen.getByRole('radio', { name: 'Feb' })).toBeChecked();
+});
+
 test.each([
   ['one day is a range', ['12'], '2027-02-12', '2027-02-12'],
   ['a later day ends the range', ['12', '14'], '2027-02-12', '2027-02-14'],

@@ -30,7 +30,7 @@ function renderAgenda() {
   });
 }
 
-test('marks a booking that overlaps another', async () => {
+test('a booking that overlaps another is marked', async () => {
   await renderAgenda();
 
   expect(await screen.findByRole('button', { name: /Meher Sethi/ })).toHaveTextContent(/Overlap/);

@@ -1,8 +1,8 @@
-import { pressButton } from '@test/interactions';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildBooking } from '@test/factories/bookings';
 import { buildUser } from '@test/factories/users';
 import { createProblem, throwNetworkError } from '@test/fakes/api';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const PATCH_ROUTE = 'PATCH /bookings/festive';
@@ -16,7 +16,7 @@ function renderBooking(values, patchReply) {
   });
 }
 
-test('shows the rate in lakhs', async () => {
+test('a rate is shown with Indian digit grouping', async () => {
   await renderBooking({ rate: 125_000 });
 
   expect(await screen.findByText('₹1,25,000')).toBeOnTheScreen();
@@ -42,7 +42,7 @@ test('an option confirmed offline is not offered for confirmation again', async 
   expect(await screen.findByRole('button', { name: 'Edit booking' })).toBeOnTheScreen();
 });
 
-test('shows a refused status change', async () => {
+test('a refused status change shows the server’s reason', async () => {
   await renderBooking(
     { status: 'option' },
     createProblem(409, 'This booking is already cancelled.'),

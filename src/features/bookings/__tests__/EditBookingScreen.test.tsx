@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { buildBooking } from '@test/factories/bookings';
 import { buildUser } from '@test/factories/users';
 import { throwNetworkError } from '@test/fakes/api';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const booking = buildBooking({ id: 'festive' });
@@ -28,7 +29,7 @@ async function saveAndGetChanges(api) {
   return api.getRequests('PATCH /bookings/festive')[0].body;
 }
 
-test('sends only the changed field', async () => {
+test('an edit sends only the changed field', async () => {
   const { api } = await renderForm();
 
   fireEvent.changeText(screen.getByLabelText('Rate'), '1,50,000');
@@ -36,7 +37,7 @@ test('sends only the changed field', async () => {
   expect(await saveAndGetChanges(api)).toEqual({ rate: '1,50,000' });
 });
 
-test('does not revert what another booker changed meanwhile', async () => {
+test('an edit does not revert a field that another booker changed meanwhile', async () => {
   const { api, services } = await renderForm();
   api.on('GET /bookings/festive', { ...booking, notes: 'Bring a coat' });
   await act(() => services.queryClient.invalidateQueries());
@@ -46,7 +47,7 @@ test('does not revert what another booker changed meanwhile', async () => {
   expect(await saveAndGetChanges(api)).toEqual({ wardrobe: 'Flat sandals' });
 });
 
-test('reopens with the edits that are waiting to send', async () => {
+test('the form reopens with its queued edits', async () => {
   await renderForm({ 'PATCH /bookings/festive': throwNetworkError });
   fireEvent.changeText(screen.getByLabelText('Rate'), '1,50,000');
   fireEvent.press(screen.getByRole('button', { name: 'Save booking' }));
@@ -57,7 +58,7 @@ test('reopens with the edits that are waiting to send', async () => {
   expect(await screen.findByLabelText('Rate')).toHaveDisplayValue('1,50,000');
 });
 
-test('names an overlapping booking', async () => {
+test('an overlapping booking is named in a warning', async () => {
   await renderForm({
     'POST /bookings/overlap-search': { items: [buildBooking({ title: 'Cover fitting' })] },
   });
@@ -65,13 +66,13 @@ test('names an overlapping booking', async () => {
   expect(await screen.findByText('Meher Sethi: Cover fitting for Studio Neel')).toBeOnTheScreen();
 });
 
-test('says so when overlaps cannot be checked', async () => {
+test('a failed overlap search shows a notice', async () => {
   await renderForm({ 'POST /bookings/overlap-search': throwNetworkError });
 
   expect(await screen.findByText(/Couldn’t check for overlaps/)).toBeOnTheScreen();
 });
 
-test('takes the coordinates from the phone’s position', async () => {
+test('the device’s position fills the coordinates', async () => {
   const { device } = await renderForm();
   device.location.readings = [{ lat: 18.99491234, lng: 72.8258 }];
 
@@ -80,7 +81,7 @@ test('takes the coordinates from the phone’s position', async () => {
   expect(await screen.findByDisplayValue('18.994912, 72.8258')).toBeOnTheScreen();
 });
 
-test('explains a denied location permission', async () => {
+test('a denied location permission shows a notice', async () => {
   const { device } = await renderForm();
   device.location.access = 'denied';
 
@@ -89,7 +90,25 @@ test('explains a denied location permission', async () => {
   expect(await screen.findByText(/isn’t allowed to use this phone’s location/)).toBeOnTheScreen();
 });
 
-test('a location used before brings its coordinates and time zone', async () => {
+test('Swap exchanges coordinates that were typed with longitude first', async () => {
+  const { api } = await renderForm();
+  fireEvent.changeText(screen.getByLabelText('Coordinates or map link'), '72.8258, 18.9949');
+
+  await pressButton('Swap');
+
+  expect(await saveAndGetChanges(api)).toEqual({ lat: 18.9949, lng: 72.8258 });
+});
+
+test('a location in the Arctic is saved despite the warning', async () => {
+  const { api } = await renderForm();
+
+  fireEvent.changeText(screen.getByLabelText('Coordinates or map link'), '69.6492, 18.9553');
+
+  expect(screen.getByText(/This point is in the Arctic/)).toBeOnTheScreen();
+  expect(await saveAndGetChanges(api)).toEqual({ lat: 69.6492, lng: 18.9553 });
+});
+
+test('a location used before fills its coordinates and time zone', async () => {
   const location = {
     locationName: 'Daylight loft',
     address: 'West 26th Street',

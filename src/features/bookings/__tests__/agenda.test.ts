@@ -21,7 +21,7 @@ test('each day has one heading', () => {
   ]);
 });
 
-test('a free first day is marked empty', () => {
+test('a first day without bookings is marked empty', () => {
   expect(describeRows(toAgendaRows([buildBooking()], '2027-02-10'))).toEqual([
     '2027-02-10 empty',
     '2027-02-12',
@@ -33,6 +33,6 @@ test.each(['2027-02-08', '2027-02-14'])('the week of %s starts on Monday 8 Febru
   expect(getWeekStart(date)).toBe('2027-02-08');
 });
 
-test.each(['2027-02-31', 'today', undefined])('ignores the date parameter %j', (value) => {
+test.each(['2027-02-31', 'today', undefined])('the date parameter %j is ignored', (value) => {
   expect(parseDateParam(value)).toBeUndefined();
 });

@@ -9,11 +9,11 @@ function getInvalidFields(values) {
   return issues.map((issue) => issue.path.join('.'));
 }
 
-test.each(['06:00', '06:30'])('refuses a wrap at %s after a 6:30 call', (wrapTime) => {
+test.each(['06:00', '06:30'])('a wrap at %s is refused for a 6:30 call', (wrapTime) => {
   expect(getInvalidFields({ wrapTime })).toEqual(['wrapTime']);
 });
 
-test('reports an early wrap together with other errors', () => {
+test('an early wrap is reported together with other errors', () => {
   expect(getInvalidFields({ wrapTime: '06:00', model: null, coordinates: '' }).sort()).toEqual([
     'coordinates',
     'model',

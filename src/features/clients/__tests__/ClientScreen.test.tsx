@@ -4,9 +4,8 @@ import { buildBooking } from '@test/factories/bookings';
 import { buildUser } from '@test/factories/users';
 import { createPage } from '@test/fakes/api';
 import { renderApp } from '@test/render-app';
-import type { Client } from '../queries';
 
-const client: Client = {
+const client = {
   id: 'neel',
   company: 'Studio Neel',
   contactName: 'Ananya Kapoor',
@@ -16,7 +15,7 @@ const client: Client = {
   notes: '',
 };
 
-function renderClients(url: string): ReturnType<typeof renderApp> {
+function renderClients(url) {
   return renderApp({
     url,
     user: buildUser('staff'),
@@ -24,7 +23,7 @@ function renderClients(url: string): ReturnType<typeof renderApp> {
       'GET /clients': createPage([client]),
       'GET /clients/neel': client,
       'PATCH /clients/neel': client,
-      'GET /bookings': ({ query }: { query: { clientId?: string } }) =>
+      'GET /bookings': ({ query }) =>
         createPage(query.clientId === client.id ? [buildBooking()] : []),
     },
   });
@@ -46,7 +45,7 @@ test('a listed client opens offline', async () => {
   expect(await screen.findByText('+91 98765 43210')).toBeOnTheScreen();
 });
 
-test('the form reopens with the edits that are waiting to send', async () => {
+test('the form reopens with its queued edits', async () => {
   const { api } = await renderClients('/staff/clients/neel/edit');
   fireEvent.changeText(await screen.findByLabelText('Contact name'), 'Rhea Kapoor');
   api.isOffline = true;

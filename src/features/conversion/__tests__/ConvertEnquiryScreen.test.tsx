@@ -1,6 +1,6 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildEnquiry } from '@test/factories/enquiries';
 import { buildModel } from '@test/factories/models';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { buildUser } from '@test/factories/users';
 import { createPage } from '@test/fakes/api';
 import { renderApp } from '@test/render-app';
@@ -28,13 +28,13 @@ test('the button counts the chosen models and days', async () => {
 test.each([
   ['email', { company: 'Neel Creative', email: 'ananya@studioneel.test' }],
   ['company', { company: 'STUDIO NEEL', email: 'accounts@studioneel.test' }],
-])('matches a client by %s', async (_field, client) => {
+])('a client with the enquiry’s %s is preselected', async (_field, client) => {
   await renderConversion({ clients: [{ id: 'neel', ...client }] });
 
   expect(await screen.findByLabelText(`Client: ${client.company}`)).toBeOnTheScreen();
 });
 
-test('does not match a client whose name only contains the company', async () => {
+test('a client whose name only contains the enquiry’s company is not preselected', async () => {
   await renderConversion({
     clients: [{ id: 'other', company: 'Studio Neelam', email: 'hello@neelam.test' }],
   });
@@ -42,7 +42,7 @@ test('does not match a client whose name only contains the company', async () =>
   expect(await screen.findByRole('radio', { name: 'New client' })).toBeChecked();
 });
 
-test('a converted enquiry has no form', async () => {
+test('a converted enquiry shows a notice instead of the form', async () => {
   await renderConversion({ enquiry: { ...ENQUIRY, status: 'converted' } });
 
   expect(await screen.findByText('Already converted')).toBeOnTheScreen();

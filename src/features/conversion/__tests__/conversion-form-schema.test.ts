@@ -13,7 +13,7 @@ const ENQUIRY = buildEnquiry({
   models: [buildModel(), buildModel({ id: 'tara', displayName: 'Tara Pillai' })],
 });
 
-const studioNeel = { id: 'neel', company: 'Studio Neel' };
+const STUDIO_NEEL = { id: 'neel', company: 'Studio Neel' };
 
 function buildValues(matchedClient, values = {}) {
   return {
@@ -26,8 +26,8 @@ function buildValues(matchedClient, values = {}) {
   };
 }
 
-test('books every requested model on every requested day, confirmed', () => {
-  expect(toConversion(conversionFormSchema.parse(buildValues(studioNeel)))).toMatchObject({
+test('by default, every requested model is confirmed on every requested day', () => {
+  expect(toConversion(conversionFormSchema.parse(buildValues(STUDIO_NEEL)))).toMatchObject({
     status: 'confirmed',
     modelIds: ['meher', 'tara'],
     days: [12, 13, 14].map((day) => ({
@@ -37,13 +37,13 @@ test('books every requested model on every requested day, confirmed', () => {
   });
 });
 
-test('preselects no day of a long range', () => {
+test('no day of a long range is preselected', () => {
   const enquiry = { ...ENQUIRY, dateTo: '2027-03-31' };
 
   expect(toConversionFormValues(enquiry, null, 'Asia/Kolkata').dates).toEqual([]);
 });
 
-test('without a match, creates a client from the enquiry', () => {
+test('without a matched client, one is created from the enquiry', () => {
   expect(toConversion(conversionFormSchema.parse(buildValues(null))).client).toMatchObject({
     company: 'Studio Neel',
     contactName: 'Ananya Kapoor',
@@ -51,8 +51,8 @@ test('without a match, creates a client from the enquiry', () => {
   });
 });
 
-test('ignores the new client’s fields when an existing client is chosen', () => {
-  const values = buildValues(studioNeel, { client: { email: 'ananya@' } });
+test('the new client’s fields are ignored when an existing client is chosen', () => {
+  const values = buildValues(STUDIO_NEEL, { client: { email: 'ananya@' } });
 
   const conversion = toConversion(conversionFormSchema.parse(values));
 

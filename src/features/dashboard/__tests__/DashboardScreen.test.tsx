@@ -37,7 +37,7 @@ test.each([
   expect(navigate).toHaveBeenCalledWith(expectedPath);
 });
 
-test('lists who is on set with their check-in', async () => {
+test('a model on set is listed with the call time, client and check-in', async () => {
   await renderDashboard([buildBooking({ checkIn: { reviewStatus: 'accepted' } })]);
 
   expect(await screen.findByRole('button', { name: /Meher Sethi/ })).toHaveTextContent(
@@ -58,7 +58,7 @@ test('an empty roster offers the first steps', async () => {
   expect(await screen.findByRole('button', { name: /Add your first model/ })).toBeOnTheScreen();
 });
 
-test('says when nobody is on set', async () => {
+test('a day with nobody on set shows the empty state', async () => {
   await renderDashboard();
 
   expect(await screen.findByText('Nobody is on set today')).toBeOnTheScreen();
