@@ -1,7 +1,18 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**'];
+const JEST_FILES = ['**/__tests__/**', 'test/**'];
+const TEST_FILES = [...JEST_FILES, 'e2e/**'];
+const JEST_GLOBALS = [
+  'afterAll',
+  'afterEach',
+  'beforeAll',
+  'beforeEach',
+  'describe',
+  'expect',
+  'jest',
+  'test',
+];
 const SHARED_LAYER = ['./src/components', './src/services', './src/stores', './src/device'];
 
 module.exports = defineConfig([
@@ -54,5 +65,18 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Tests are not type-checked, so ESLint reports their undefined names.
+  {
+    files: TEST_FILES,
+    // The browser's `screen` and `name` would hide a missing import or variable.
+    languageOptions: { globals: { Buffer: 'readonly', screen: 'off', name: 'off' } },
+    rules: { 'no-undef': 'error' },
+  },
+  {
+    files: JEST_FILES,
+    languageOptions: {
+      globals: Object.fromEntries(JEST_GLOBALS.map((name) => [name, 'readonly'])),
+    },
+  },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

@@ -3,6 +3,10 @@ import importPlugin from 'eslint-plugin-import';
 import { defineConfig } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
+const NODE_GLOBALS = Object.fromEntries(
+  Object.getOwnPropertyNames(globalThis).map((name) => [name, 'readonly']),
+);
+
 function restrictImports(...patterns) {
   const nonProductionCode = {
     group: ['**/dev/**', '**/test/**'],
@@ -31,6 +35,12 @@ export default defineConfig(
       'import/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
+  },
+  // Tests are not type-checked, so ESLint reports their undefined names.
+  {
+    files: ['**/*.test.ts', 'test/**/*.ts'],
+    languageOptions: { globals: NODE_GLOBALS },
+    rules: { 'no-undef': 'error' },
   },
   { files: ['src/**'], ignores: ['**/*.test.ts'], rules: restrictImports() },
   { files: ['src/modules/**'], ignores: ['**/*.test.ts'], rules: restrictImports(routeFiles) },
