@@ -1,18 +1,18 @@
 import { act, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 import { AppProviders } from '@/AppProviders';
-import { createAppServices } from '@/services/app-services';
 import { buildSession } from './factories/users';
 import { FakeApi } from './fakes/api';
 import { createFakeDevice } from './fakes/device';
+import { createTestServices } from './start-services';
 
 // expo-router's testing library registers a Reanimated mock that lacks hooks which the app uses.
 jest.dontMock('react-native-reanimated');
 
-const queryClients = [];
-
-afterEach(() => queryClients.splice(0).forEach((queryClient) => queryClient.clear()));
+// React Native's mock returns no view tag, and Reanimated needs one to follow the scroll offset.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 /** Renders the whole app at `url`, signed in as `user`, against a `FakeApi` with `routes`. */
 export async function renderApp({
@@ -22,11 +22,7 @@ export async function renderApp({
   device = createFakeDevice(),
 } = {}) {
   const api = new FakeApi(routes);
-  const services = createAppServices(device, 'https://api.example.com');
-  // Garbage-collection timers would outlive the test.
-  services.queryClient.setQueryDefaults([], { gcTime: Infinity });
-  services.queryClient.setMutationDefaults([], { gcTime: Infinity });
-  queryClients.push(services.queryClient);
+  const services = createTestServices(device);
   if (user) await services.session.start(buildSession(user));
 
   const { unmount } = render(

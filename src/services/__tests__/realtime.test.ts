@@ -15,17 +15,26 @@ beforeEach(async () => {
   api = new FakeApi();
   app = await startServices();
   await app.session.start(buildSession(booker));
-  app.queryClient.setQueryData(['bookings'], []);
   socket = getLatestSocket();
 });
 
-test('booking:changed makes bookings stale', () => {
-  socket.emit('booking:changed', {});
+afterEach(() => jest.useRealTimers());
 
-  expect(app.queryClient.getQueryState(['bookings']).isInvalidated).toBe(true);
+test.each([
+  ['booking:changed', 'bookings'],
+  ['enquiry:new', 'enquiries'],
+  ['media:pending', 'media'],
+])('%s makes the %s queries stale', (eventName, resource) => {
+  app.queryClient.setQueryData([resource], []);
+
+  socket.emit(eventName, {});
+
+  expect(app.queryClient.getQueryState([resource]).isInvalidated).toBe(true);
 });
 
 test('a reconnection makes every query stale', () => {
+  app.queryClient.setQueryData(['bookings'], []);
+
   socket.emit('disconnect');
   socket.emit('connect');
 
@@ -38,10 +47,12 @@ test('a refused connection is retried with a refreshed token', async () => {
     headers.Authorization === 'Bearer refreshed' ? booker : createProblem(401, 'Expired'),
   );
   socket.active = false;
+  jest.useFakeTimers();
 
   socket.emit('connect_error', new Error('unauthorized'));
+  await jest.runOnlyPendingTimersAsync();
 
-  await waitFor(() => expect(socket.connect).toHaveBeenCalled());
+  expect(socket.connect).toHaveBeenCalled();
   expect(await new Promise(socket.options.auth)).toEqual({ accessToken: 'refreshed' });
 });
 

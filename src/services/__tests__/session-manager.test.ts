@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { buildModel } from '@test/factories/models';
 import { buildSession, buildUser } from '@test/factories/users';
 import { createProblem, createReply, FakeApi, throwNetworkError } from '@test/fakes/api';
@@ -73,9 +74,10 @@ test('signing out revokes the session on the server', async () => {
   await app.session.start(buildSession(booker));
 
   await app.session.signOut();
-  await new Promise(setImmediate);
 
-  expect(api.getRequests('POST /auth/logout')[0].body).toEqual({
-    refreshToken: 'refresh-staff-user',
-  });
+  await waitFor(() =>
+    expect(api.getRequests('POST /auth/logout')).toMatchObject([
+      { body: { refreshToken: 'refresh-staff-user' } },
+    ]),
+  );
 });

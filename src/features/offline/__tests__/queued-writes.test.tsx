@@ -1,151 +1,19 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { buildArticle } from '@test/factories/articles';
-import { buildAudition } from '@test/factories/auditions';
-import { buildBooking } from '@test/factories/bookings';
-import { buildEnquiryFormValues } from '@test/factories/enquiries';
-import { buildModel } from '@test/factories/models';
 import { buildSession, buildUser } from '@test/factories/users';
 import { createProblem, createReply, FakeApi, throwNetworkError } from '@test/fakes/api';
 import { startServices } from '@test/start-services';
-import { useArticleEditor } from '@/features/article-editor/use-article-editor';
-import {
-  useAnswerAudition,
-  useCreateAudition,
-  useUpdateAudition,
-} from '@/features/auditions/mutations';
-import { bookingFormSchema, toBookingFormValues } from '@/features/bookings/booking-form-schema';
-import { useCreateBooking, useUpdateBooking } from '@/features/bookings/mutations';
-import { useSubmitCheckIn } from '@/features/check-in/mutations';
-import { useCreateClient, useUpdateClient } from '@/features/clients/mutations';
-import { useQueueEnquiry } from '@/features/enquiry/visitor-enquiries';
 import { articleKeys } from '@/features/insider/queries';
-import { useCreateModel, useUpdateModel } from '@/features/model-editing/mutations';
-import { useMediaWrites } from '@/features/portfolio/mutations';
-import { useUpdateReminderSettings } from '@/features/reminders/mutations';
 import { ServicesContext } from '@/services/context';
+import { ACCOUNT_WRITES, article, ENQUIRY_WRITE, useArticleSave } from './feature-writes';
 
 jest.mock('expo-router', () => ({
   router: { replace: jest.fn(), back: jest.fn(), canGoBack: () => true },
 }));
 
-const RETRY_DELAY_MS = 20_000;
+const RETRY_INTERVAL_MS = 20_000;
 const SAVED_RECORD = { id: 'saved' };
 const EXPIRED_SESSION = createProblem(401, 'Expired');
-
-const model = buildModel();
-const booking = buildBooking();
-const audition = buildAudition();
-const article = buildArticle({ published: false });
-
-function useArticleSave(articleId) {
-  const values = { title: 'Monsoon notes', category: 'news', coverImageId: '', blocks: [] };
-  const lastSave = { values: null, baseline: null, isQueued: false };
-  return useArticleEditor({ articleId, values, lastSave }).saveArticle;
-}
-
-/** `useWrite` is the feature's own hook, and `input` is what its screen passes to it. */
-const ACCOUNT_WRITES = [
-  {
-    name: 'a check-in',
-    role: 'talent',
-    route: 'POST /checkins',
-    useWrite: () => useSubmitCheckIn(booking).mutateAsync,
-    input: { at: Date.parse(booking.callTime) },
-  },
-  {
-    name: 'an audition response',
-    role: 'talent',
-    route: 'PATCH /assignments/assignment',
-    useWrite: () => useAnswerAudition(audition).mutateAsync,
-    input: { assignmentId: 'assignment', response: 'declined' },
-  },
-  {
-    name: 'a profile or model edit',
-    role: 'talent',
-    route: `PATCH /models/${model.id}`,
-    useWrite: () => useUpdateModel(model).mutateAsync,
-    input: { bio: 'Dances Kathak.' },
-  },
-  {
-    name: 'a settings edit',
-    role: 'talent',
-    route: 'PATCH /me',
-    useWrite: () => useUpdateReminderSettings().mutateAsync,
-    input: { remindersOn: false },
-  },
-  {
-    name: 'a media order',
-    role: 'talent',
-    route: `PUT /models/${model.id}/media-order`,
-    useWrite: () => useMediaWrites(model).saveOrder,
-    input: ['second', 'first'],
-  },
-  {
-    name: 'a new model',
-    role: 'staff',
-    route: 'POST /models',
-    useWrite: () => useCreateModel().mutateAsync,
-    input: { id: 'zoya', displayName: 'Zoya Mirza' },
-  },
-  {
-    name: 'a new client',
-    role: 'staff',
-    route: 'POST /clients',
-    useWrite: useCreateClient,
-    input: { id: 'loom', company: 'Loom House' },
-  },
-  {
-    name: 'a client edit',
-    role: 'staff',
-    route: `PATCH /clients/${booking.client.id}`,
-    useWrite: () => useUpdateClient(booking.client),
-    input: { notes: 'Pays on time' },
-  },
-  {
-    name: 'a new booking',
-    role: 'staff',
-    route: 'POST /bookings',
-    useWrite: useCreateBooking,
-    input: bookingFormSchema.parse(toBookingFormValues(booking)),
-  },
-  {
-    name: 'a booking edit',
-    role: 'staff',
-    route: `PATCH /bookings/${booking.id}`,
-    useWrite: () => useUpdateBooking(booking),
-    input: { changes: { status: 'cancelled' }, verb: 'Cancel', sentMessage: 'Cancelled' },
-  },
-  {
-    name: 'a new audition',
-    role: 'staff',
-    route: 'POST /auditions',
-    useWrite: () => useCreateAudition().mutateAsync,
-    input: { id: 'denim', title: 'Denim casting' },
-  },
-  {
-    name: 'an audition edit',
-    role: 'staff',
-    route: `PATCH /auditions/${audition.id}`,
-    useWrite: () => useUpdateAudition(audition).mutateAsync,
-    input: { place: 'Juhu' },
-  },
-  {
-    name: 'an article edit',
-    role: 'staff',
-    route: `PATCH /articles/${article.id}`,
-    useWrite: () => useArticleSave(article.id),
-    input: 'save',
-  },
-];
-
-const ENQUIRY_WRITE = {
-  name: 'an enquiry',
-  role: 'talent',
-  route: 'POST /enquiries',
-  useWrite: useQueueEnquiry,
-  input: buildEnquiryFormValues(),
-};
 
 let api;
 let app;
@@ -153,9 +21,6 @@ let app;
 beforeEach(async () => {
   api = new FakeApi({ 'POST /auth/refresh': EXPIRED_SESSION });
   app = await startServices();
-  // Garbage-collection timers would outlive the test.
-  app.queryClient.setQueryDefaults([], { gcTime: Infinity });
-  app.queryClient.setMutationDefaults([], { gcTime: Infinity });
 });
 
 afterEach(() => jest.useRealTimers());
@@ -251,14 +116,14 @@ describe.each([ENQUIRY_WRITE, ...ACCOUNT_WRITES])('$name', (write) => {
     ['a 429', createProblem(429, 'Too many', { retryAfterSeconds: 10 })],
     ['a proxy’s 502 page', createReply(502, '<html>Bad Gateway</html>')],
     ['a captive portal’s page', createReply(200, '<html>Log in to the Wi-Fi</html>')],
-  ])('is replayed unaided after %s', async (_fault, reply) => {
+  ])('is replayed automatically after %s', async (_fault, reply) => {
     await queueWhileOffline(write);
     jest.useFakeTimers();
     api.on(route, reply);
     await app.offlineQueue.flush();
     api.on(route, SAVED_RECORD);
 
-    await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+    await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
 
     expectOneReplay(route);
   });
