@@ -10,11 +10,11 @@ import { useConfirmation } from '@/components/ui/ConfirmDialog';
 import { Section } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, type ColorName } from '@/constants/theme';
-import { credentialsSchema } from '@/features/auth/auth-form-schemas';
+import { currentPasswordFormSchema } from '@/features/auth/auth-form-schemas';
 import { PasswordField } from '@/features/auth/PasswordField';
 import { useDevice } from '@/services/context';
 import { useCurrentUser } from '@/stores/session';
-import { useDeleteAccount } from './use-delete-account';
+import { useDeleteAccount } from './mutations';
 
 const TALENT_DATA = {
   deleted: [
@@ -35,8 +35,6 @@ const STAFF_DATA = {
   deleted: ['Your sign-in, on every phone', 'Drafts and unsent changes on this phone'],
   retained: ['The models, bookings, clients, auditions and articles you worked on'],
 };
-
-const deletionFormSchema = credentialsSchema.pick({ password: true });
 
 interface DataListProps {
   title: string;
@@ -66,7 +64,7 @@ export function DeleteAccountScreen(): ReactNode {
   const askConfirmation = useConfirmation();
   const deleteAccount = useDeleteAccount();
   const form = useForm({
-    resolver: zodResolver(deletionFormSchema),
+    resolver: zodResolver(currentPasswordFormSchema),
     defaultValues: { password: '' },
   });
   if (!user) return null;

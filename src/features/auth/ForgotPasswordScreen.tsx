@@ -11,15 +11,13 @@ import { navigateBack, StackHeader, TitleBlock } from '@/components/ui/Header';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useApi } from '@/services/context';
 import { playHaptic } from '@/utils/haptics';
-import { credentialsSchema } from './auth-form-schemas';
-
-const resetRequestSchema = credentialsSchema.pick({ email: true });
+import { resetRequestFormSchema } from './auth-form-schemas';
 
 export function ForgotPasswordScreen(): ReactNode {
   const api = useApi();
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const [requestedEmail, setRequestedEmail] = useState<string | null>(null);
-  const form = useForm({ resolver: zodResolver(resetRequestSchema), defaultValues: { email } });
+  const form = useForm({ resolver: zodResolver(resetRequestFormSchema), defaultValues: { email } });
 
   async function requestLink(body: { email: string }): Promise<void> {
     await api.post('/auth/reset-request', { body });

@@ -35,7 +35,7 @@ interface PasswordLinkScreenProps {
 function PasswordForm({
   token,
   email,
-  ...screen
+  ...linkProps
 }: PasswordLinkScreenProps & { token: string; email: string }): ReactNode {
   const { api, session, device } = useServices();
   const currentUser = useCurrentUser();
@@ -45,11 +45,11 @@ function PasswordForm({
   });
 
   async function savePassword({ password }: { password: string }): Promise<void> {
-    const newSession = await api.post(screen.submitPath, { body: { token, password } });
+    const newSession = await api.post(linkProps.submitPath, { body: { token, password } });
     const isSameAccount = newSession.user.id === getCurrentUserId();
     await session.start(newSession);
     playHaptic('success');
-    device.toast.show(screen.successMessage);
+    device.toast.show(linkProps.successMessage);
     // The root layout navigates only when the account changes.
     if (isSameAccount) router.dismissTo(getHomePath(newSession.user));
   }
@@ -57,15 +57,15 @@ function PasswordForm({
   return (
     <FormScreen
       title=""
-      submitLabel={screen.submitLabel}
+      submitLabel={linkProps.submitLabel}
       skipsLeaveGuard
       form={form}
       onSubmit={savePassword}
     >
       <TitleBlock
-        overline={screen.overline}
-        title={screen.heading}
-        subtitle={screen.introduction}
+        overline={linkProps.overline}
+        title={linkProps.heading}
+        subtitle={linkProps.introduction}
       />
       {currentUser && currentUser.email !== email && (
         <Notice tone="info" message={`Continuing signs ${currentUser.email} out on this phone.`} />

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/services/context';
 import { useSessionStore } from '@/stores/session';
-import { credentialsSchema } from './auth-form-schemas';
+import { signInFormSchema } from './auth-form-schemas';
 import { PasswordField } from './PasswordField';
 import { SignInHero } from './SignInHero';
 
@@ -20,7 +20,7 @@ export function SignInScreen(): ReactNode {
   const { api, session } = useServices();
   const hasSessionExpired = useSessionStore((state) => state.hasExpired);
   const form = useForm({
-    resolver: zodResolver(credentialsSchema),
+    resolver: zodResolver(signInFormSchema),
     defaultValues: { email: '', password: '' },
   });
   const { errors, isSubmitting, submitCount } = form.formState;

@@ -8,10 +8,14 @@ const passwordSchema = z
   .string()
   .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer`);
 
-export const credentialsSchema = z.object({
+export const signInFormSchema = z.object({
   email: emailSchema,
   password: passwordSchema.min(1, 'Enter your password'),
 });
+
+export const resetRequestFormSchema = signInFormSchema.pick({ email: true });
+
+export const currentPasswordFormSchema = signInFormSchema.pick({ password: true });
 
 export const newPasswordFormSchema = z.object({
   password: passwordSchema.min(

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StackHeader, TitleBlock } from '@/components/ui/Header';
 import { getAvailableData, QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { BookingStatusBadge } from '@/features/bookings/BookingStatusBadge';
 import { CheckInButton } from '@/features/check-in/CheckInButton';
 import { CheckInStatus } from '@/features/check-in/CheckInStatus';
 import { ReminderRow } from '@/features/reminders/ReminderRow';
@@ -10,7 +11,6 @@ import { formatDay } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { BookingFacts } from './BookingFacts';
 import { BookingNotFound } from './BookingNotFound';
-import { BookingStatusBadge } from '@/features/bookings/BookingStatusBadge';
 import { BookingTimesCard } from './BookingTimesCard';
 import { useTalentBooking } from './queries';
 

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import * as z from 'zod';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { FieldError } from '@/components/forms/Field';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -10,13 +9,10 @@ import { Text } from '@/components/ui/Text';
 import { ModelField } from '@/features/models/ModelField';
 import { ModelRow } from '@/features/models/ModelRow';
 import type { ModelSummary } from '@/features/models/queries';
-import { useServices } from '@/services/context';
-import { emailSchema } from '@/utils/field-schemas';
-import { playHaptic } from '@/utils/haptics';
-import { useInvalidateTeam } from './mutations';
-import { ROLE_LABELS, type Role } from './roles';
+import { invitationFormSchema } from './invitation-form-schema';
+import { useSendInvitation } from './mutations';
+import { ROLE_LABELS, ROLES, type Role } from './roles';
 
-const ROLES = ['talent', 'staff', 'admin'] as const;
 const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: ROLE_LABELS[role] }));
 
 const ROLE_DESCRIPTIONS: Record<Role, string> = {
@@ -24,15 +20,6 @@ const ROLE_DESCRIPTIONS: Record<Role, string> = {
   staff: 'Manages the roster, enquiries, bookings, clients and Insider.',
   admin: 'Does everything staff do, and invites and removes people.',
 };
-
-const invitationFormSchema = z
-  .object({ email: emailSchema, role: z.enum(ROLES), model: z.custom<ModelSummary | null>() })
-  .refine(({ role, model }) => role !== 'talent' || model, {
-    path: ['model'],
-    error: 'Choose the model this account is for',
-  });
-
-type InvitationFormValues = z.infer<typeof invitationFormSchema>;
 
 interface InvitationFormProps {
   initialRole: Role;
@@ -46,22 +33,12 @@ export function InvitationForm({
   fixedModel,
   onSent,
 }: InvitationFormProps): ReactNode {
-  const { api, device } = useServices();
-  const invalidateTeam = useInvalidateTeam();
+  const sendInvitation = useSendInvitation();
   const form = useForm({
     resolver: zodResolver(invitationFormSchema),
     defaultValues: { email: '', role: initialRole, model: fixedModel ?? null },
   });
   const selectedRole = useWatch({ control: form.control, name: 'role' });
-
-  async function sendInvitation({ email, role, model }: InvitationFormValues): Promise<void> {
-    const modelId = role === 'talent' ? model?.id : undefined;
-    await api.post('/auth/invite', { body: { email, role, modelId } });
-    invalidateTeam();
-    playHaptic('success');
-    device.toast.show(`Invitation sent to ${email}`);
-    onSent();
-  }
 
   return (
     <FormScreen
@@ -69,7 +46,10 @@ export function InvitationForm({
       submitLabel="Send invitation"
       form={form}
       fieldNames={{ modelId: 'model' }}
-      onSubmit={sendInvitation}
+      onSubmit={async (body) => {
+        await sendInvitation(body);
+        onSent();
+      }}
     >
       {fixedModel ? (
         <ModelRow model={fixedModel}>

@@ -9,9 +9,9 @@ import { ListSkeleton } from '@/components/ui/Skeleton';
 import { joinDetails } from '@/utils/text';
 import { describeInvitationExpiry, getInvitationBadge } from './account-status';
 import { AccountRow } from './AccountRow';
+import type { TeamActions } from './mutations';
 import { useInvitations, type Invitation } from './queries';
 import { ROLE_LABELS } from './roles';
-import type { TeamActions } from './mutations';
 
 export function InvitationList({ actions }: { actions: TeamActions }): ReactNode {
   const [selectedInvitation, setSelectedInvitation] = useState<Invitation | null>(null);

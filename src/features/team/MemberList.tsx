@@ -13,9 +13,9 @@ import { joinDetails } from '@/utils/text';
 import { useDebouncedValue } from '@/utils/use-debounced-value';
 import { describeJoinDate } from './account-status';
 import { AccountRow } from './AccountRow';
+import type { TeamActions } from './mutations';
 import { useTeamMembers, type TeamMember } from './queries';
 import { ROLE_LABELS, type Role } from './roles';
-import type { TeamActions } from './mutations';
 
 const ROLE_BADGES: Partial<Record<Role, BadgeProps>> = {
   staff: { label: ROLE_LABELS.staff },

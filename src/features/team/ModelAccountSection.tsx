@@ -15,8 +15,8 @@ import { radii, spacing } from '@/constants/theme';
 import { getErrorMessage } from '@/services/api/errors';
 import { useCurrentUser } from '@/stores/session';
 import { describeInvitationExpiry, describeJoinDate, getInvitationBadge } from './account-status';
-import { useModelAccount, type ModelAccount } from './queries';
 import { useTeamActions } from './mutations';
+import { useModelAccount, type ModelAccount } from './queries';
 
 function describeAccount(
   { user, invitation }: ModelAccount,

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
+import type { Schemas } from '@/services/api/types';
 import { useServices } from '@/services/context';
 import { invalidateResources } from '@/services/query-client';
 import { playHaptic } from '@/utils/haptics';
@@ -19,9 +20,20 @@ interface TeamRequest {
   successMessage: string;
 }
 
-export function useInvalidateTeam(): () => void {
+function useInvalidateTeam(): () => void {
   const { queryClient } = useServices();
   return () => invalidateResources(queryClient, ['users', 'invitations']);
+}
+
+export function useSendInvitation(): (body: Schemas['InvitationInput']) => Promise<void> {
+  const { api, device } = useServices();
+  const invalidateTeam = useInvalidateTeam();
+  return async (body) => {
+    await api.post('/auth/invite', { body });
+    invalidateTeam();
+    playHaptic('success');
+    device.toast.show(`Invitation sent to ${body.email}`);
+  };
 }
 
 /** An admin's actions on accounts and invitations. They need a connection and are never queued. */

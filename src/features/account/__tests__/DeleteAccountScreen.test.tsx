@@ -4,11 +4,13 @@ import { Image } from 'expo-image';
 import { buildUser } from '@test/factories/users';
 import { createProblem } from '@test/fakes/api';
 import { createFakeDevice } from '@test/fakes/device';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const talent = buildUser('talent');
 
 beforeEach(() => {
+  jest.clearAllMocks();
   jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
   jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
 });
@@ -24,8 +26,8 @@ function renderDeletion({ device = createFakeDevice(), response = undefined } = 
 
 async function submitDeletion(answerLabel = 'Delete for good') {
   fireEvent.changeText(await screen.findByLabelText('Password'), 'monsoon-marigold');
-  fireEvent.press(screen.getByRole('button', { name: 'Delete my account' }));
-  fireEvent.press(await screen.findByRole('button', { name: answerLabel }));
+  await pressButton('Delete my account');
+  await pressButton(answerLabel);
 }
 
 async function deleteAccount() {
@@ -41,14 +43,22 @@ test('deletion erases the tokens', async () => {
   expect(device.tokenStorage.tokens).toBeNull();
 });
 
-test('deletion clears cached records and images', async () => {
+test('deletion clears cached records', async () => {
   const { services } = await renderDeletion();
   services.queryClient.setQueryData(['models', 'detail', 'meher'], { bio: 'Dancer' });
 
   await deleteAccount();
 
   expect(services.queryClient.getQueryData(['models', 'detail', 'meher'])).toBeUndefined();
-  expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
+test('deletion clears cached images', async () => {
+  await renderDeletion();
+
+  await deleteAccount();
+
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
+  expect(Image.clearMemoryCache).toHaveBeenCalledTimes(1);
 });
 
 test('deletion discards unsent writes', async () => {

@@ -17,10 +17,20 @@ test('the team is hidden from other staff', async () => {
   expect(screen.queryByText('Team and invitations')).toBeNull();
 });
 
-test('a list with waiting items shows their count', async () => {
+describe('counts', () => {
   const dashboard = { newEnquiryCount: 4, pendingCheckInCount: 0, pendingMediaCount: 0 };
-  await renderApp({ url, user: buildUser('staff'), routes: { 'GET /dashboard': dashboard } });
+  const routes = { 'GET /dashboard': dashboard };
 
-  expect(await screen.findByText('4 new')).toBeOnTheScreen();
-  expect(screen.queryByText(/to review/)).toBeNull();
+  test('a list with waiting items shows their count', async () => {
+    await renderApp({ url, user: buildUser('staff'), routes });
+
+    expect(await screen.findByText('4 new')).toBeOnTheScreen();
+  });
+
+  test('a list without waiting items shows no count', async () => {
+    await renderApp({ url, user: buildUser('staff'), routes });
+
+    await screen.findByText('4 new');
+    expect(screen.queryByText(/to review/)).toBeNull();
+  });
 });

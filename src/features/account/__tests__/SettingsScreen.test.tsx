@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildUser } from '@test/factories/users';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const url = '/account/settings';
@@ -24,7 +25,7 @@ test('the sign-out question names unsent changes', async () => {
     services.offlineQueue.submit({ request, label: 'Settings', recordIds: [], invalidates: [] }),
   );
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   expect(await screen.findByText(/1 unsent change will wait/)).toBeOnTheScreen();
 });
@@ -33,9 +34,9 @@ test('signing out works offline', async () => {
   const { api } = await renderApp({ url, user: buildUser('staff') });
   api.isOffline = true;
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
   await screen.findByText('Sign out?');
-  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
 });

@@ -12,6 +12,6 @@ test('hasStarted turns true at the start instant, whatever the offset', () => {
 test.each([
   [['pending', 'attending', 'attending'], '2 attending · 1 no answer'],
   [[], 'No models yet'],
-])('summarizeResponses words %j as %j', (responses, expected) => {
+])('summarizeResponses formats %j as %j', (responses, expected) => {
   expect(summarizeResponses(responses)).toBe(expected);
 });

@@ -1,9 +1,9 @@
-import { pressButton } from '@test/interactions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAssignment, buildAudition } from '@test/factories/auditions';
 import { buildModel } from '@test/factories/models';
 import { buildUser } from '@test/factories/users';
 import { createPage } from '@test/fakes/api';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 async function renderStaffApp(url, routes) {

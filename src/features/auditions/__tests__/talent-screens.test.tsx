@@ -55,9 +55,10 @@ test('the place opens in the map app', async () => {
 });
 
 test('an answer given offline shows as waiting to send', async () => {
-  await openAudition(buildAudition());
+  const { api } = await openAudition(buildAudition());
+  api.isOffline = true;
 
-  fireEvent.press(screen.getByRole('button', { name: 'Decline' }));
+  await pressButton('Decline');
 
   expect(await screen.findByText(/You’ve declined/)).toBeOnTheScreen();
   expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
@@ -68,7 +69,7 @@ test('a refused answer shows the server’s message', async () => {
     'PATCH /assignments/assignment': createProblem(409, 'Answers are closed.'),
   });
 
-  fireEvent.press(screen.getByRole('button', { name: 'I’ll attend' }));
+  await pressButton('I’ll attend');
 
   expect(await screen.findByText('Answers are closed.')).toBeOnTheScreen();
 });
@@ -76,5 +77,6 @@ test('a refused answer shows the server’s message', async () => {
 test('an audition that has started cannot be answered', async () => {
   await openAudition(buildAudition({ startsAt: PAST_TIME }));
 
+  expect(screen.getByText('Answers closed when this audition started.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'I’ll attend' })).toBeNull();
 });

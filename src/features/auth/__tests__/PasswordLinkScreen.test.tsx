@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildSession, buildUser } from '@test/factories/users';
 import { createProblem } from '@test/fakes/api';
 import { getContractProperties } from '@test/openapi';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../auth-form-schemas';
 
@@ -12,13 +13,25 @@ const routes = {
   'POST /auth/invite-accept': buildSession(talent),
 };
 
-test('accepting an invitation signs the user in', async () => {
-  const { api } = await renderApp({ url, routes });
+async function acceptInvitation(password) {
+  fireEvent.changeText(await screen.findByLabelText('New password'), password);
+  await pressButton('Create account');
+}
 
-  fireEvent.changeText(await screen.findByLabelText('New password'), 'jasmine at dawn');
-  fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
+test('accepting an invitation signs the user in', async () => {
+  await renderApp({ url, routes });
+
+  await acceptInvitation('jasmine at dawn');
 
   expect(await screen.findByRole('tab', { name: 'Calendar' })).toBeSelected();
+});
+
+test('the password is sent with the link’s token', async () => {
+  const { api } = await renderApp({ url, routes });
+
+  await acceptInvitation('jasmine at dawn');
+
+  await screen.findByRole('tab', { name: 'Calendar' });
   expect(api.getRequests('POST /auth/invite-accept')[0].body).toEqual({
     token: 'abc',
     password: 'jasmine at dawn',
@@ -37,7 +50,7 @@ test('an expired reset link leads to a new request', async () => {
     routes: { 'GET /auth/reset-details': createProblem(410, 'This link has expired.') },
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Get a new link' }));
+  await pressButton('Get a new link');
 
   expect(await screen.findByRole('button', { name: 'Send link' })).toBeOnTheScreen();
 });
@@ -46,7 +59,7 @@ test('a link opened offline can be retried', async () => {
   const { api } = await renderApp({ url });
   api.on('GET /auth/invite-details', routes['GET /auth/invite-details']);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
 });

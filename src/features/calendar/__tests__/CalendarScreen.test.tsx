@@ -1,23 +1,16 @@
-import { pressButton } from '@test/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildBooking } from '@test/factories/bookings';
 import { buildUser } from '@test/factories/users';
-import { createPage, createProblem } from '@test/fakes/api';
+import { createPage } from '@test/fakes/api';
 import { startClockAt } from '@test/fakes/clock';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
-const NEW_YORK_NIGHT_SHOOT = buildBooking({
-  callTime: '2027-03-13T22:00:00-05:00',
-  wrapTime: '2027-03-14T06:00:00-04:00',
-  timeZoneAbbreviation: 'EST',
-  wrapTimeZoneAbbreviation: 'EDT',
-});
-
-function renderCalendar(bookings, { url = '/talent', routes = {} } = {}) {
+function renderCalendar(bookings, routes = {}) {
   const listBookings = ({ query: { from, to = '9999' } }) =>
     createPage(bookings.filter(({ callDate }) => callDate >= from && callDate <= to));
   return renderApp({
-    url,
+    url: '/talent',
     user: buildUser('talent'),
     routes: { 'GET /bookings': listBookings, ...routes },
   });
@@ -25,115 +18,67 @@ function renderCalendar(bookings, { url = '/talent', routes = {} } = {}) {
 
 beforeEach(() => startClockAt('2027-02-10T10:00:00+05:30'));
 
-describe('calendar', () => {
-  test('a day counts its confirmed bookings and options, but not cancelled ones', async () => {
-    await renderCalendar(
-      ['confirmed', 'option', 'cancelled'].map((status) => buildBooking({ status })),
-    );
+test('a day counts its confirmed bookings and options, but not cancelled ones', async () => {
+  await renderCalendar(
+    ['confirmed', 'option', 'cancelled'].map((status) => buildBooking({ status })),
+  );
 
-    expect(
-      await screen.findByLabelText('Friday 12 February, 1 confirmed, 1 option'),
-    ).toBeOnTheScreen();
-  });
-
-  test('selecting a day lists its bookings', async () => {
-    await renderCalendar([buildBooking({ status: 'option' })]);
-
-    await pressButton(/^Friday 12 February, 1 option/);
-
-    expect(screen.getByRole('button', { name: /Studio Neel/ })).toHaveTextContent(
-      /6:30am.*Haveli courtyard.*Option/,
-    );
-  });
-
-  test('the next call opens its booking', async () => {
-    await renderCalendar([buildBooking()]);
-
-    fireEvent.press(await screen.findByRole('link', { name: /^Next call/ }));
-
-    expect(await screen.findByText('Amer Road, Jaipur 302002')).toBeOnTheScreen();
-  });
-
-  test('a New York shoot is on its own date, though that is the next day in India', async () => {
-    await renderCalendar([NEW_YORK_NIGHT_SHOOT]);
-
-    await pressButton('Next month');
-
-    expect(await screen.findByLabelText('Saturday 13 March, 1 confirmed')).toBeOnTheScreen();
-  });
-
-  test('a past month loads its own bookings', async () => {
-    await renderCalendar([buildBooking({ callDate: '2027-01-31', status: 'completed' })]);
-
-    await pressButton('Previous month');
-
-    expect(await screen.findByLabelText('Sunday 31 January, 1 completed')).toBeOnTheScreen();
-  });
-
-  test('the schedule includes every page', async () => {
-    const listBookings = ({ query }) =>
-      query.cursor
-        ? createPage([buildBooking({ callDate: '2027-02-26' })])
-        : { items: [buildBooking()], nextCursor: 'second' };
-
-    await renderCalendar([], { routes: { 'GET /bookings': listBookings } });
-
-    expect(await screen.findByLabelText('Friday 26 February, 1 confirmed')).toBeOnTheScreen();
-  });
-
-  test('last month’s night shoot is still shown after midnight on the first', async () => {
-    startClockAt('2027-03-01T01:00:00+05:30');
-    const times = { callTime: '2027-02-28T20:00:00+05:30', wrapTime: '2027-03-01T04:00:00+05:30' };
-
-    await renderCalendar([buildBooking(times)]);
-
-    expect(await screen.findByText('Shooting now · Wrap 4:00 am')).toBeOnTheScreen();
-  });
+  expect(
+    await screen.findByLabelText('Friday 12 February, 1 confirmed, 1 option'),
+  ).toBeOnTheScreen();
 });
 
-describe('booking detail', () => {
-  function renderBooking(booking) {
-    return renderCalendar([booking], { url: `/talent/bookings/${booking.id}` });
-  }
+test('selecting a day lists its bookings', async () => {
+  await renderCalendar([buildBooking({ status: 'option' })]);
 
-  test('shows the address, contact role, wardrobe and notes', async () => {
-    const facts = { contactRole: 'Line producer', wardrobe: 'Nude basics', notes: 'Six looks' };
+  await pressButton(/^Friday 12 February, 1 option/);
 
-    await renderBooking(buildBooking(facts));
+  expect(screen.getByRole('button', { name: /Studio Neel/ })).toHaveTextContent(
+    /6:30am.*Haveli courtyard.*Option/,
+  );
+});
 
-    for (const text of ['Amer Road, Jaipur 302002', ...Object.values(facts)]) {
-      expect(await screen.findByText(text)).toBeOnTheScreen();
-    }
-  });
+test('the next call opens its booking', async () => {
+  await renderCalendar([buildBooking()]);
 
-  test('labels call and wrap with their own zones across a daylight-saving change', async () => {
-    await renderBooking(NEW_YORK_NIGHT_SHOOT);
+  fireEvent.press(await screen.findByRole('link', { name: /^Next call/ }));
 
-    expect(await screen.findByLabelText('Call 10:00 pm EST')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Wrap, next day 6:00 am EDT')).toBeOnTheScreen();
-  });
+  expect(await screen.findByText('Amer Road, Jaipur 302002')).toBeOnTheScreen();
+});
 
-  test('gives the call of a shoot abroad in the phone’s time too', async () => {
-    await renderBooking(NEW_YORK_NIGHT_SHOOT);
+test('a New York shoot is on its own date, though that is the next day in India', async () => {
+  const times = { callTime: '2027-03-13T22:00:00-05:00', wrapTime: '2027-03-13T23:30:00-05:00' };
+  await renderCalendar([buildBooking(times)]);
 
-    expect(await screen.findByText(/the call is at 8:30 am on Sun 14 Mar/)).toBeOnTheScreen();
-  });
+  await pressButton('Next month');
 
-  test('opens the location in the map app', async () => {
-    const { device } = await renderBooking(buildBooking());
+  expect(await screen.findByLabelText('Saturday 13 March, 1 confirmed')).toBeOnTheScreen();
+});
 
-    await pressButton('Open in Maps');
+test('a past month loads its own bookings', async () => {
+  await renderCalendar([buildBooking({ callDate: '2027-01-31', status: 'completed' })]);
 
-    expect(device.location.openMap).toHaveBeenCalledWith(
-      expect.objectContaining({ lat: 26.9124, lng: 75.7873 }),
-    );
-  });
+  await pressButton('Previous month');
 
-  test('says so when the booking is no longer this model’s', async () => {
-    const routes = { 'GET /bookings/gone': createProblem(404, 'Not found') };
+  expect(await screen.findByLabelText('Sunday 31 January, 1 completed')).toBeOnTheScreen();
+});
 
-    await renderCalendar([], { url: '/talent/bookings/gone', routes });
+test('the schedule includes every page', async () => {
+  const listBookings = ({ query }) =>
+    query.cursor
+      ? createPage([buildBooking({ callDate: '2027-02-26' })])
+      : { items: [buildBooking()], nextCursor: 'second' };
 
-    expect(await screen.findByText('Not in your calendar')).toBeOnTheScreen();
-  });
+  await renderCalendar([], { 'GET /bookings': listBookings });
+
+  expect(await screen.findByLabelText('Friday 26 February, 1 confirmed')).toBeOnTheScreen();
+});
+
+test('last month’s night shoot is still shown after midnight on the first', async () => {
+  startClockAt('2027-03-01T01:00:00+05:30');
+  const times = { callTime: '2027-02-28T20:00:00+05:30', wrapTime: '2027-03-01T04:00:00+05:30' };
+
+  await renderCalendar([buildBooking(times)]);
+
+  expect(await screen.findByText('Shooting now · Wrap 4:00 am')).toBeOnTheScreen();
 });

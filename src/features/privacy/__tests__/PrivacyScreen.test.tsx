@@ -10,7 +10,7 @@ const routes = {
   },
 };
 
-test('shows the server’s notice', async () => {
+test('the screen shows the server’s notice', async () => {
   await renderApp({ url: '/privacy', routes });
 
   expect(await screen.findByText('Two hours.')).toBeOnTheScreen();

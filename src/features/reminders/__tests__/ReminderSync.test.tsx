@@ -6,6 +6,7 @@ import { createPage, createProblem } from '@test/fakes/api';
 import { startClockAt } from '@test/fakes/clock';
 import { createFakeDevice } from '@test/fakes/device';
 import { getLatestSocket } from '@test/fakes/socket';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const user = buildUser('talent');
@@ -156,15 +157,24 @@ describe('tapping', () => {
 });
 
 describe('settings', () => {
-  test('a new lead time is saved and reschedules', async () => {
-    const { api, device } = await renderWithReminder({ url: '/account/settings' });
-    api.on('PATCH /me', ({ body }) => ({ ...user, ...body }));
+  async function selectLeadTime(label) {
+    const app = await renderWithReminder({ url: '/account/settings' });
+    app.api.on('PATCH /me', ({ body }) => ({ ...user, ...body }));
+    fireEvent.press(screen.getByRole('radio', { name: label }));
+    return app;
+  }
 
-    fireEvent.press(screen.getByRole('radio', { name: '1 hour' }));
+  test('a new lead time is sent to the server', async () => {
+    const { api } = await selectLeadTime('1 hour');
 
     await waitFor(() =>
       expect(api.getRequests('PATCH /me')[0].body).toEqual({ reminderLeadMin: 60 }),
     );
+  });
+
+  test('a new lead time moves the reminder', async () => {
+    const { device } = await selectLeadTime('1 hour');
+
     await expectTriggerTimes(device, ['2027-02-12T05:30:00+05:30']);
   });
 
@@ -181,7 +191,7 @@ describe('settings', () => {
     const device = createDevice({ permission: 'blocked' });
     await renderTalentApp({ url: '/account/settings', device });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
+    await pressButton('Turn on');
 
     expect(device.notifications.openSettings).toHaveBeenCalledTimes(1);
   });

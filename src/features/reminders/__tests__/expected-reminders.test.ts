@@ -42,11 +42,14 @@ test('the text gives the time at the shoot, with its zone', () => {
   });
 });
 
-test.each(['option', 'completed', 'cancelled'])('a booking that is %s has none', (status) => {
-  expect(getTriggerTimes([buildBooking({ status })])).toEqual([]);
-});
+test.each(['option', 'completed', 'cancelled'])(
+  'a booking with status %s has no reminder',
+  (status) => {
+    expect(getTriggerTimes([buildBooking({ status })])).toEqual([]);
+  },
+);
 
-test('there are none while reminders are off', () => {
+test('no reminder is expected while reminders are off', () => {
   expect(getTriggerTimes([buildBooking()], { remindersOn: false })).toEqual([]);
 });
 
@@ -62,7 +65,7 @@ test('a booking that is listed twice has one reminder, from its later copy', () 
   expect(getTriggerTimes(bookings)).toEqual([Date.parse('2027-02-20T05:30:00+05:30')]);
 });
 
-test('only the nearest 60 are kept', () => {
+test('of 70 reminders, the nearest 60 are kept', () => {
   const bookings = Array.from({ length: 70 }, (_, index) =>
     buildBooking({ callDate: addDays('2027-02-02', index) }),
   );
