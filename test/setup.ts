@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { usePreferencesStore } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
@@ -42,4 +42,4 @@ beforeEach(async () => {
 });
 
 // The automatic cleanup yields to the event loop first, where due timers would render outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
