@@ -131,20 +131,31 @@ export class Phone {
     await this.page.getByRole('tab', { name }).click();
   }
 
-  /** Saves output/screenshots/`name`.png, and `name`@WIDTHxHEIGHT.png for each extra size. */
-  async captureScreen(name) {
-    await this.saveScreenshot(name);
+  /** Waits for `text`, then captures the screen with that text scrolled into view at each size. */
+  async captureWhenVisible(text, name) {
+    const anchor = this.getText(text).first();
+    await expect(anchor).toBeVisible();
+    await this.captureScreen(name, anchor);
+  }
+
+  /**
+   * Saves output/screenshots/`name`.png, and `name`@WIDTHxHEIGHT.png for each extra size. The
+   * `anchor` locator is scrolled into view before each.
+   */
+  async captureScreen(name, anchor = undefined) {
+    await this.saveScreenshot(name, anchor);
     const originalSize = this.page.viewportSize();
     for (const size of EXTRA_SIZES) {
       const [width, height] = size.split('x').map(Number);
       await this.setScreenSize({ width, height });
-      await this.saveScreenshot(`${name}@${size}`);
+      await this.saveScreenshot(`${name}@${size}`, anchor);
     }
     await this.setScreenSize(originalSize);
   }
 
-  private async saveScreenshot(name) {
+  private async saveScreenshot(name, anchor) {
     await this.page.waitForTimeout(SETTLE_DELAY_MS);
+    await anchor?.scrollIntoViewIfNeeded();
     await this.page.evaluate(() =>
       Promise.race([
         Promise.allSettled(
