@@ -3,8 +3,8 @@ import sharp from 'sharp';
 import { processImage, storeImage } from '../../src/storage/image-processing.js';
 import { insertMedia } from './models.js';
 
-export function processSolidPhoto(background) {
-  return sharp({ create: { width: 90, height: 120, channels: 3, background } })
+export function processSolidPhoto(background, size = { width: 90, height: 120 }) {
+  return sharp({ create: { ...size, channels: 3, background } })
     .jpeg()
     .toBuffer()
     .then((jpeg) => processImage(jpeg, 'file'));

@@ -80,7 +80,7 @@ function drawStatGrid(document: PDFKit.PDFDocument, stats: Stat[]): void {
   const columnCount = 4;
   const columnWidth = CONTENT_WIDTH / columnCount;
   stats.forEach(({ label, value, imperialValue }, index) => {
-    const column = { x: MARGIN + (index % columnCount) * columnWidth, width: columnWidth - 8 };
+    const column = { x: MARGIN + (index % columnCount) * columnWidth, width: columnWidth - 12 };
     const top = 474 + Math.floor(index / columnCount) * 48;
     drawText(document, label.toUpperCase(), { ...column, baseline: top }, LABEL);
     drawText(document, value, { ...column, baseline: top + 17 }, SERIF);

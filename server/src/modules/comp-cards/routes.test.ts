@@ -19,6 +19,7 @@ const server = useTestServer({
 
 const redPhoto = await processSolidPhoto('red');
 const bluePhoto = await processSolidPhoto('blue');
+const landscapePhoto = await processSolidPhoto('green', { width: 120, height: 80 });
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -89,6 +90,24 @@ describe('GET /models/{id}/comp-card.pdf', () => {
     expect(await getCenterColor(front)).toBe('blue');
   });
 
+  test('omits a landscape photo from the back', async () => {
+    const model = await insertModel(server);
+    for (const [order, image] of [redPhoto, landscapePhoto, bluePhoto].entries()) {
+      await insertStoredPhoto(server, model.id, image, { order });
+    }
+
+    const jpegs = extractJpegs(await downloadCard(model.id));
+
+    expect(await Promise.all(jpegs.map(getCenterColor))).toEqual(['red', 'blue']);
+  });
+
+  test('prints a landscape cover', async () => {
+    const model = await insertModel(server);
+    await insertStoredPhoto(server, model.id, landscapePhoto);
+
+    expect(extractJpegs(await downloadCard(model.id))).toHaveLength(1);
+  });
+
   test('omits videos and unapproved photos', async () => {
     const model = await insertModel(server);
     await insertMedia(server, model.id, { kind: 'video' });
@@ -151,8 +170,9 @@ describe('GET /models/{id}/comp-card.pdf', () => {
     const noise = sharp(randomBytes(raw.width * raw.height * raw.channels), { raw });
     const image = await processImage(await noise.jpeg().toBuffer(), 'file');
     const model = await insertModel(server);
-    for (let order = 0; order < 5; order += 1)
+    for (let order = 0; order < 5; order += 1) {
       await insertStoredPhoto(server, model.id, image, { order });
+    }
 
     expect((await downloadCard(model.id)).length).toBeLessThan(1_000_000);
   });

@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../dependencies.js';
-import { listPhotos } from '../models/photos.js';
+import { listFeaturedPhotos } from '../models/photos.js';
 import { getModel } from '../models/read-service.js';
 import { renderCompCard } from './document.js';
 import { COVER_FRAME, getBackFrames, MAX_BACK_PHOTO_COUNT } from './layout.js';
@@ -21,7 +21,7 @@ export async function createCompCard(
   modelId: string,
 ): Promise<CompCard> {
   const model = await getModel(null, dependencies, modelId);
-  const photos = listPhotos(model);
+  const photos = listFeaturedPhotos(model);
   const backPhotoCount = Math.min(photos.slice(1).length, MAX_BACK_PHOTO_COUNT);
 
   // One photo at a time bounds the memory and threads that a request takes.

@@ -4,7 +4,7 @@ import { useTestServer } from '../../../test/support/test-server.js';
 
 const server = useTestServer();
 
-function insertPending(model, day) {
+function insertPendingMedia(model, day) {
   const createdAt = new Date(Date.UTC(2027, 0, day));
   return insertMedia(server, model.id, { status: 'pending', order: day, createdAt });
 }
@@ -18,7 +18,7 @@ describe('GET /media', () => {
   test('a visitor sees only approved media of published models', async () => {
     const model = await insertModel(server);
     const approved = await insertMedia(server, model.id);
-    await insertPending(model, 1);
+    await insertPendingMedia(model, 1);
     await insertMedia(server, (await insertModel(server, { published: false })).id);
 
     expect(await listIds(server.visitor)).toEqual([approved.id]);
@@ -26,17 +26,17 @@ describe('GET /media', () => {
 
   test('talent see their own pending media and nobody else’s', async () => {
     const model = await insertModel(server);
-    const own = await insertPending(model, 1);
-    await insertPending(await insertModel(server), 2);
+    const own = await insertPendingMedia(model, 1);
+    await insertPendingMedia(await insertModel(server), 2);
 
     expect(await listIds(await server.signIn('talent', { modelId: model.id }))).toEqual([own.id]);
   });
 
   test('filters by model and status', async () => {
     const model = await insertModel(server);
-    const expected = await insertPending(model, 1);
+    const expected = await insertPendingMedia(model, 1);
     await insertMedia(server, model.id);
-    await insertPending(await insertModel(server), 2);
+    await insertPendingMedia(await insertModel(server), 2);
 
     const ids = await listIds(await server.signIn('staff'), {
       modelId: model.id,
@@ -58,9 +58,9 @@ describe('GET /media/pending', () => {
   async function insertQueue() {
     const ira = await insertModel(server, { displayName: 'Ira' });
     const tara = await insertModel(server, { displayName: 'Tara' });
-    await insertPending(tara, 1);
-    await insertPending(ira, 2);
-    await insertPending(tara, 3);
+    await insertPendingMedia(tara, 1);
+    await insertPendingMedia(ira, 2);
+    await insertPendingMedia(tara, 3);
     await insertMedia(server, ira.id);
   }
 

@@ -133,7 +133,7 @@ describe('a refused upload', () => {
     expect(body.detail).toBe(`This file is over the limit of ${megabytes} MB.`);
   });
 
-  test('refuses an oversized Content-Length before the body arrives', async () => {
+  test('is a 413 before the body arrives when Content-Length is over the limit', async () => {
     const response = await talent.post('/media').set({
       'Content-Type': 'multipart/form-data; boundary=part',
       'Content-Length': String(500 * MEGABYTE),

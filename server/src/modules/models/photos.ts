@@ -3,11 +3,22 @@ import type { MediaStorage } from '../../storage/media-storage.js';
 import type { Media } from '../media/schemas.js';
 import type { Model } from './schemas.js';
 
-/** The portfolio's photos, cover first. */
-export function listPhotos(model: Model): Media[] {
+const LANDSCAPE_MIN_ASPECT_RATIO = 1.05;
+
+export function isLandscape({ width, height }: Image): boolean {
+  return width / height > LANDSCAPE_MIN_ASPECT_RATIO;
+}
+
+/**
+ * The photos to crop into portrait frames, cover first. Landscape photos after the first are
+ * omitted, because the crop can exclude the model.
+ */
+export function listFeaturedPhotos(model: Model): Media[] {
   const isCover = (photo: Media): boolean => photo.url === model.cover?.url;
   const photos = model.media.filter((item) => item.kind === 'photo');
-  return [...photos.filter(isCover), ...photos.filter((photo) => !isCover(photo))];
+  return [...photos.filter(isCover), ...photos.filter((photo) => !isCover(photo))].filter(
+    (photo, index) => index === 0 || !isLandscape(photo),
+  );
 }
 
 /** Reads the smallest stored size of a public photo that is at least `minWidth` pixels wide. */

@@ -2,6 +2,7 @@ import { APP_URL_SCHEME, logoMark } from '../../brand.js';
 import type { Config } from '../../config.js';
 import type { Image } from '../../storage/file-urls.js';
 import { html, type Html } from '../../text/html.js';
+import { isLandscape } from '../models/photos.js';
 import type { ModelSummary } from '../models/schemas.js';
 import type { Stat } from '../models/stats.js';
 import { PREVIEW_SIZE } from './preview-image.js';
@@ -44,9 +45,13 @@ interface ImageOptions {
   loading: 'eager' | 'lazy';
 }
 
+export function getPictureClass(image: Image): string {
+  return isLandscape(image) ? 'picture landscape' : 'picture';
+}
+
 export function renderImage(image: Image, { alt, sizes, loading }: ImageOptions): Html {
   return html`<img
-    class="portrait"
+    class="${getPictureClass(image)}"
     src="${image.variants.at(-1)?.url}"
     srcset="${image.variants.map(({ url, width }) => `${url} ${width}w`).join(', ')}"
     sizes="${sizes}"
@@ -62,7 +67,7 @@ export function renderCover(
   if (model.cover) {
     return renderImage(model.cover, { ...options, alt: model.displayName });
   }
-  return html`<svg class="portrait" viewBox="0 0 64 80" role="img" aria-label="No photo yet">
+  return html`<svg class="picture" viewBox="0 0 64 80" role="img" aria-label="No photo yet">
     <path d="${logoMark.archPath}" fill="none" stroke="currentColor" stroke-width="4" />
     <path d="${logoMark.figurePath}" fill="currentColor" />
   </svg>`;

@@ -3,9 +3,11 @@ import type { Config } from '../../config.js';
 import { sendPage } from '../../http/page.js';
 import { html, type Html } from '../../text/html.js';
 import type { Media } from '../media/schemas.js';
+import { isLandscape } from '../models/photos.js';
 import type { Model } from '../models/schemas.js';
 import { formatDivisionAndCity, listStats } from '../models/stats.js';
 import {
+  getPictureClass,
   renderCompCardButton,
   renderContactDetails,
   renderCover,
@@ -15,10 +17,13 @@ import {
   renderStats,
 } from './fragments.js';
 
+const FULL_WIDTH_SIZES = '(min-width: 760px) 500px, 90vw';
+const HALF_WIDTH_SIZES = '(min-width: 760px) 250px, 45vw';
+
 function renderPortfolioItem(item: Media, alt: string): Html {
   if (item.kind === 'video') {
     return html`<video
-      class="portrait"
+      class="${getPictureClass(item)}"
       src="${item.url}"
       poster="${item.variants.at(-1)?.url}"
       aria-label="${alt}"
@@ -29,7 +34,7 @@ function renderPortfolioItem(item: Media, alt: string): Html {
   }
   const image = renderImage(item, {
     alt,
-    sizes: '(min-width: 760px) 250px, 45vw',
+    sizes: isLandscape(item) ? FULL_WIDTH_SIZES : HALF_WIDTH_SIZES,
     loading: 'lazy',
   });
   return html`<a href="${item.url}">${image}</a>`;
@@ -53,7 +58,7 @@ export function sendModelPage(response: Response, config: Config, model: Model):
     title,
     head: renderHead(config, { title, description, path: `/share/models/${model.id}` }),
     body: html`<div class="profile">
-        ${renderCover(model, { sizes: '(min-width: 760px) 500px, 90vw', loading: 'eager' })}
+        ${renderCover(model, { sizes: FULL_WIDTH_SIZES, loading: 'eager' })}
         <div>
           <p class="overline">${formatDivisionAndCity(model)}</p>
           <h1>${model.displayName}</h1>

@@ -70,6 +70,16 @@ describe('GET /share/models/{id}', () => {
     expect(page).not.toContain(pendingPhoto.id);
   });
 
+  test.each([
+    ['picture landscape', { width: 1500, height: 1000 }],
+    ['picture', { width: 1000, height: 1500 }],
+  ])('gives the class "%s" to a photo of %o', async (expectedClass, size) => {
+    const model = await insertModel(server);
+    await insertMedia(server, model.id, size);
+
+    expect(await getPage(`/share/models/${model.id}`)).toContain(`class="${expectedClass}"`);
+  });
+
   test.each(['displayName', 'city', 'hair', 'eyes', 'bio'])('escapes %s', async (field) => {
     const model = await insertModel(server, { [field]: MARKUP });
     await insertMedia(server, model.id);
@@ -89,6 +99,17 @@ describe('GET /share/shortlist', () => {
     const page = await getPage(`/share/shortlist?ids=${tara.id},${ira.id}`);
 
     expect(getOpenGraphValue(page, 'description')).toBe('Tara Pillai and Ira Menon');
+  });
+
+  test('describes a long shortlist by four names and a count', async () => {
+    const ids = [];
+    for (const displayName of ['Ira', 'Tara', 'Noor', 'Kabir', 'Meher', 'Arjun']) {
+      ids.push((await insertModel(server, { displayName })).id);
+    }
+
+    const page = await getPage(`/share/shortlist?ids=${ids}`);
+
+    expect(getOpenGraphValue(page, 'description')).toBe('Ira, Tara, Noor, Kabir and 2 more');
   });
 
   test('links to the app and each comp card', async () => {
@@ -111,6 +132,7 @@ describe('GET /share/shortlist', () => {
       await server.signIn('staff'),
     );
 
+    expect(page).toContain(published.id);
     expect(page).not.toContain(unpublished.id);
   });
 

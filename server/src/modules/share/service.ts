@@ -1,9 +1,9 @@
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/errors.js';
 import { listModels } from '../models/list-service.js';
-import { listPhotos } from '../models/photos.js';
-import type { Model, ModelSummary } from '../models/schemas.js';
+import { listFeaturedPhotos } from '../models/photos.js';
 import { getModel } from '../models/read-service.js';
+import type { Model, ModelSummary } from '../models/schemas.js';
 import { renderPreviewImage } from './preview-image.js';
 
 // Links are passed on to anyone, so each function reads as a visitor, whoever the caller is.
@@ -27,7 +27,7 @@ export async function createModelPreview(
   modelId: string,
 ): Promise<Buffer> {
   const model = await getSharedModel(dependencies, modelId);
-  return renderPreviewImage(dependencies.mediaStorage, listPhotos(model));
+  return renderPreviewImage(dependencies.mediaStorage, listFeaturedPhotos(model));
 }
 
 export async function createShortlistPreview(

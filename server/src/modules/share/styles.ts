@@ -4,12 +4,13 @@ export const SHARE_STYLES = new Html(`
 :root { --pageWidth: 1080px }
 main { padding-top: 0 }
 a { text-decoration: none }
+h1 { font-size: min(36px, 10vw); line-height: 1.17 }
 h2 a { color: inherit }
 .rule { display: flex; align-items: center; gap: 12px; margin: 32px 0 14px; color: var(--textMuted) }
 .rule::after { content: ''; flex: 1; border-top: 1px solid var(--border) }
-.portrait { display: block; width: 100%; height: auto; aspect-ratio: 3 / 4; object-fit: cover; object-position: top; border-radius: 14px; background: var(--surface) }
-svg.portrait { padding: 36%; color: var(--textMuted); fill-opacity: 0.35; stroke-opacity: 0.35 }
-video.portrait:fullscreen { object-fit: contain; object-position: center }
+.picture { display: block; width: 100%; height: auto; aspect-ratio: 3 / 4; object-fit: cover; object-position: top; border-radius: 14px; background: var(--surface) }
+svg.picture { padding: 36%; color: var(--textMuted); fill-opacity: 0.35; stroke-opacity: 0.35 }
+video.picture:fullscreen { object-fit: contain; object-position: center }
 .stats { display: grid; grid-template-columns: repeat(auto-fill, minmax(max(64px, 21%), 1fr)); gap: 16px 8px; margin: 0 }
 .stats div { display: grid; grid-row: span 3; grid-template-rows: subgrid; row-gap: 0 }
 .stats dt { align-self: end; font: 11px/16px 'Space Mono', monospace; letter-spacing: 1px; text-transform: uppercase; color: var(--textMuted) }
@@ -20,7 +21,10 @@ video.portrait:fullscreen { object-fit: contain; object-position: center }
 .profile, .intro { display: grid; gap: 20px 48px }
 .profile > *, .intro > * { min-width: 0 }
 .bio { max-width: 680px; white-space: pre-line }
-.portfolio { display: grid; grid-template-columns: repeat(2, 1fr); gap: 8px }
+.portfolio { display: grid; grid-template-columns: repeat(2, 1fr); grid-auto-flow: dense; gap: 8px }
+.portfolio > .landscape, .portfolio > :has(.landscape) { grid-column: span 2 }
+.portfolio .landscape, .profile .landscape { aspect-ratio: 3 / 2 }
+.portfolio .picture { min-height: 100% }
 footer .rule { margin-bottom: 4px }
 footer a { display: inline-block; padding: 10px 24px 10px 0 }
 .intro { gap: 0 48px; margin: 12px 0 32px }
