@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
 
-test('clients', async ({ page, phone }) => {
+test('clients', async ({ phone }) => {
   await phone.openAs('staff', '/staff/clients');
   await expect(phone.getText('Ambar Jewels')).toBeVisible();
   await phone.captureScreen('clients/list');
@@ -13,8 +14,7 @@ test('clients', async ({ page, phone }) => {
   await expect(phone.getText('No clients found')).toBeHidden();
   await phone.pressButton(/Studio Neel/);
   await phone.captureScreen('clients/detail');
-  await page.mouse.move(160, 400);
-  await page.mouse.wheel(0, 520);
+  await phone.scrollBy(520);
   await phone.captureScreen('clients/history');
 
   await phone.pressButton('Edit client');
@@ -28,7 +28,7 @@ test('clients', async ({ page, phone }) => {
 });
 
 test('clients loading, error and not found', async ({ page, phone }) => {
-  await phone.openAs('staff', '/staff/clients/00000000-0000-4000-8000-000000000000');
+  await phone.openAs('staff', `/staff/clients/${randomUUID()}`);
   await expect(phone.getText('No longer here')).toBeVisible();
   await phone.captureScreen('clients/not-found');
 
@@ -41,6 +41,14 @@ test('clients loading, error and not found', async ({ page, phone }) => {
   await page.reload();
   await expect(phone.getText('We couldn’t load this')).toBeVisible();
   await phone.captureScreen('clients/error');
+});
+
+test('booking history error', async ({ phone }) => {
+  await phone.failRequests('/bookings?*');
+  await phone.openAs('staff', '/staff/clients');
+  await phone.pressButton(/Loom Denim/);
+  await phone.getText('Retry').scrollIntoViewIfNeeded();
+  await phone.captureScreen('clients/history-error');
 });
 
 test.describe('without clients', () => {

@@ -40,6 +40,13 @@ test('conversion for a new client', async ({ phone, backend }) => {
   await captureSection(phone, 'Who it’s for', 'new-client');
 });
 
+test('conversion loading', async ({ page, phone, backend }) => {
+  await phone.stallRequests('/clients*');
+  await openConversion(phone, backend, 'Sahyadri');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await phone.captureScreen('conversion/loading');
+});
+
 test('converted enquiry', async ({ phone, backend }) => {
   await openConversion(phone, backend, 'Kora Handloom');
   await expect(phone.getText('Already converted')).toBeVisible();

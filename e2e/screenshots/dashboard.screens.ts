@@ -1,15 +1,25 @@
+import { getAgencyDate, scrollToSection } from '../support/booking-form';
 import { expect, test } from '../support/fixtures';
 
 test('dashboard', async ({ page, phone }) => {
   await phone.openAs('staff', '/staff');
   await phone.waitForSavedData('newEnquiryCount');
   await phone.captureScreen('dashboard/loaded');
+  await scrollToSection(phone, 'On set today');
+  await phone.captureScreen('dashboard/on-set');
 
   await phone.setOffline(true);
   await page.clock.setSystemTime(Date.now() + 60_000);
   await page.reload();
   await expect(phone.getText('Showing what was saved')).toBeVisible();
   await phone.captureScreen('dashboard/offline-saved');
+});
+
+test('check-ins', async ({ phone, backend }) => {
+  await backend.setTime(`${getAgencyDate(-1)}T12:00:00+05:30`);
+  await phone.openAs('staff', '/staff');
+  await scrollToSection(phone, 'On set today');
+  await phone.captureScreen('dashboard/check-ins');
 });
 
 test.describe('without records', () => {
@@ -30,5 +40,7 @@ test.describe('without records', () => {
     await phone.pressButton('Retry');
     await expect(phone.getText('Add your first model')).toBeVisible();
     await phone.captureScreen('dashboard/empty');
+    await scrollToSection(phone, 'On set today');
+    await phone.captureScreen('dashboard/nobody-on-set');
   });
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { findEnquiry, getAgencyDate, scrollToSection } from '../support/booking-form';
 import { expect, test } from '../support/fixtures';
 
 test('inbox', async ({ page, phone }) => {
@@ -8,7 +10,7 @@ test('inbox', async ({ page, phone }) => {
   await phone.pressButton(/Studio Neel/);
   await expect(phone.getText('Tara Pillai')).toBeVisible();
   await phone.captureScreen('inbox/detail');
-  await phone.getText('ananya@studioneel.test').scrollIntoViewIfNeeded();
+  await scrollToSection(phone, 'Models · 3');
   await phone.captureScreen('inbox/detail-end');
 
   await phone.pressButton('Status');
@@ -33,6 +35,69 @@ test('inbox', async ({ page, phone }) => {
   await page.goto('/staff/enquiries/unknown');
   await expect(phone.getText('We couldn’t find that enquiry')).toBeVisible();
   await phone.captureScreen('inbox/detail-not-found');
+});
+
+test('enquiry loading, error and refusal', async ({ page, phone, backend }) => {
+  const { id } = await findEnquiry(backend, 'Sana Mirza');
+  await phone.stallRequests(`/enquiries/${id}`);
+  await phone.openAs('staff', `/staff/enquiries/${id}`);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await phone.captureScreen('inbox/detail-loading');
+
+  await phone.failRequests(`/enquiries/${id}`);
+  await page.reload();
+  await expect(phone.getText('We couldn’t load this')).toBeVisible();
+  await phone.captureScreen('inbox/detail-error');
+
+  await page.unrouteAll();
+  await phone.pressButton('Retry');
+  await phone.pressButton('Status');
+  await phone.failRequests(`/enquiries/${id}`, 409, 'This enquiry has already been converted.');
+  await phone.pressButton(/^Closed/);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await phone.captureScreen('inbox/detail-refused');
+});
+
+test('long names without a photo', async ({ page, phone, backend }) => {
+  const model = await backend.callApi('staff', 'POST', '/models', {
+    data: {
+      displayName: 'Lakshmipriya Venkataraghavan Subramaniam',
+      division: 'new_faces',
+      heightCm: 174,
+    },
+  });
+  await backend.callApi(null, 'POST', '/enquiries', {
+    headers: { 'Idempotency-Key': randomUUID(), 'X-Device-Id': randomUUID() },
+    data: {
+      name: 'Padmanabhan Gopalakrishnan Namboothiripad',
+      company: 'Thiruvananthapuram Handloom Weavers’ Cooperative Society',
+      email: 'padmanabhan.gopalakrishnan@thiruvananthapuramhandloom.test',
+      phone: '98765 43210',
+      dateFrom: getAgencyDate(15),
+      dateTo: getAgencyDate(26),
+      city: 'Thiruvananthapuram and Kanyakumari',
+      usage: 'e-commerce',
+      message: 'Any two days within these dates, for our Onam catalogue.',
+      modelIds: [model.id],
+    },
+  });
+  await page.clock.setSystemTime(Date.now() + 40 * 60_000);
+  await phone.openAs('staff', '/staff/enquiries');
+  await expect(phone.getText('Thiruvananthapuram Handloom')).toBeVisible();
+  await phone.captureScreen('inbox/long-names-list');
+
+  await phone.pressButton(/Thiruvananthapuram/);
+  await expect(phone.getText('Onam catalogue')).toBeVisible();
+  await phone.captureScreen('inbox/long-names-detail');
+  await scrollToSection(phone, 'Models · 1');
+  await phone.captureScreen('inbox/long-names-detail-end');
+
+  await phone.pressButton('Convert to booking');
+  await expect(phone.getInput('Title')).toBeVisible();
+  await phone.captureScreen('conversion/long-names');
+  await phone.pressButton('Create bookings');
+  await scrollToSection(phone, 'When');
+  await phone.captureScreen('conversion/no-days');
 });
 
 test.describe('without enquiries', () => {

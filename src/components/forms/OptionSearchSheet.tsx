@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { OptionRow, type SheetOption } from '../ui/OptionSheet';
 import { QueryView } from '../ui/QueryView';
+import { useContentBottomPadding } from '../ui/Screen';
 import { ListSkeleton } from '../ui/Skeleton';
 import { SearchSheet, type SearchSheetProps } from './SearchSheet';
 
@@ -25,6 +26,26 @@ function filterOptions(options: SheetOption[], search: string): SheetOption[] {
   ];
 }
 
+interface OptionListProps {
+  options: SheetOption[];
+  emptyState: ReactElement;
+}
+
+function OptionList({ options, emptyState }: OptionListProps): ReactNode {
+  const paddingBottom = useContentBottomPadding();
+  return (
+    <FlashList
+      data={options}
+      renderItem={({ item: option }) => <OptionRow {...option} />}
+      ListEmptyComponent={emptyState}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
 /** A `SearchSheet` for a list that loads in one request and is filtered on the device. */
 export function OptionSearchSheet<Item>({
   query,
@@ -38,13 +59,9 @@ export function OptionSearchSheet<Item>({
         <View style={styles.list}>
           <QueryView query={query} skeleton={<ListSkeleton />}>
             {({ items }) => (
-              <FlashList
-                data={filterOptions(items.map(toOption), search)}
-                renderItem={({ item: option }) => <OptionRow {...option} />}
-                ListEmptyComponent={renderEmptyState(search)}
-                keyboardDismissMode="on-drag"
-                keyboardShouldPersistTaps="handled"
-                maintainVisibleContentPosition={{ disabled: true }}
+              <OptionList
+                options={filterOptions(items.map(toOption), search)}
+                emptyState={renderEmptyState(search)}
               />
             )}
           </QueryView>

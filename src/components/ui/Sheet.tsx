@@ -31,6 +31,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
+  // Without a footer, a list scrolls under the home indicator and pads its own end.
+  const listClearance = isFullHeight && !footer ? bottomClearance : 0;
   if (!isOpen) return null;
   return (
     <Modal
@@ -58,7 +60,7 @@ export function Sheet({
             style={[
               styles.sheet,
               isFullHeight && styles.fullHeight,
-              { paddingBottom: bottomClearance },
+              { paddingBottom: bottomClearance - listClearance },
             ]}
           >
             <View style={styles.header}>
@@ -68,7 +70,7 @@ export function Sheet({
               <IconButton icon={X} label="Close" onPress={onClose} />
             </View>
             {isFullHeight ? (
-              <ContentBottomPaddingContext value={spacing.lg}>
+              <ContentBottomPaddingContext value={spacing.lg + listClearance}>
                 <View style={styles.fullHeight}>{children}</View>
               </ContentBottomPaddingContext>
             ) : (

@@ -53,16 +53,18 @@ export function Skeleton({
 /** The geometry of a list of `ListRow`s. */
 export function ListSkeleton({
   hasThumbnails = false,
+  thumbnailSize = { width: 45, height: 60 },
   rowCount = 6,
 }: {
   hasThumbnails?: boolean;
+  thumbnailSize?: { width: number; height: number };
   rowCount?: number;
 }): ReactNode {
   return (
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
-          {hasThumbnails && <SkeletonShape width={45} height={60} radius={radii.control} />}
+          {hasThumbnails && <SkeletonShape {...thumbnailSize} radius={radii.control} />}
           <View style={styles.rowText}>
             <SkeletonShape width="55%" height={20} />
             <SkeletonShape width="80%" height={14} />
@@ -88,7 +90,13 @@ export function DetailSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 84, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  row: {
+    minHeight: 76,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingVertical: spacing.md,
+  },
   rowText: { flex: 1, gap: spacing.sm },
   detail: { gap: spacing.lg },
 });

@@ -18,8 +18,7 @@ import { CheckInSummaryCard } from '@/features/check-in/CheckInSummaryCard';
 import { formatDivisionAndCity } from '@/features/models/divisions';
 import { ModelRow } from '@/features/models/ModelRow';
 import { PendingMark } from '@/features/offline/PendingMark';
-import { formatDay } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
+import { formatLongDay } from '@/utils/dates';
 import { formatTimeSpan, toOverlapSearch } from './booking-times';
 import { useOverlaps, type Booking } from './queries';
 import { formatRate } from './rate';
@@ -42,11 +41,13 @@ function OverlapNotices({ booking }: { booking: Booking }): ReactNode {
 
 export function BookingDetails({ booking }: { booking: Booking }): ReactNode {
   const { model, client, rate, enquiryId } = booking;
+  const isAccountDeleted = model.division === null;
   return (
     <>
       <TitleBlock
-        overline={joinDetails(client.company, formatDay(booking.callDate))}
+        overline={formatLongDay(booking.callDate)}
         title={booking.title}
+        subtitle={client.company}
       />
       <PendingMark recordId={booking.id} />
       {booking.hasOverlap && <OverlapNotices booking={booking} />}
@@ -62,7 +63,8 @@ export function BookingDetails({ booking }: { booking: Booking }): ReactNode {
       )}
       <ModelRow
         model={model}
-        subtitle={formatDivisionAndCity(model)}
+        titleLineCount={3}
+        subtitle={isAccountDeleted ? 'Account deleted' : formatDivisionAndCity(model)}
         accessory={<ChevronRight size={18} color={colors.textMuted} />}
         onPress={() => router.push(`/staff/models/${model.id}`)}
       />

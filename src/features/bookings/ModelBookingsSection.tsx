@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePagedItems } from '@/components/ui/QueryList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { formatDay, getToday } from '@/utils/dates';
 import { formatTimeSpan } from './booking-times';
@@ -30,11 +31,15 @@ export function ModelBookingsSection({ modelId }: { modelId: string }): ReactNod
         <ListRow
           key={booking.id}
           overline={formatDay(booking.callDate)}
-          title={booking.client.company}
+          title={booking.title}
           subtitle={formatTimeSpan(booking)}
           accessory={<BookingStatusBadge status={booking.status} />}
           onPress={() => router.push(`/staff/bookings/${booking.id}`)}
-        />
+        >
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {booking.client.company}
+          </Text>
+        </ListRow>
       ))}
     </View>
   );

@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/SectionLabel';
@@ -37,7 +37,14 @@ export function ShootLocationSection(): ReactNode {
       }
     >
       <TextField name="locationName" label="Location name" placeholder="Studio or venue" />
-      <TextField name="address" label="Address" autoComplete="off" autoCapitalize="words" />
+      <TextField
+        name="address"
+        label="Address"
+        multiline
+        autoComplete="off"
+        autoCapitalize="words"
+        style={styles.address}
+      />
       <CoordinatesField />
       {isPickerOpen && (
         <LocationPickerSheet onSelect={fillLocation} onClose={() => setIsPickerOpen(false)} />
@@ -45,3 +52,6 @@ export function ShootLocationSection(): ReactNode {
     </Section>
   );
 }
+
+// Two lines, which fit most addresses.
+const styles = StyleSheet.create({ address: { minHeight: 72 } });

@@ -1,14 +1,13 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryList, usePagedItems } from '@/components/ui/QueryList';
+import { SelectionMark } from '@/components/ui/SelectionMark';
 import { ListSkeleton } from '@/components/ui/Skeleton';
-import { colors, sizes } from '@/constants/theme';
 import { PendingMark } from '@/features/offline/PendingMark';
-import { ClientMonogram } from './ClientMonogram';
+import { ClientMonogram, MONOGRAM_SIZE } from './ClientMonogram';
 import { useClients, type Client } from './queries';
 
 interface ClientListProps {
@@ -16,7 +15,8 @@ interface ClientListProps {
   onPressClient: (client: Client) => void;
   /** Offered when the list is empty. */
   onAddClient?: () => void;
-  selectedId?: string;
+  /** When set, each row shows whether it is selected. */
+  selectedIds?: string[];
   header?: ReactNode;
 }
 
@@ -24,7 +24,7 @@ export function ClientList({
   search,
   onPressClient,
   onAddClient,
-  selectedId,
+  selectedIds,
   header,
 }: ClientListProps): ReactNode {
   const query = useClients(search);
@@ -57,20 +57,16 @@ export function ClientList({
       query={query}
       rows={clients}
       keyExtractor={(client) => client.id}
-      extraData={selectedId}
+      extraData={selectedIds}
       header={header}
-      skeleton={<ListSkeleton hasThumbnails />}
+      skeleton={<ListSkeleton hasThumbnails thumbnailSize={MONOGRAM_SIZE} />}
       emptyState={renderEmptyState()}
       renderItem={({ item: client }) => (
         <ListRow
           title={client.company}
           subtitle={client.contactName}
           leading={<ClientMonogram company={client.company} />}
-          accessory={
-            client.id === selectedId && (
-              <Check aria-label="Selected" size={sizes.icon} color={colors.accent} />
-            )
-          }
+          accessory={selectedIds && <SelectionMark isSelected={selectedIds.includes(client.id)} />}
           onPress={() => onPressClient(client)}
         >
           <PendingMark recordId={client.id} />

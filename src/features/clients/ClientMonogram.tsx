@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { colors, radii, sizes } from '@/constants/theme';
+import { colors, radii } from '@/constants/theme';
+
+export const MONOGRAM_SIZE = { width: 52, height: 52 };
 
 /** "Studio Neel" is "SN". */
 function getInitials(company: string): string {
@@ -21,8 +23,7 @@ export function ClientMonogram({ company }: { company: string }): ReactNode {
 
 const styles = StyleSheet.create({
   monogram: {
-    width: sizes.button,
-    height: sizes.button,
+    ...MONOGRAM_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.photo,

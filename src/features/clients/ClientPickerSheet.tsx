@@ -32,7 +32,13 @@ export function ClientPickerSheet({
         )
       }
     >
-      {(search) => <ClientList search={search} selectedId={selectedId} onPressClient={onSelect} />}
+      {(search) => (
+        <ClientList
+          search={search}
+          selectedIds={selectedId ? [selectedId] : []}
+          onPressClient={onSelect}
+        />
+      )}
     </SearchSheet>
   );
 }

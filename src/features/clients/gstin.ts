@@ -23,6 +23,6 @@ export const gstinSchema = z
         error: 'A GST number has 15 letters and digits, like 27AAPFU0939F1ZV',
         abort: true,
       })
-      .refine(hasValidChecksum, 'This GST number has a typing mistake. Check each character.')
+      .refine(hasValidChecksum, 'This GST number has a typing mistake. Check each character')
       .nullable(),
   );

@@ -36,6 +36,12 @@ export function EnquiryDetails({ enquiry }: { enquiry: EnquiryDetail }): ReactNo
       <Section title="Message">
         <Text selectable>{enquiry.message}</Text>
         <DetailRow icon={Wallet} label="Budget" value={enquiry.budgetNote} />
+        <DetailRow
+          icon={User}
+          label="From"
+          value={name}
+          caption={`${email}\n${formatPhone(phone)}`}
+        />
       </Section>
       {bookings.length > 0 && (
         <View style={styles.list}>
@@ -59,12 +65,6 @@ export function EnquiryDetails({ enquiry }: { enquiry: EnquiryDetail }): ReactNo
           ))}
         </View>
       )}
-      <DetailRow
-        icon={User}
-        label="From"
-        value={name}
-        caption={`${email}\n${formatPhone(phone)}`}
-      />
     </>
   );
 }

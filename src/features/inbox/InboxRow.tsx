@@ -13,11 +13,15 @@ import { joinDetails } from '@/utils/text';
 import type { InboxEnquiry } from './queries';
 import { ENQUIRY_STATUS_BADGES } from './statuses';
 
+export const INBOX_THUMBNAIL_SIZE = { width: 60, height: 80 };
+
 export function InboxRow({ enquiry }: { enquiry: InboxEnquiry }): ReactNode {
   const { id, refCode, createdAt, company, name, models, status } = enquiry;
   return (
     <ListRow
-      leading={<ModelThumbnail model={models[0] ?? { cover: null }} width={66} />}
+      leading={
+        <ModelThumbnail model={models[0] ?? { cover: null }} width={INBOX_THUMBNAIL_SIZE.width} />
+      }
       overline={joinDetails(refCode, formatTimeAgo(createdAt))}
       title={company ?? name}
       subtitle={formatShoot(enquiry)}

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useDebouncedValue } from '@/utils/use-debounced-value';
-import { InboxRow } from './InboxRow';
+import { INBOX_THUMBNAIL_SIZE, InboxRow } from './InboxRow';
 import { useEnquiries } from './queries';
 import { ENQUIRY_STATUS_BADGES, ENQUIRY_STATUSES, type EnquiryStatus } from './statuses';
 
@@ -64,7 +64,7 @@ export function InboxScreen(): ReactNode {
         rows={enquiries}
         keyExtractor={(enquiry) => enquiry.id}
         renderItem={({ item }) => <InboxRow enquiry={item} />}
-        skeleton={<ListSkeleton hasThumbnails />}
+        skeleton={<ListSkeleton hasThumbnails thumbnailSize={INBOX_THUMBNAIL_SIZE} />}
         emptyState={
           search ? (
             <EmptyState

@@ -3,6 +3,7 @@ import { useWriteFeedback } from '@/features/offline/use-write-feedback';
 import type { Schemas } from '@/services/api/types';
 import { useSubmitWrite } from '@/services/offline-queue/hooks';
 import type { WriteOutcome } from '@/services/offline-queue/offline-queue';
+import { playHaptic } from '@/utils/haptics';
 import type { InboxEnquiry } from './queries';
 import { ENQUIRY_STATUS_BADGES } from './statuses';
 
@@ -24,5 +25,6 @@ export function useSetEnquiryStatus({
         invalidates: ['enquiries', 'dashboard'],
       }),
     onSuccess: (outcome) => showFeedback(outcome, 'Status changed'),
+    onError: () => playHaptic('error'),
   });
 }

@@ -23,15 +23,13 @@ interface Tab {
   badgeCount?: number;
 }
 
-function TabButton({
-  tab,
-  isActive,
-  onPress,
-}: {
+interface TabButtonProps {
   tab: Tab;
   isActive: boolean;
   onPress: () => void;
-}): ReactNode {
+}
+
+function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
   const { label, icon: Icon, badgeCount } = tab;
   return (
     <Touchable
@@ -51,7 +49,13 @@ function TabButton({
           </View>
         ) : null}
       </View>
-      <Text variant="tab" color={isActive ? 'textPrimary' : 'textMuted'} numberOfLines={1}>
+      <Text
+        variant="tab"
+        color={isActive ? 'textPrimary' : 'textMuted'}
+        align="center"
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -112,13 +116,15 @@ const styles = StyleSheet.create({
     right: spacing.md,
     height: sizes.tabBar,
     flexDirection: 'row',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  // Tabs have equal widths, except that one with a long label is wider by the excess.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  label: { minWidth: sizes.touchTarget },
   badge: {
     position: 'absolute',
     top: -5,

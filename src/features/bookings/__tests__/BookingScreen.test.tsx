@@ -22,6 +22,20 @@ test('a rate is shown with Indian digit grouping', async () => {
   expect(await screen.findByText('₹1,25,000')).toBeOnTheScreen();
 });
 
+test('a model who has only a name is marked as deleted', async () => {
+  const model = {
+    id: 'meher',
+    displayName: 'Meher Sethi',
+    division: null,
+    city: null,
+    cover: null,
+  };
+
+  await renderBooking({ model });
+
+  expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
+});
+
 test('confirming an option sends only the status', async () => {
   const { api } = await renderBooking({ status: 'option' });
 
