@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer from 'multer';
@@ -54,6 +58,21 @@ function toUploadError(error: unknown, maxFileBytes: number): unknown {
   return isSystemError(error) ? error : createIncompleteUploadError();
 }
 
+/** Multer's disk storage writes 64 KB per event loop iteration, which is slow on a busy server. */
+function createStorageEngine(directory: string): multer.StorageEngine {
+  return {
+    _handleFile(_request, file, callback) {
+      const path = join(directory, randomUUID());
+      const output = createWriteStream(path, { highWaterMark: MEGABYTE });
+      pipeline(file.stream, output, (error) =>
+        callback(error, { path, size: output.bytesWritten }),
+      );
+    },
+    // `receiveUpload` removes the whole directory.
+    _removeFile: (_request, _file, callback) => callback(null),
+  };
+}
+
 async function parseUpload(
   request: Request,
   response: Response,
@@ -66,7 +85,7 @@ async function parseUpload(
     throw createFileSizeError('file', maxFileBytes);
   }
   const parseMultipart = multer({
-    dest: directory,
+    storage: createStorageEngine(directory),
     limits: { ...TEXT_FIELD_LIMITS, fileSize: maxFileBytes },
   }).fields(['file', ...optionalFileFields].map((name) => ({ name, maxCount: 1 })));
   try {

@@ -1,6 +1,5 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, resolve, sep } from 'node:path';
-import type { Readable } from 'node:stream';
 import type { MediaStorage } from './media-storage.js';
 
 export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
@@ -14,22 +13,22 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
     return absolutePath;
   }
 
-  /** Flushes to disk, so that a power cut cannot empty a file whose row is committed. */
-  async function storeFile(path: string, content: Buffer | Readable): Promise<void> {
+  async function prepareFilePath(path: string): Promise<string> {
     const absolutePath = resolvePath(path);
     await mkdir(dirname(absolutePath), { recursive: true });
-    await writeFile(absolutePath, content, { flush: true });
+    return absolutePath;
   }
 
+  // Both writes flush to disk, so that a power cut cannot empty a file whose row is committed.
   return {
-    writeFile: storeFile,
+    async writeFile(path, content) {
+      await writeFile(await prepareFilePath(path), content, { flush: true });
+    },
     async importFile(path, sourcePath) {
-      const sourceFile = await open(sourcePath);
-      try {
-        await storeFile(path, sourceFile.createReadStream());
-      } finally {
-        await sourceFile.close();
-      }
+      const absolutePath = await prepareFilePath(path);
+      await copyFile(sourcePath, absolutePath);
+      const file = await open(absolutePath, 'r+');
+      await file.sync().finally(() => file.close());
     },
     readFile: (path) => readFile(resolvePath(path)),
     sendFile: (path, response) =>

@@ -1,6 +1,7 @@
+import { open, type FileHandle } from 'node:fs/promises';
 import {
   Conversion,
-  FilePathSource,
+  CustomSource,
   FilePathTarget,
   Input,
   MP4,
@@ -25,6 +26,18 @@ export interface VideoProperties {
   width: number;
   height: number;
   durationSec: number;
+}
+
+/** `FilePathSource` reads 64 KB per event loop iteration, which is slow on a busy server. */
+function createPrefetchingSource(file: FileHandle): CustomSource {
+  return new CustomSource({
+    getSize: async () => (await file.stat()).size,
+    async read(start, end) {
+      const { buffer, bytesRead } = await file.read(Buffer.alloc(end - start), { position: start });
+      return buffer.subarray(0, bytesRead);
+    },
+    prefetchProfile: 'network',
+  });
 }
 
 async function validateVideo(input: Input, field: string): Promise<VideoProperties> {
@@ -91,7 +104,8 @@ export async function processVideo(
   outputPath: string,
   field: string,
 ): Promise<VideoProperties> {
-  const input = new Input({ formats: [MP4, QTFF], source: new FilePathSource(sourcePath) });
+  const file = await open(sourcePath);
+  const input = new Input({ formats: [MP4, QTFF], source: createPrefetchingSource(file) });
   try {
     const properties = await validateVideo(input, field);
     await remuxVideo(input, outputPath);
@@ -101,5 +115,6 @@ export async function processVideo(
     throw createFieldError(field, DAMAGED_MESSAGE);
   } finally {
     input.dispose();
+    await file.close();
   }
 }
