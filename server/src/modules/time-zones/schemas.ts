@@ -10,3 +10,4 @@ export const timeZoneListSchema = z.object({
 });
 
 export type TimeZoneList = z.infer<typeof timeZoneListSchema>;
+export type TimeZone = TimeZoneList['items'][number];
