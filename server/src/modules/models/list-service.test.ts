@@ -1,12 +1,15 @@
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { insertMedia, insertModel } from '../../../test/factories/models.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 
 const server = useTestServer();
 
-async function listNames(query, agent = server.visitor) {
-  const { body } = await agent.get('/models').query(query).expect(200);
-  return body.items.map((model) => model.displayName);
+async function getPage(query, agent = server.visitor) {
+  return (await agent.get('/models').query(query).expect(200)).body;
+}
+
+async function listNames(query, agent) {
+  return (await getPage(query, agent)).items.map((model) => model.displayName);
 }
 
 describe('GET /models', () => {
@@ -17,11 +20,14 @@ describe('GET /models', () => {
     expect(await listNames({ division: 'men' })).toEqual(['Kabir Rao']);
   });
 
-  test('hides an unpublished model from visitors', async () => {
-    await insertModel(server, { published: false });
+  test.each([{}, { published: false }])(
+    'hides an unpublished model from a visitor’s query %j',
+    async (query) => {
+      await insertModel(server, { published: false });
 
-    expect(await listNames({ published: false })).toEqual([]);
-  });
+      expect(await listNames(query)).toEqual([]);
+    },
+  );
 
   test('shows an unpublished model to staff', async () => {
     await insertModel(server, { displayName: 'Ira Menon', published: false });
@@ -29,29 +35,31 @@ describe('GET /models', () => {
     expect(await listNames({}, await server.signIn('staff'))).toEqual(['Ira Menon']);
   });
 
-  test('returns each model once when names repeat across pages', async () => {
-    for (let index = 0; index < 3; index += 1) await insertModel(server);
+  describe('with three models of one name, two to a page', () => {
+    let firstPage;
+    let lastPage;
 
-    const firstPage = await server.visitor.get('/models').query({ limit: 2 });
-    const lastPage = await server.visitor
-      .get('/models')
-      .query({ limit: 2, cursor: firstPage.body.nextCursor });
+    beforeEach(async () => {
+      for (let index = 0; index < 3; index += 1) await insertModel(server);
+      firstPage = await getPage({ limit: 2 });
+      lastPage = await getPage({ limit: 2, cursor: firstPage.nextCursor });
+    });
 
-    const ids = [...firstPage.body.items, ...lastPage.body.items].map((model) => model.id);
-    expect(new Set(ids).size).toBe(3);
-    expect(lastPage.body.nextCursor).toBeNull();
-  });
+    test('returns each model once', () => {
+      const ids = [...firstPage.items, ...lastPage.items].map((model) => model.id);
 
-  test('sends the count of every page with the first page only', async () => {
-    for (let index = 0; index < 3; index += 1) await insertModel(server);
+      expect(ids).toHaveLength(3);
+      expect(new Set(ids).size).toBe(3);
+    });
 
-    const firstPage = await server.visitor.get('/models').query({ limit: 2 });
-    const lastPage = await server.visitor
-      .get('/models')
-      .query({ limit: 2, cursor: firstPage.body.nextCursor });
+    test('sends no cursor with the last page', () => {
+      expect(lastPage.nextCursor).toBeNull();
+    });
 
-    expect(firstPage.body.totalCount).toBe(3);
-    expect(lastPage.body).not.toHaveProperty('totalCount');
+    test('sends the total count with the first page only', () => {
+      expect(firstPage.totalCount).toBe(3);
+      expect(lastPage).not.toHaveProperty('totalCount');
+    });
   });
 
   test('selects models by ids', async () => {
@@ -92,6 +100,36 @@ describe('GET /models?search', () => {
     await insertModel(server, { displayName: 'Kabir Rao' });
 
     expect(await listNames({ search })).toEqual([displayName]);
+  });
+
+  test('pages through the matches by name, and counts them on the first page', async () => {
+    for (const displayName of ['Tara Rao', 'Ira Rao', 'Meher Sethi', 'Kabir Rao']) {
+      await insertModel(server, { displayName });
+    }
+
+    const page = await getPage({ search: 'rao', limit: 2 });
+
+    expect(page).toMatchObject({
+      items: [{ displayName: 'Ira Rao' }, { displayName: 'Kabir Rao' }],
+      totalCount: 3,
+    });
+    expect(await listNames({ search: 'rao', cursor: page.nextCursor })).toEqual(['Tara Rao']);
+  });
+
+  test('neither lists nor counts an unpublished model for a visitor', async () => {
+    await insertModel(server, { published: false });
+
+    const page = await getPage({ search: 'meher' });
+
+    expect(page).toMatchObject({ items: [], totalCount: 0 });
+  });
+
+  test('includes each match’s cover', async () => {
+    const photo = await insertMedia(server, (await insertModel(server)).id);
+
+    const page = await getPage({ search: 'meher' });
+
+    expect(page.items[0].cover.url).toBe(`/files/${photo.storagePath}`);
   });
 
   test('distinguishes Devanagari vowel signs', async () => {

@@ -32,8 +32,35 @@ function buildFilterCondition(query: ModelListQuery): SQL | undefined {
 const cursorCondition = sql`(${models.searchName}, ${models.id}) >
   (${sql.placeholder('searchName')}, ${sql.placeholder('id')})`;
 
+/**
+ * Takes the page from the matches that the count reads anyway. Scanning the names in order instead
+ * would read almost every row when the matches sort last.
+ */
+function buildFirstSearchPageQuery(database: Database, condition: SQL | undefined) {
+  const matches = database
+    .$with('matches')
+    .as(
+      database
+        .select({ id: models.id, searchName: models.searchName })
+        .from(models)
+        .where(condition),
+    );
+  const pageIds = database
+    .select({ id: matches.id })
+    .from(matches)
+    .orderBy(matches.searchName, matches.id)
+    .limit(sql.placeholder('rowLimit'));
+  return database
+    .with(matches)
+    .select({ summary: modelSummaryColumn, totalCount: database.$count(matches) })
+    .from(models)
+    .where(inArray(models.id, pageIds))
+    .orderBy(models.searchName, models.id);
+}
+
 function buildPageQuery(caller: Caller | null, database: Database, query: ModelListQuery) {
   const condition = and(buildAccessCondition(caller), buildFilterCondition(query));
+  if (query.search && !query.cursor) return buildFirstSearchPageQuery(database, condition);
   const totalCount = query.cursor ? sql<null>`null` : database.$count(models, condition);
   return database
     .select({ summary: modelSummaryColumn, totalCount })
