@@ -18,17 +18,25 @@ main { padding-bottom: 56px }
 h1, h2 { font-family: 'Serif Display', Georgia, serif; font-weight: 400; margin: 0 0 12px }
 h1 { font-size: 36px; line-height: 42px }
 h2 { font-size: 22px; line-height: 28px; margin-top: 32px }
-p, li { color: var(--textSecondary) }
+p, li { color: var(--textSecondary); text-wrap: pretty }
 p { margin: 0 0 16px }
 a { color: var(--accent) }
 .overline { font: 11px/16px 'Space Mono', monospace; letter-spacing: 1.4px; text-transform: uppercase; color: var(--accent); margin: 0 0 6px }
 .button { display: flex; align-items: center; justify-content: center; width: 100%; min-height: 52px; padding: 0 20px; margin-top: 12px; border: 0; border-radius: 14px; background: var(--accent); color: var(--onAccent); font: 600 16px Outfit, system-ui, sans-serif; text-decoration: none; cursor: pointer }
 .button.secondary { background: var(--input); color: var(--textPrimary); border: 1px solid var(--border) }
+.button.outline { background: none; color: var(--accent); border: 1px solid var(--accent) }
+form .button { margin-top: 24px }
 label { display: block; margin: 16px 0 6px; font-size: 14px; font-weight: 600 }
 input { width: 100%; height: 48px; padding: 0 16px; border: 1px solid var(--border); border-radius: 12px; background: var(--input); color: inherit; font: inherit }
+input[readonly] { text-overflow: ellipsis; background: none; color: var(--textSecondary) }
 :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px }
-.error { color: var(--danger); font-size: 14px; margin-top: 8px }
+:target { scroll-margin-top: 20px }
+.error { padding: 12px 16px; border-radius: 12px; background: ${colors.danger}24; color: var(--textPrimary); font-size: 14px; line-height: 20px }
 `);
+
+export function renderPhoneLink(phone: string): Html {
+  return html`<a href="tel:${phone.replace(/[^+\d]/g, '')}">${phone}</a>`;
+}
 
 interface PageContent {
   title: string;

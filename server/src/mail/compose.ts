@@ -30,8 +30,8 @@ function renderDetail({ label, value }: Detail): Html {
 }
 
 function renderHtml({ heading, paragraphs, details = [], action, footnote }: MailContent): string {
-  const buttonStyle = `display:block;margin-top:20px;padding:14px;border-radius:14px;background:${colors.accent};color:${colors.onAccent};font-weight:bold;text-align:center;text-decoration:none`;
-  const cardStyle = `margin:20px 0;padding:24px;border-radius:16px;background:${colors.surface}`;
+  const buttonStyle = `display:block;margin:20px 0 12px;padding:14px;border-radius:14px;background:${colors.accent};color:${colors.onAccent};font-weight:bold;text-align:center;text-decoration:none`;
+  const cardStyle = `margin:20px 0;padding:24px 20px 12px;border-radius:16px;background:${colors.surface}`;
   const headingStyle = `margin:0 0 12px;font:28px/34px ${SERIF};color:${colors.textPrimary}`;
   return html`<!doctype html>
     <html lang="en-IN">
@@ -44,7 +44,7 @@ function renderHtml({ heading, paragraphs, details = [], action, footnote }: Mai
         <div
           style="max-width:480px;margin:auto;font:16px/24px ${SANS};color:${colors.textSecondary};word-break:break-word"
         >
-          <div style="font:26px/32px ${SERIF};color:${colors.accent}">Chhavi</div>
+          <div style="font:bold 26px/32px ${SERIF};color:${colors.accent}">Chhavi</div>
           <div style="${cardStyle}">
             <h1 style="${headingStyle}">${heading}</h1>
             ${paragraphs.map((text) => html`<p style="margin:0 0 16px">${text}</p>`)}
@@ -62,6 +62,12 @@ function renderText({ heading, paragraphs, details = [], action, footnote }: Mai
   return [heading, ...paragraphs, detailLines, action && `${action.label}: ${action.url}`, footnote]
     .filter(Boolean)
     .join('\n\n');
+}
+
+/** `query` is an address or "lat,lng". The link opens Google Maps, as an app or in a browser. */
+export function createMapAction(query: string): MailContent['action'] {
+  const url = `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(query)}`;
+  return { label: 'Open in Maps', url };
 }
 
 /** Renders one branded mail as both text and escaped HTML. */

@@ -1,6 +1,6 @@
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.js';
-import { composeMail } from '../../mail/compose.js';
+import { composeMail, createMapAction } from '../../mail/compose.js';
 import { enqueueMail } from '../../mail/jobs.js';
 import type { Mail } from '../../mail/mailer.js';
 import { formatDayAndTime } from '../../time/format.js';
@@ -35,7 +35,8 @@ function composeAuditionMail(to: string, event: AuditionEvent, audition: Auditio
     { label: 'When', value: formatDayAndTime(audition.startsAt, audition.timeZone) },
     { label: 'Place', value: audition.place },
   ];
-  if (event !== 'cancelled') {
+  const isCancelled = event === 'cancelled';
+  if (!isCancelled) {
     details.push(
       { label: 'Brief', value: audition.brief },
       { label: 'What to bring', value: audition.bring },
@@ -47,6 +48,7 @@ function composeAuditionMail(to: string, event: AuditionEvent, audition: Auditio
     heading,
     paragraphs: [paragraph],
     details: details.filter((detail) => detail.value),
+    action: isCancelled ? undefined : createMapAction(audition.place),
   });
 }
 

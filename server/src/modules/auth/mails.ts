@@ -8,7 +8,7 @@ export function composeResetMail(publicUrl: string, email: string, token: string
   return composeMail({
     to: email,
     subject: 'Reset your Chhavi password',
-    heading: 'Choose a new password',
+    heading: 'Reset your password',
     paragraphs: [
       `We received a request to reset the password for ${email}.`,
       `The link works once, for the next ${RESET_LIFETIME_MINUTES} minutes.`,

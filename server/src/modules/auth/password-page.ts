@@ -35,6 +35,7 @@ const passwordFormSchema = z
   })
   .refine((form) => form.password === form.confirmation, 'The two passwords don’t match');
 
+/** The form's `action` fragment scrolls a refusal into view. */
 function sendForm(
   response: Response,
   page: PasswordPage,
@@ -47,7 +48,8 @@ function sendForm(
       <p>Have the app on this phone? Finish there and you’ll be signed in straight away.</p>
       <a class="button" href="${APP_URL_SCHEME}:/${page.path}?token=${token}">Open in Chhavi</a>
       <h2>Or continue here</h2>
-      <form method="post">
+      <form method="post" action="#error">
+        ${errorMessage && html`<p id="error" class="error" role="alert">${errorMessage}</p>`}
         <label for="email">Email</label>
         <input id="email" type="email" value="${email}" autocomplete="username" readonly />
         <label for="password">New password (at least ${MIN_PASSWORD_LENGTH} characters)</label>
@@ -67,8 +69,7 @@ function sendForm(
           autocomplete="new-password"
           required
         />
-        ${errorMessage && html`<p class="error" role="alert">${errorMessage}</p>`}
-        <button class="button secondary" style="margin-top: 24px">${page.submitLabel}</button>
+        <button class="button outline">${page.submitLabel}</button>
       </form>`,
   });
 }

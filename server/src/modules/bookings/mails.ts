@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import ical, { ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import type { Transaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
-import { composeMail } from '../../mail/compose.js';
+import { composeMail, createMapAction } from '../../mail/compose.js';
 import { enqueueMail } from '../../mail/jobs.js';
 import type { Mail } from '../../mail/mailer.js';
 import { formatDay, formatDayAndTime } from '../../time/format.js';
@@ -81,7 +81,6 @@ function composeBookingMail(dependencies: Dependencies, notice: AddressedNotice)
   const { kind, booking, email, company } = notice;
   const { subject, heading, paragraph } = WORDING[kind];
   const isConfirmed = kind === 'confirmed' || kind === 'moved';
-  const mapUrl = `https://www.google.com/maps/search/?api=1&query=${booking.lat},${booking.lng}`;
   const mail = composeMail({
     to: email,
     subject: `${subject}: ${company}, ${formatDay(booking.callTime, booking.timeZone)}`,
@@ -94,7 +93,7 @@ function composeBookingMail(dependencies: Dependencies, notice: AddressedNotice)
       { label: 'Location', value: `${booking.locationName}\n${booking.address}` },
       ...(isConfirmed ? listInstructions(booking) : []),
     ],
-    action: isConfirmed ? { label: 'Open in Maps', url: mapUrl } : undefined,
+    action: isConfirmed ? createMapAction(`${booking.lat},${booking.lng}`) : undefined,
     footnote: `Questions? Write to ${dependencies.config.agencyEmail}.`,
   });
   // An option was never sent as an event, so there is none to cancel.

@@ -37,18 +37,19 @@ export function composeReceiptMail(
   enquiry: EnquiryRow,
   models: ModelSummary[],
 ): Mail {
-  const agencyContacts = [config.agencyEmail, config.agencyPhone].filter(Boolean).join(' or ');
+  const agencyContacts = [config.agencyEmail, config.agencyPhone].filter(Boolean).join('\n');
   return composeMail({
     to: enquiry.email,
     subject: `We have your enquiry (${enquiry.refCode})`,
     heading: 'We have your enquiry',
     paragraphs: [
-      `A booker will reply by email or phone. To add anything, contact ${agencyContacts} and quote your reference.`,
+      'A booker will reply by email or phone. To add anything, contact us and quote your reference.',
     ],
     details: [
       { label: 'Reference', value: enquiry.refCode },
       { label: 'Models', value: formatPublicNames(models) },
       { label: 'Dates', value: formatShootDates(enquiry) },
+      { label: 'Contact us', value: agencyContacts },
     ],
     footnote: 'If you didn’t send this enquiry, you can ignore this email.',
   });
@@ -64,7 +65,7 @@ export function composeStaffMail(to: string, enquiry: EnquiryRow, models: ModelS
     paragraphs: ['Open it in Chhavi to see who is free and convert it to a booking.'],
     details: [
       { label: 'Reference', value: enquiry.refCode },
-      { label: 'From', value: [enquiry.name, enquiry.company].filter(Boolean).join(', ') },
+      { label: 'From', value: [enquiry.name, enquiry.company].filter(Boolean).join('\n') },
       { label: 'Contact', value: `${enquiry.email}\n${phone}` },
       { label: 'Models', value: joinNames(models.map((model) => model.displayName)) },
       { label: 'Dates', value: formatShootDates(enquiry) },

@@ -1,5 +1,5 @@
 import type { Response } from 'express';
-import { sendPage } from '../../http/page.js';
+import { renderPhoneLink, sendPage } from '../../http/page.js';
 import { html, type Html } from '../../text/html.js';
 import type { PrivacyNotice } from './schemas.js';
 
@@ -44,7 +44,7 @@ export function sendPrivacyPage(
       <h2>Contact us</h2>
       <p>${contact.text}</p>
       <p><a href="mailto:${contact.email}">${contact.email}</a></p>
-      ${contact.phone && html`<p>${contact.phone}</p>`}
+      ${contact.phone && html`<p>${renderPhoneLink(contact.phone)}</p>`}
       <a class="button secondary" href="/delete-account">Delete your account</a>`,
   });
 }

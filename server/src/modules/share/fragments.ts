@@ -1,5 +1,6 @@
 import { APP_URL_SCHEME, logoMark } from '../../brand.js';
 import type { Config } from '../../config.js';
+import { renderPhoneLink } from '../../http/page.js';
 import type { Image } from '../../storage/file-urls.js';
 import { html, type Html } from '../../text/html.js';
 import { isLandscape } from '../models/photos.js';
@@ -99,6 +100,6 @@ export function renderContactDetails({ agencyEmail, agencyPhone }: Config): Html
   return html`<footer>
     <h2 class="overline rule">Bookings</h2>
     <a href="mailto:${agencyEmail}">${agencyEmail}</a>
-    ${agencyPhone && html`<a href="tel:${agencyPhone.replace(/[^+\d]/g, '')}">${agencyPhone}</a>`}
+    ${agencyPhone && renderPhoneLink(agencyPhone)}
   </footer>`;
 }

@@ -31,25 +31,42 @@ const FORM_STYLES = html`<style>
     font-weight: 400;
   }
   .confirmation input {
+    appearance: none;
     flex: none;
-    width: 22px;
-    height: 22px;
+    display: grid;
+    place-content: center;
+    width: 24px;
+    height: 24px;
     margin: 0;
-    accent-color: var(--danger);
+    padding: 0;
+    border: 1.5px solid var(--textMuted);
+    border-radius: 7px;
   }
-  .button {
+  .confirmation input:checked {
+    border-color: var(--danger);
     background: var(--danger);
-    margin-bottom: 24px;
+  }
+  .confirmation input:checked::after {
+    content: '';
+    width: 5px;
+    height: 10px;
+    border: solid var(--canvas);
+    border-width: 0 2px 2px 0;
+    transform: translateY(-1px) rotate(45deg);
+  }
+  form .button {
+    margin: 12px 0 24px;
+    background: var(--danger);
   }
 </style>`;
 
+/** The form's `action` fragment scrolls a refusal into view. */
 function sendForm(response: Response, config: Config, email = '', errorMessage?: string): void {
   sendPage(response, {
     title: 'Delete your account',
     head: FORM_STYLES,
     body: html`<p class="overline">Talent and staff</p>
       <h1>Delete your account</h1>
-      ${errorMessage && html`<p class="error" role="alert">Nothing was deleted. ${errorMessage}</p>`}
       <p>
         Deleting takes effect at once and can’t be undone. You can do it here, or under Settings in
         the Chhavi app.
@@ -74,7 +91,8 @@ function sendForm(response: Response, config: Config, email = '', errorMessage?:
         <li>For staff: the bookings, clients and other records you worked on</li>
       </ul>
       <h2>Confirm it’s you</h2>
-      <form method="post">
+      <form method="post" action="#error">
+        ${errorMessage && html`<p id="error" class="error" role="alert">Nothing was deleted. ${errorMessage}</p>`}
         <label for="email">Email</label>
         <input
           id="email"
@@ -138,7 +156,8 @@ export const deletionPageRoutes = [
       }
       sendPage(response, {
         title: 'Account deleted',
-        body: html`<h1>Your account is deleted</h1>
+        body: html`<p class="overline">Talent and staff</p>
+          <h1>Your account is deleted</h1>
           <p>
             You’ve been signed out everywhere. Uninstall the app to remove anything still saved on
             your phone.
