@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { lengthenBookingText } from '../support/long-text';
 import { blockNotifications, findTalentBooking, getReminderTime } from '../support/shoots';
 
 const HOUR_MS = 3_600_000;
@@ -29,6 +30,44 @@ test('calendar', async ({ page, phone, backend }) => {
   await page.reload();
   await expect(phone.getText('Showing what was saved')).toBeVisible();
   await phone.captureScreen('calendar/offline-saved');
+});
+
+test('calendar in other months', async ({ phone }) => {
+  await phone.openAs('talent', '/talent');
+  await phone.pressButton('Previous month');
+  await phone.captureScreen('calendar/previous-month');
+
+  await phone.pressButton('Today');
+  await phone.captureScreen('calendar/up-next', phone.getText('Confirmed').last());
+});
+
+test('calendar and booking with long text', async ({ page, phone, backend }) => {
+  const booking = await findTalentBooking(backend);
+  await lengthenBookingText(backend, booking);
+  await phone.openAs('talent', '/talent');
+  await phone.captureScreen('calendar/long-text', phone.getText('Up next'));
+
+  await phone.pressButton(/Check-in is open/);
+  await phone.captureWhenVisible('festive campaign', 'talent-booking/long-text');
+  await phone.captureWhenVisible('West Nada', 'talent-booking/long-address');
+
+  await phone.waitForSavedData(booking.id);
+  await phone.setOffline(true);
+  await page.clock.setSystemTime(Date.now() + HOUR_MS);
+  await page.reload();
+  await phone.captureWhenVisible('Showing what was saved', 'talent-booking/offline-saved');
+});
+
+test('talent booking without data', async ({ page, phone }) => {
+  await phone.stallRequests('/bookings?*');
+  await phone.openAs('talent', `/talent/bookings/${crypto.randomUUID()}`);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await phone.captureScreen('talent-booking/loading');
+
+  await phone.failRequests('/bookings?*');
+  await phone.failRequests('/bookings/*');
+  await page.reload();
+  await phone.captureWhenVisible('We couldn’t load this', 'talent-booking/error');
 });
 
 test('calendar without data', async ({ page, phone, backend }) => {
@@ -72,16 +111,29 @@ test('talent booking', async ({ page, phone, backend }) => {
   await phone.captureScreen('talent-booking/not-found');
 });
 
-test('reminder settings', async ({ page, phone }) => {
+test('reminder settings', async ({ page, phone, backend }) => {
   await blockNotifications(page);
   await phone.openAs('talent', '/talent');
   await expect(phone.getText('reminders can’t reach you')).toBeVisible();
   await phone.captureScreen('reminders/calendar-blocked');
 
+  await page.goto(
+    `/talent/bookings/${(await findTalentBooking(backend, 'Temple jewellery stills')).id}`,
+  );
+  await phone.captureScreen(
+    'reminders/booking-blocked',
+    page.getByRole('button', { name: 'Change reminder' }),
+  );
+
   await page.goto('/account/settings');
   await expect(phone.getText('reminders can’t reach you')).toBeVisible();
   await phone.captureScreen('reminders/settings-blocked');
 
+  await phone.failRequests('/me', 422, 'Choose one of the listed times.');
+  await phone.selectOption('12 hours');
+  await phone.captureWhenVisible('Choose one of', 'reminders/settings-refused');
+
+  await page.unrouteAll();
   await page.getByRole('switch', { name: 'Call-time reminders' }).click();
   await phone.captureScreen('reminders/settings-off');
 });

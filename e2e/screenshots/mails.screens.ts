@@ -1,7 +1,8 @@
+import accounts from '../../dev/accounts.json';
+import { inviteStaff } from '../support/accounts';
 import { getAgencyDate } from '../support/booking-form';
 import { expect, test } from '../support/fixtures';
-
-const SENDER_EMAIL = 'lakshminarayanan.venkataraghavan@bandrapicturecompany.example.com';
+import { LONG_EMAIL } from '../support/long-text';
 
 async function captureMail(phone, backend, subjectStart, name) {
   const findMail = async () =>
@@ -11,6 +12,15 @@ async function captureMail(phone, backend, subjectStart, name) {
   await phone.captureScreen(`mails/${name}`);
 }
 
+test('account mails', async ({ phone, backend }) => {
+  await inviteStaff(backend, LONG_EMAIL);
+  await captureMail(phone, backend, 'You’re invited', 'invitation');
+  await backend.callApi(null, 'POST', '/auth/reset-request', {
+    data: { email: accounts.staff.email },
+  });
+  await captureMail(phone, backend, 'Reset your', 'password-reset');
+});
+
 test('enquiry mails', async ({ phone, backend }) => {
   const models = [await backend.findModel('Meher Sethi'), await backend.findModel('Kabir Rao')];
   await backend.callApi(null, 'POST', '/enquiries', {
@@ -18,7 +28,7 @@ test('enquiry mails', async ({ phone, backend }) => {
     data: {
       name: 'Lakshminarayanan Venkataraghavan',
       company: 'Bandra Picture Company',
-      email: SENDER_EMAIL,
+      email: LONG_EMAIL,
       phone: '98765 43210',
       dateFrom: getAgencyDate(10),
       dateTo: getAgencyDate(12),
@@ -31,6 +41,7 @@ test('enquiry mails', async ({ phone, backend }) => {
   });
   await captureMail(phone, backend, 'We have your enquiry', 'enquiry-receipt');
   await captureMail(phone, backend, 'New enquiry', 'enquiry-staff');
+  await phone.captureWhenVisible('Reply by email', 'mails/enquiry-staff-end');
 });
 
 test('booking mails', async ({ phone, backend }) => {
@@ -64,6 +75,10 @@ test('audition mails', async ({ phone, backend }) => {
     data: { startsAt: `${getAgencyDate(6)}T15:30` },
   });
   await captureMail(phone, backend, 'Audition moved', 'audition-moved');
+  await backend.callApi('staff', 'PATCH', `/auditions/${id}`, {
+    data: { place: 'Mehboob Studio, Hill Road, Bandra, Mumbai' },
+  });
+  await captureMail(phone, backend, 'Audition venue', 'audition-relocated');
   await backend.callApi('staff', 'DELETE', `/auditions/${id}`);
   await captureMail(phone, backend, 'Audition cancelled', 'audition-cancelled');
 });

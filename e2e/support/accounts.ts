@@ -6,14 +6,14 @@ export async function submitSignIn(phone, { email, password }) {
   await phone.pressButton('Sign in');
 }
 
-export async function waitForMail(backend, recipient) {
-  const findMail = async () => (await backend.getMails()).findLast(({ to }) => to === recipient);
-  await expect.poll(findMail).toBeDefined();
-  return findMail();
+export function inviteStaff(backend, email) {
+  return backend.callApi('admin', 'POST', '/auth/invite', { data: { email, role: 'staff' } });
 }
 
 export async function waitForMailedLink(backend, recipient) {
-  return (await waitForMail(backend, recipient)).text.match(/http\S+/)[0];
+  const findMail = async () => (await backend.getMails()).findLast(({ to }) => to === recipient);
+  await expect.poll(findMail).toBeDefined();
+  return (await findMail()).text.match(/http\S+/)[0];
 }
 
 /** Opens the server's page and follows "Open in Chhavi", as a phone does for the app's scheme. */
