@@ -63,6 +63,15 @@ export function formatTimeAgo(instant: string | number): string {
   return dayjs().diff(instant, 'minute') < 1 ? 'just now' : dayjs(instant).fromNow();
 }
 
+const NEAR_DAY_NAMES: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+/** "tomorrow" or "in 2 days". It counts the phone's calendar days, not elapsed hours. */
+export function formatRelativeDay(zonedTime: string, now: number): string {
+  const day = dayjs(zonedTime).startOf('day');
+  const today = dayjs(now).startOf('day');
+  return NEAR_DAY_NAMES[day.diff(today, 'day')] ?? day.from(today);
+}
+
 /** Whether the phone's clock reads differently from `zonedTime` at that instant. */
 export function isInOtherTimeZone(zonedTime: string): boolean {
   return dayjs(zonedTime).format('Z') !== zonedTime.slice(-6);

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, sizes, spacing, typography } from '@/constants/theme';
+import { Button } from './Button';
 import { Text } from './Text';
 
 interface DetailRowProps {
@@ -9,7 +10,8 @@ interface DetailRowProps {
   label: string;
   value: string | null | undefined;
   caption?: string;
-  accessory?: ReactNode;
+  /** A link on the label's line, which leaves the value the full width. */
+  action?: { label: string; accessibilityLabel?: string; onPress: () => void };
 }
 
 /** One labelled fact on a detail screen. Renders nothing without a value. */
@@ -18,7 +20,7 @@ export function DetailRow({
   label,
   value,
   caption,
-  accessory,
+  action,
 }: DetailRowProps): ReactNode {
   if (!value) return null;
   return (
@@ -26,14 +28,12 @@ export function DetailRow({
       <Icon size={sizes.icon} color={colors.textMuted} />
       <View style={styles.text}>
         <View style={styles.heading}>
-          <View style={styles.text}>
-            <Text variant="overline" color="textMuted">
-              {label}
-            </Text>
-            <Text selectable>{value}</Text>
-          </View>
-          {accessory}
+          <Text variant="overline" color="textMuted" style={styles.text}>
+            {label}
+          </Text>
+          {action && <Button {...action} variant="link" style={styles.action} />}
         </View>
+        <Text selectable>{value}</Text>
         {caption ? (
           <Text selectable variant="caption" color="textSecondary">
             {caption}
@@ -51,6 +51,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.xs,
   },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  // The link's touch target overlaps the value, and must be above it.
+  heading: { zIndex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  action: { marginVertical: (typography.overline.lineHeight - sizes.touchTarget) / 2 },
   text: { flex: 1 },
 });

@@ -64,7 +64,7 @@ export function Sheet({
             ]}
           >
             <View style={styles.header}>
-              <Text role="heading" variant="heading" style={styles.title}>
+              <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
                 {title}
               </Text>
               <IconButton icon={X} label="Close" onPress={onClose} />

@@ -2,7 +2,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { useOpenMap } from '@/components/ui/use-open-map';
 import type { Audition } from './queries';
@@ -16,13 +15,7 @@ export function AuditionDetails({ audition }: { audition: Audition }): ReactNode
         icon={MapPin}
         label="Place"
         value={audition.place}
-        accessory={
-          <Button
-            label="Open in Maps"
-            variant="link"
-            onPress={() => openMap({ addressQuery: audition.place })}
-          />
-        }
+        action={{ label: 'Open in Maps', onPress: () => openMap({ addressQuery: audition.place }) }}
       />
       <DetailRow icon={FileText} label="Brief" value={audition.brief} />
       <DetailRow icon={ShoppingBag} label="What to bring" value={audition.bring} />

@@ -1,9 +1,8 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { FigurePair } from '@/components/ui/FigurePair';
 import { TitleBlock } from '@/components/ui/Header';
-import { parseWallClock } from '@/utils/dates';
+import { formatRelativeDay, parseWallClock } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 import { useNow } from '@/utils/use-now';
 import type { Audition } from './queries';
@@ -11,10 +10,10 @@ import type { Audition } from './queries';
 /** The title, date and time. */
 export function AuditionHeading({ audition }: { audition: Audition }): ReactNode {
   const startTime = parseWallClock(audition.startsAt);
-  const relativeTime = dayjs(audition.startsAt).from(useNow());
+  const relativeDay = formatRelativeDay(audition.startsAt, useNow());
   return (
     <>
-      <TitleBlock overline={joinDetails('Audition', relativeTime)} title={audition.title} />
+      <TitleBlock overline={joinDetails('Audition', relativeDay)} title={audition.title} />
       <Card>
         <FigurePair
           left={{

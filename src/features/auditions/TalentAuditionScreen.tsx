@@ -18,11 +18,12 @@ import { useAnswerAudition } from './mutations';
 import { useAudition, useResponseLookup, type Assignment, type Audition } from './queries';
 import { getTalentBadge, hasStarted, type AuditionResponse } from './responses';
 
-const PROMPTS: Record<AuditionResponse, string> = {
-  pending: 'Can you make it? Answer before it starts.',
-  attending: 'You’re attending. You can change this until it starts.',
-  declined: 'You’ve declined. You can change this until it starts.',
-};
+function getPrompt(response: AuditionResponse, isClosed: boolean): string {
+  if (isClosed) return 'Answers closed when this audition started';
+  return response === 'pending'
+    ? 'Let the agency know before it starts'
+    : 'You can change your answer until it starts';
+}
 
 interface AssignmentProps {
   audition: Audition;
@@ -56,7 +57,7 @@ function AnswerButtons({ audition, assignment }: AssignmentProps): ReactNode {
     <>
       <ErrorNotice error={answerAudition.error} />
       <Text variant="caption" color="textSecondary" align="center">
-        {isClosed ? 'Answers closed when this audition started.' : PROMPTS[response]}
+        {getPrompt(response, isClosed)}
       </Text>
       {!isClosed && (
         <EqualColumns>

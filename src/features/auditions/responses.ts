@@ -21,11 +21,11 @@ export function getTalentBadge(response: AuditionResponse, isClosed: boolean): B
   return RESPONSE_BADGES[response];
 }
 
-/** "2 attending · 1 declined · 2 no answer" */
+/** "2 attending · 1 declined · 2 no answer", with no line break inside a count. */
 export function summarizeResponses(responses: AuditionResponse[]): string {
   const counts = Object.entries(RESPONSE_BADGES).map(([response, { label }]) => {
     const count = responses.filter((other) => other === response).length;
-    return count > 0 && `${count} ${label.toLowerCase()}`;
+    return count > 0 && `${count} ${label.toLowerCase()}`.replaceAll(' ', '\u00A0');
   });
   return joinDetails(...counts) || 'No models yet';
 }

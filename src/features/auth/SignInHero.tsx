@@ -2,11 +2,8 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TitleBlock } from '@/components/ui/Header';
 import { contentStyle } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useIsShortScreen } from '@/components/ui/use-is-short-screen';
 import { colors, spacing } from '@/constants/theme';
 
 // The hero takes the height that the form leaves, so that both fit above the tab bar.
@@ -14,21 +11,10 @@ const FORM_HEIGHT = 490;
 const MIN_HEIGHT = 200;
 const MAX_HEIGHT = 420;
 const TITLE_OVERHANG = 28;
-const HEADING = { overline: 'Talent and staff', title: 'Welcome back' };
 
 /** Spans the screen's width from inside a scroll view that has gutters. */
-export function SignInHero(): ReactNode {
+export function SignInHero({ overline, title }: Record<'overline' | 'title', string>): ReactNode {
   const windowHeight = useWindowDimensions().height;
-  const insets = useSafeAreaInsets();
-  const isShortScreen = useIsShortScreen();
-  if (isShortScreen) {
-    return (
-      <View style={{ paddingTop: insets.top + spacing.sm }}>
-        <TitleBlock {...HEADING} />
-      </View>
-    );
-  }
-
   const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, windowHeight - FORM_HEIGHT));
   return (
     <View style={[styles.hero, { minHeight: height }]}>
@@ -47,10 +33,10 @@ export function SignInHero(): ReactNode {
         />
       </View>
       <Text variant="overline" color="accent">
-        {HEADING.overline}
+        {overline}
       </Text>
       <Text role="heading" variant="display">
-        {HEADING.title}
+        {title}
       </Text>
     </View>
   );

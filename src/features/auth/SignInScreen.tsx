@@ -7,18 +7,23 @@ import { FormScrollView } from '@/components/forms/FormScrollView';
 import { EMAIL_INPUT, TextField } from '@/components/forms/TextField';
 import { useFormSubmit } from '@/components/forms/use-form-submit';
 import { Button } from '@/components/ui/Button';
+import { TabHeader } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useIsShortScreen } from '@/components/ui/use-is-short-screen';
 import { useServices } from '@/services/context';
 import { useSessionStore } from '@/stores/session';
 import { signInFormSchema } from './auth-form-schemas';
 import { PasswordField } from './PasswordField';
 import { SignInHero } from './SignInHero';
 
+const HEADING = { overline: 'Talent and staff', title: 'Welcome back' };
+
 export function SignInScreen(): ReactNode {
   const { api, session } = useServices();
   const hasSessionExpired = useSessionStore((state) => state.hasExpired);
+  const isShortScreen = useIsShortScreen();
   const form = useForm({
     resolver: zodResolver(signInFormSchema),
     defaultValues: { email: '', password: '' },
@@ -35,9 +40,9 @@ export function SignInScreen(): ReactNode {
 
   return (
     <FormProvider {...form}>
-      <Screen isFullBleed>
+      <Screen isFullBleed={!isShortScreen} header={isShortScreen && <TabHeader {...HEADING} />}>
         <FormScrollView>
-          <SignInHero />
+          {!isShortScreen && <SignInHero {...HEADING} />}
           {hasSessionExpired && submitCount === 0 && (
             <Notice tone="info" message="Your session has ended. Sign in again." />
           )}

@@ -10,7 +10,7 @@ import { useCheckInAvailability } from '@/features/check-in/use-check-in-availab
 import { PendingMark } from '@/features/offline/PendingMark';
 import { formatDay, isInOtherTimeZone, parseWallClock } from '@/utils/dates';
 
-export const BOOKING_CARD_HEIGHT = 78;
+export const BOOKING_CARD_HEIGHT = 76;
 
 interface BookingCardProps {
   booking: Booking;
@@ -63,9 +63,8 @@ const styles = StyleSheet.create({
   card: {
     minHeight: BOOKING_CARD_HEIGHT,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.md,
+    paddingVertical: 14,
   },
   time: { minWidth: 56 },
   // On a narrow screen the badge wraps under the details.

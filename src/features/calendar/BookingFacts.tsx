@@ -3,7 +3,6 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Shirt from 'lucide-react-native/icons/shirt';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { useOpenMap } from '@/components/ui/use-open-map';
 import type { Booking } from '@/features/bookings/queries';
@@ -18,7 +17,7 @@ export function BookingFacts({ booking }: { booking: Booking }): ReactNode {
         label="Location"
         value={booking.locationName}
         caption={booking.address}
-        accessory={<Button label="Open in Maps" variant="link" onPress={() => openMap(booking)} />}
+        action={{ label: 'Open in Maps', onPress: () => openMap(booking) }}
       />
       <DetailRow icon={User} label="Ask for" value={booking.contactRole} />
       <DetailRow icon={Shirt} label="Wardrobe" value={booking.wardrobe} />

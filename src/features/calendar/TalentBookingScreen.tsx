@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { StackHeader, TitleBlock } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
 import { getAvailableData, QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { BookingStatusBadge } from '@/features/bookings/BookingStatusBadge';
@@ -18,6 +20,7 @@ export function TalentBookingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTalentBooking(id);
   const loadedBooking = getAvailableData(query);
+  const isCancelled = loadedBooking?.status === 'cancelled';
 
   return (
     <Screen
@@ -26,16 +29,23 @@ export function TalentBookingScreen(): ReactNode {
           accessory={loadedBooking && <BookingStatusBadge status={loadedBooking.status} />}
         />
       }
-      footer={loadedBooking && <CheckInButton booking={loadedBooking} />}
+      footer={loadedBooking && !isCancelled && <CheckInButton booking={loadedBooking} />}
     >
       <ScrollContent query={query}>
         <QueryView query={query} notFound={<BookingNotFound />}>
           {(booking) => (
             <>
               <TitleBlock
-                overline={joinDetails(booking.client.company, formatDay(booking.callDate))}
+                overline={joinDetails(formatDay(booking.callDate), booking.client.company)}
                 title={booking.title}
               />
+              {isCancelled && (
+                <Notice
+                  tone="danger"
+                  icon={CalendarX}
+                  message="This booking was cancelled. You’re not needed on set."
+                />
+              )}
               <BookingTimesCard booking={booking} />
               <CheckInStatus booking={booking} />
               <BookingFacts booking={booking} />

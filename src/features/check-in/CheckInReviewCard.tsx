@@ -17,6 +17,7 @@ import { useOpenMap } from '@/components/ui/use-open-map';
 import { colors, spacing } from '@/constants/theme';
 import { ModelRow } from '@/features/models/ModelRow';
 import { PendingMark } from '@/features/offline/PendingMark';
+import { useQueuedChanges } from '@/features/offline/use-queued-changes';
 import { formatDay } from '@/utils/dates';
 import { useReviewCheckIn } from './mutations';
 import type { CheckIn } from './queries';
@@ -36,7 +37,7 @@ interface FactProps {
 function Fact({ icon: Icon, text, accessory }: FactProps): ReactNode {
   return (
     <View style={styles.fact}>
-      <Icon size={16} color={colors.textMuted} />
+      <Icon size={16} color={colors.textMuted} style={styles.factIcon} />
       <Text variant="caption" color="textSecondary" style={styles.factText}>
         {text}
       </Text>
@@ -49,6 +50,8 @@ export function CheckInReviewCard({ checkIn }: { checkIn: CheckIn }): ReactNode 
   const { model, booking, lat, lng } = checkIn;
   const review = useReviewCheckIn(checkIn);
   const openMap = useOpenMap();
+  const getQueuedChanges = useQueuedChanges('/checkins/{id}');
+  const reviewStatus = getQueuedChanges(checkIn.id).reviewStatus ?? checkIn.reviewStatus;
 
   return (
     <Card style={styles.card}>
@@ -87,7 +90,7 @@ export function CheckInReviewCard({ checkIn }: { checkIn: CheckIn }): ReactNode 
       </View>
       <ErrorNotice error={review.error} />
       <EqualColumns>
-        {DECISION_BUTTONS.filter(({ decision }) => decision !== checkIn.reviewStatus).map(
+        {DECISION_BUTTONS.filter(({ decision }) => decision !== reviewStatus).map(
           ({ decision, label, icon }) => (
             <Button
               key={decision}
@@ -110,8 +113,9 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, marginBottom: spacing.md, paddingTop: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   facts: { gap: spacing.sm, marginBottom: spacing.xs },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fact: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  factIcon: { marginTop: 2 },
   factText: { flex: 1 },
   // Keeps the 44-point touch target without making its line taller than the others.
-  mapLink: { marginVertical: -spacing.md },
+  mapLink: { justifyContent: 'flex-end', marginVertical: -spacing.md },
 });

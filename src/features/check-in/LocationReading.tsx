@@ -14,6 +14,8 @@ import type { Booking } from '@/features/bookings/queries';
 import { useDevice } from '@/services/context';
 import { formatDistance, getDistanceM, isOnSite } from './distance';
 
+const LOCATION_USE_NOTE = 'We read your location once, only to record this check-in.';
+
 const FAILURE_TEXTS: Record<LocationFailure, { title: string; advice: string }> = {
   denied: {
     title: 'No location access',
@@ -56,7 +58,7 @@ function DistanceReading({
       {isOnSite(distanceM) ? (
         <>
           <Badge label="You’re on location" tone="success" />
-          <Note>We read your location once, for this check-in only.</Note>
+          <Note>{LOCATION_USE_NOTE}</Note>
         </>
       ) : (
         <>
@@ -98,7 +100,7 @@ function FailedReading({
         )}
         <Button label="Try again" variant="secondary" isCompact onPress={onRetry} />
       </View>
-      <Note>Without a location, the agency reviews your check-in.</Note>
+      <Note>You can still check in with no location, and the agency will review it.</Note>
     </>
   );
 }
@@ -116,7 +118,7 @@ export function LocationReading({
           <Text role="heading" variant="title" align="center">
             Finding you…
           </Text>
-          <Note>We read your location once, for this check-in only.</Note>
+          <Note>{LOCATION_USE_NOTE}</Note>
         </>
       );
     }
@@ -138,5 +140,5 @@ const styles = StyleSheet.create({
   reading: { alignItems: 'center' },
   subtitle: { maxWidth: 260, marginTop: spacing.xs, marginBottom: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
-  note: { maxWidth: 340, marginTop: spacing.lg },
+  note: { maxWidth: 280, marginTop: spacing.lg },
 });

@@ -9,23 +9,25 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Circle, Text as SvgText } from 'react-native-svg';
-import { colors, fonts, radii } from '@/constants/theme';
+import { colors, fonts, radii, typography } from '@/constants/theme';
 import type { Coordinates } from '@/device/location';
 import { getBearing, getDistanceM, isOnSite, SITE_RADIUS_M } from './distance';
 
-const OUTER_RADIUS = 140;
-const SITE_RADIUS = 98;
+const OUTER_RING_RADIUS = 140;
+const SITE_RING_RADIUS = 98;
 const MARKER_HALO_RADIUS = 15;
-const FULL_SIZE = 2 * (OUTER_RADIUS + MARKER_HALO_RADIUS);
+const FULL_SIZE = 2 * (OUTER_RING_RADIUS + MARKER_HALO_RADIUS);
 // The header, the reading and the footer; the drawing takes the height that they leave.
 const RESERVED_HEIGHT = 410;
 const MIN_SIZE = 150;
+const LABEL_GAP = 9;
+const CAP_HEIGHT_EM = 0.7;
 const PULSE_DURATION_MS = 1600;
 
 /** To scale within the site; beyond it the marker approaches the outer ring without reaching it. */
 function getMarkerRadius(distanceM: number): number {
-  if (isOnSite(distanceM)) return (SITE_RADIUS * distanceM) / SITE_RADIUS_M;
-  return OUTER_RADIUS - ((OUTER_RADIUS - SITE_RADIUS) * SITE_RADIUS_M) / distanceM;
+  if (isOnSite(distanceM)) return (SITE_RING_RADIUS * distanceM) / SITE_RADIUS_M;
+  return OUTER_RING_RADIUS - ((OUTER_RING_RADIUS - SITE_RING_RADIUS) * SITE_RADIUS_M) / distanceM;
 }
 
 function PositionMarker({ site, position }: Record<'site' | 'position', Coordinates>): ReactNode {
@@ -63,6 +65,9 @@ export function SiteRadar({ site, position, isSearching }: SiteRadarProps): Reac
   const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   const size = Math.min(FULL_SIZE, Math.max(MIN_SIZE, availableHeight));
   const isActive = isSearching || position !== undefined;
+  const labelSize = (typography.overline.fontSize * FULL_SIZE) / size;
+  // The radius label takes the side opposite the marker, which would cover it.
+  const isNorthOfSite = position !== undefined && position.lat > site.lat;
   const SiteIcon = isActive ? MapPin : MapPinOff;
   return (
     <View aria-hidden style={[styles.radar, { width: size, height: size }]}>
@@ -73,21 +78,25 @@ export function SiteRadar({ site, position, isSearching }: SiteRadarProps): Reac
         viewBox={`${-FULL_SIZE / 2} ${-FULL_SIZE / 2} ${FULL_SIZE} ${FULL_SIZE}`}
         style={StyleSheet.absoluteFill}
       >
-        <Circle r={OUTER_RADIUS} fill="none" stroke={colors.border} />
+        <Circle r={OUTER_RING_RADIUS} fill="none" stroke={colors.border} />
         <Circle
-          r={SITE_RADIUS}
+          r={SITE_RING_RADIUS}
           fill={isActive ? colors.success : colors.textMuted}
           fillOpacity={0.07}
           stroke={isActive ? colors.success : colors.ornament}
           strokeDasharray="3 5"
         />
-        <Circle r={SITE_RADIUS / 2} fill="none" stroke={colors.border} />
+        <Circle r={SITE_RING_RADIUS / 2} fill="none" stroke={colors.border} />
         <SvgText
-          y={-SITE_RADIUS - 9}
+          y={
+            isNorthOfSite
+              ? SITE_RING_RADIUS + LABEL_GAP + labelSize * CAP_HEIGHT_EM
+              : -SITE_RING_RADIUS - LABEL_GAP
+          }
           textAnchor="middle"
           fill={colors.textMuted}
           fontFamily={fonts.mono}
-          fontSize={(11 * FULL_SIZE) / size}
+          fontSize={labelSize}
           letterSpacing={1.4}
         >
           {`${SITE_RADIUS_M} M`}

@@ -7,9 +7,16 @@ import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/SectionLabel';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useOpenLink } from '@/components/ui/use-open-link';
+import { spacing } from '@/constants/theme';
 import { usePrivacyNotice, type PrivacyNotice } from './queries';
+
+/** The agency's number is formatted for reading, and a `tel:` URL allows no spaces. */
+function toTelUrl(phone: string): string {
+  return `tel:${phone.replace(/[^+\d]/g, '')}`;
+}
 
 function ContactSection({ text, email, phone }: PrivacyNotice['contact']): ReactNode {
   const openLink = useOpenLink();
@@ -18,7 +25,7 @@ function ContactSection({ text, email, phone }: PrivacyNotice['contact']): React
       <Text color="textSecondary">{text}</Text>
       <MenuGroup>
         <MenuRow icon={Mail} title={email} onPress={() => openLink(`mailto:${email}`)} />
-        {phone && <MenuRow icon={Phone} title={phone} onPress={() => openLink(`tel:${phone}`)} />}
+        {phone && <MenuRow icon={Phone} title={phone} onPress={() => openLink(toTelUrl(phone))} />}
       </MenuGroup>
     </Section>
   );
@@ -45,15 +52,36 @@ function NoticeText({ introduction, sections, contact }: PrivacyNotice): ReactNo
   );
 }
 
+function NoticeSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.skeleton}>
+      {Array.from({ length: 4 }, (_, index) => (
+        <View key={index} style={styles.skeletonParagraph}>
+          <SkeletonShape height={14} />
+          <SkeletonShape height={14} />
+          <SkeletonShape height={14} />
+          <SkeletonShape width="60%" height={14} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
 export function PrivacyScreen(): ReactNode {
   const query = usePrivacyNotice();
   return (
     <Screen header={<StackHeader title="Privacy notice" />}>
       <ScrollContent query={query}>
-        <QueryView query={query}>{(notice) => <NoticeText {...notice} />}</QueryView>
+        <QueryView query={query} skeleton={<NoticeSkeleton />}>
+          {(notice) => <NoticeText {...notice} />}
+        </QueryView>
       </ScrollContent>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ entry: { gap: 2 } });
+const styles = StyleSheet.create({
+  entry: { gap: 2 },
+  skeleton: { gap: spacing.xxl },
+  skeletonParagraph: { gap: 10 },
+});

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
 import { DetailRow } from '@/components/ui/DetailRow';
 import type { Booking } from '@/features/bookings/queries';
 import { useNow } from '@/utils/use-now';
@@ -27,14 +26,11 @@ export function ReminderRow({ booking }: { booking: Booking }): ReactNode {
       icon={isActive ? Bell : BellOff}
       label="Reminder"
       value={isActive ? describeLeadTime(reminderLeadMin) : 'Off'}
-      accessory={
-        <Button
-          label="Change"
-          accessibilityLabel="Change reminder"
-          variant="link"
-          onPress={() => router.push('/account/settings')}
-        />
-      }
+      action={{
+        label: 'Change',
+        accessibilityLabel: 'Change reminder',
+        onPress: () => router.push('/account/settings'),
+      }}
     />
   );
 }

@@ -46,7 +46,7 @@ export function InvitationList({ actions }: { actions: TeamActions }): ReactNode
       {selectedInvitation && (
         <OptionSheet
           isOpen
-          title={selectedInvitation.email}
+          title={selectedInvitation.model?.displayName ?? selectedInvitation.email}
           onClose={() => setSelectedInvitation(null)}
           options={[
             {

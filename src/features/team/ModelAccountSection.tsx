@@ -99,14 +99,14 @@ function AccountCard({ modelId, account }: { modelId: string; account: ModelAcco
   const { title, caption, badge } = describeAccount(account, isAdmin);
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <View style={styles.fill}>
-          <Text selectable>{title}</Text>
-          <Text variant="caption" color="textMuted">
+      <View style={styles.summary}>
+        <Text selectable>{title}</Text>
+        <View style={styles.row}>
+          {badge && <Badge {...badge} />}
+          <Text variant="caption" color="textMuted" style={styles.fill}>
             {caption}
           </Text>
         </View>
-        {badge && <Badge {...badge} />}
       </View>
       {isAdmin && <AdminActions modelId={modelId} {...account} />}
     </Card>
@@ -130,7 +130,7 @@ export function ModelAccountSection({ modelId }: { modelId: string }): ReactNode
     }
     return (
       <Skeleton>
-        <SkeletonShape height={78} radius={radii.card} />
+        <SkeletonShape height={86} radius={radii.card} />
       </Skeleton>
     );
   }
@@ -140,6 +140,7 @@ export function ModelAccountSection({ modelId }: { modelId: string }): ReactNode
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
+  summary: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
 });

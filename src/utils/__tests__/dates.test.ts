@@ -1,4 +1,4 @@
-import { formatDateRange, formatDay, formatTime } from '../dates';
+import { formatDateRange, formatDay, formatTime, formatRelativeDay } from '../dates';
 
 beforeAll(() => jest.useFakeTimers({ now: new Date('2027-02-01T12:00:00Z') }));
 afterAll(() => jest.useRealTimers());
@@ -16,4 +16,14 @@ test.each([
   ['2027-12-30', '2028-01-02', '30 Dec – 2 Jan 2028'],
 ])('the range %s to %s is "%s"', (dateFrom, dateTo, expectedText) => {
   expect(formatDateRange(dateFrom, dateTo)).toBe(expectedText);
+});
+
+test.each([
+  ['2027-02-08T08:00', '2027-02-08T21:00', 'today'],
+  ['2027-02-08T08:00', '2027-02-09T21:00', 'tomorrow'],
+  ['2027-02-08T23:00', '2027-02-10T10:00', 'in 2 days'],
+  ['2027-02-08T00:30', '2027-02-07T23:30', 'yesterday'],
+  ['2027-02-08T08:00', '2027-02-02T12:00', '6 days ago'],
+])('at %s, formatRelativeDay formats %s as "%s"', (now, time, expectedText) => {
+  expect(formatRelativeDay(`${time}+05:30`, Date.parse(`${now}+05:30`))).toBe(expectedText);
 });

@@ -10,7 +10,7 @@ test('hasStarted turns true at the start instant, whatever the offset', () => {
 });
 
 test.each([
-  [['pending', 'attending', 'attending'], '2 attending · 1 no answer'],
+  [['pending', 'attending', 'attending'], '2\u00A0attending · 1\u00A0no\u00A0answer'],
   [[], 'No models yet'],
 ])('summarizeResponses formats %j as %j', (responses, expected) => {
   expect(summarizeResponses(responses)).toBe(expected);

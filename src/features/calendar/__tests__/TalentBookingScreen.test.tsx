@@ -45,6 +45,13 @@ test('a shoot abroad also gives its call in the phone’s time', async () => {
   expect(await screen.findByText(/the call is at 8:30 am on Sun 14 Mar/)).toBeOnTheScreen();
 });
 
+test('a cancelled booking shows a notice in place of the check-in button', async () => {
+  await renderBooking(buildBooking({ status: 'cancelled' }));
+
+  expect(await screen.findByText(/You’re not needed on set/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Check in' })).toBeNull();
+});
+
 test('the location opens in the map app', async () => {
   const { device } = await renderBooking(buildBooking());
 

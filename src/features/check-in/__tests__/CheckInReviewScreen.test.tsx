@@ -2,16 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCheckIn } from '@test/factories/check-ins';
 import { buildUser } from '@test/factories/users';
 import { createPage } from '@test/fakes/api';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
-async function renderReview() {
+function renderReview() {
   const checkIn = buildCheckIn({
     distanceM: 1400,
     flag: 'far',
     reviewStatus: 'pending',
     reviewReasons: ['far', 'mocked'],
   });
-  await renderApp({
+  return renderApp({
     url: '/staff/check-ins',
     user: buildUser('staff'),
     routes: {
@@ -35,9 +36,21 @@ test.each([
 ])('%s moves the check-in to the %s list', async (action, listName) => {
   await renderReview();
 
-  fireEvent.press(await screen.findByLabelText(`${action} Meher Sethi’s check-in`));
+  await pressButton(`${action} Meher Sethi’s check-in`);
   await screen.findByText('Nothing to review');
   fireEvent.press(screen.getByRole('radio', { name: listName }));
 
   expect(await screen.findByText('Meher Sethi')).toBeOnTheScreen();
+});
+
+test('a check-in accepted offline offers only Dispute', async () => {
+  const { api } = await renderReview();
+  await screen.findByText('Meher Sethi');
+  api.isOffline = true;
+
+  await pressButton('Accept Meher Sethi’s check-in');
+
+  await screen.findByText('Waiting to send');
+  expect(screen.getByLabelText('Dispute Meher Sethi’s check-in')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Accept Meher Sethi’s check-in')).toBeNull();
 });

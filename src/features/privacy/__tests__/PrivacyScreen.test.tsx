@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { Linking } from 'react-native';
 
@@ -6,7 +7,11 @@ const routes = {
   'GET /privacy-notice': {
     introduction: 'We collect little.',
     sections: [{ title: 'When you browse', entries: [{ label: 'How long', text: 'Two hours.' }] }],
-    contact: { text: 'Contact the agency.', email: 'privacy@example.com', phone: null },
+    contact: {
+      text: 'Contact the agency.',
+      email: 'privacy@example.com',
+      phone: '+91 22 5550 0100',
+    },
   },
 };
 
@@ -16,11 +21,14 @@ test('the screen shows the server’s notice', async () => {
   expect(await screen.findByText('Two hours.')).toBeOnTheScreen();
 });
 
-test('the contact address opens the mail app', async () => {
+test.each([
+  ['privacy@example.com', 'mailto:privacy@example.com'],
+  ['+91 22 5550 0100', 'tel:+912255500100'],
+])('the contact %s opens %s', async (contact, expectedUrl) => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderApp({ url: '/privacy', routes });
 
-  fireEvent.press(await screen.findByText('privacy@example.com'));
+  await pressButton(contact);
 
-  expect(openURL).toHaveBeenCalledWith('mailto:privacy@example.com');
+  expect(openURL).toHaveBeenLastCalledWith(expectedUrl);
 });
