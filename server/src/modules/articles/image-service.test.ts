@@ -7,32 +7,29 @@ import { DAY_MS } from '../../time/durations.js';
 import { deleteUnusedImagesJob } from './jobs.js';
 
 const server = useTestServer();
-let staff: Awaited<ReturnType<typeof server.signIn>>;
+let staff;
 
 beforeEach(async () => {
   staff = await server.signIn('staff');
 });
 
-async function uploadImage(
-  articleId: string,
-  content?: Buffer,
-): Promise<Awaited<ReturnType<typeof staff.post>>> {
+async function uploadImage(articleId, content = undefined) {
   const file = content ?? (await createArticlePhoto());
   return staff.post(`/articles/${articleId}/images`).attach('file', file, 'photo.jpg');
 }
 
-function isStored(imageId: string): boolean {
+function isStored(imageId) {
   return server.mediaStorage.files.has(`articles/${imageId}/full.jpg`);
 }
 
-async function runCleanUpAfter(dayCount: number): Promise<void> {
+async function runCleanupAfterDays(dayCount) {
   server.clock.advanceBy(dayCount * DAY_MS);
   await deleteUnusedImagesJob.run(server, undefined);
   await server.runJobs();
 }
 
 describe('POST /articles/{id}/images', () => {
-  test('returns the image’s true size and a URL that loads', async () => {
+  test('returns the image’s dimensions and a URL that loads', async () => {
     const { id } = await insertArticle(server, { published: false });
 
     const { body } = await uploadImage(id);
@@ -95,20 +92,20 @@ describe('POST /articles/{id}/images', () => {
 });
 
 describe('deleteUnusedImagesJob', () => {
-  test('deletes an upload that stayed unused for 30 days', async () => {
+  test('deletes an upload that stayed unused for over 30 days', async () => {
     const { id } = await insertArticle(server);
     const { body: image } = await uploadImage(id);
 
-    await runCleanUpAfter(31);
+    await runCleanupAfterDays(31);
 
     expect(isStored(image.id)).toBe(false);
   });
 
-  test('keeps a recent upload', async () => {
+  test('keeps an upload that has been unused for under 30 days', async () => {
     const { id } = await insertArticle(server);
     const { body: image } = await uploadImage(id);
 
-    await runCleanUpAfter(29);
+    await runCleanupAfterDays(29);
 
     expect(isStored(image.id)).toBe(true);
   });
@@ -121,9 +118,10 @@ describe('deleteUnusedImagesJob', () => {
       .send({ body: [{ type: 'image', imageId: image.id, caption: '' }] })
       .expect(200);
 
-    await runCleanUpAfter(31);
+    await runCleanupAfterDays(31);
 
-    expect([coverImageId, image.id].map(isStored)).toEqual([true, true]);
+    expect(isStored(coverImageId)).toBe(true);
+    expect(isStored(image.id)).toBe(true);
   });
 
   test('deletes a replaced cover', async () => {
@@ -131,7 +129,7 @@ describe('deleteUnusedImagesJob', () => {
     const { body: image } = await uploadImage(id);
     await staff.patch(`/articles/${id}`).send({ coverImageId: image.id }).expect(200);
 
-    await runCleanUpAfter(31);
+    await runCleanupAfterDays(31);
 
     expect(isStored(coverImageId)).toBe(false);
   });

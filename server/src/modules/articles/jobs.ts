@@ -4,7 +4,7 @@ import type { Job } from '../../jobs/job.js';
 import { deleteArticleImages, deleteOrphanedImageJob } from './image-service.js';
 import { articleImages } from './table.js';
 
-// Unsaved writing on a phone can reference an upload that no saved article uses yet.
+// A local draft on a phone can reference an upload that no saved article uses yet.
 const UNUSED_IMAGE_RETENTION_DAYS = 30;
 
 export const deleteUnusedImagesJob: Job = {

@@ -4,9 +4,9 @@ import { useTestServer } from '../../../test/support/test-server.js';
 
 const server = useTestServer();
 
-async function listTitles(query: object = {}, agent = server.visitor): Promise<string[]> {
+async function listTitles(query = {}, agent = server.visitor) {
   const { body } = await agent.get('/articles').query(query).expect(200);
-  return body.items.map((article: { title: string }) => article.title);
+  return body.items.map((article) => article.title);
 }
 
 describe('GET /articles', () => {
@@ -45,6 +45,18 @@ describe('GET /articles', () => {
     expect(await listTitles({ published: false }, await server.signIn('staff'))).toEqual([
       'Monsoon notes',
     ]);
+  });
+
+  test('lists the most recently edited draft first', async () => {
+    const staff = await server.signIn('staff');
+    const { id } = await insertArticle(server, { title: 'Older', published: false });
+    server.clock.advanceBy(1000);
+    await insertArticle(server, { title: 'Newer', published: false });
+    server.clock.advanceBy(1000);
+
+    await staff.patch(`/articles/${id}`).send({ title: 'Edited' }).expect(200);
+
+    expect(await listTitles({ published: false }, staff)).toEqual(['Edited', 'Newer']);
   });
 
   test('dates an article in the agency’s time zone', async () => {

@@ -2,17 +2,17 @@ import { z } from 'zod';
 import { idParamsSchema } from '../../http/field-schemas.js';
 import { defineRoute } from '../../http/route.js';
 import { filePartSchema, MAX_PHOTO_BYTES, receiveUpload } from '../../http/uploads.js';
-import { createArticle, deleteArticle, updateArticle } from './write-service.js';
 import { addArticleImage } from './image-service.js';
+import { getArticle, listArticles } from './read-service.js';
 import {
   articleChangesSchema,
   articleImageSchema,
+  articleInputSchema,
   articleListQuerySchema,
   articlePageSchema,
   articleSchema,
-  articleInputSchema,
 } from './schemas.js';
-import { getArticle, listArticles } from './read-service.js';
+import { createArticle, deleteArticle, updateArticle } from './write-service.js';
 
 export const articleRoutes = [
   defineRoute({

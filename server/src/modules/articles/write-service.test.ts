@@ -6,17 +6,17 @@ import { useTestServer } from '../../../test/support/test-server.js';
 const FIRST_PUBLICATION_TIME = '2027-02-01T10:00:00+05:30';
 
 const server = useTestServer();
-let staff: Awaited<ReturnType<typeof server.signIn>>;
+let staff;
 
 beforeEach(async () => {
   staff = await server.signIn('staff');
 });
 
-function postDraft(values: object = {}): ReturnType<typeof staff.post> {
+function postDraft(values = {}) {
   return staff.post('/articles').send({ title: 'Monsoon notes', category: 'news', ...values });
 }
 
-function buildLinkBody(link: string): object[] {
+function buildLinkBody(link) {
   return [{ type: 'paragraph', spans: [{ text: 'here', link }] }];
 }
 
