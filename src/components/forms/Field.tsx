@@ -25,7 +25,7 @@ export interface FieldLabelProps {
   hint?: string;
 }
 
-interface FieldProps extends FieldLabelProps {
+interface FieldProps extends Partial<FieldLabelProps> {
   error?: string;
   /** react-hook-form's `field.ref`. Its `focus` scrolls the whole field into view. */
   focusRef?: Ref<{ focus(): void }>;
@@ -75,14 +75,16 @@ export function Field({
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.field}>
-      <Text variant="label">
-        {label}
-        {isOptional && (
-          <Text variant="caption" color="textMuted">
-            {'  '}Optional
-          </Text>
-        )}
-      </Text>
+      {label ? (
+        <Text variant="label">
+          {label}
+          {isOptional && (
+            <Text variant="caption" color="textMuted">
+              {'  '}Optional
+            </Text>
+          )}
+        </Text>
+      ) : null}
       {children}
       <FieldError message={error} />
       {hint && !error ? (

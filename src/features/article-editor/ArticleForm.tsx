@@ -21,8 +21,9 @@ import { PendingMark } from '@/features/offline/PendingMark';
 import { ArticleMenu } from './ArticleMenu';
 import { BlockList } from './BlockList';
 import { useLocalDrafts } from './local-drafts';
+import type { SaveAction } from './mutations';
 import { PhotoField } from './PhotoField';
-import { useArticleEditor, type EditorSession, type SaveAction } from './use-article-editor';
+import { useArticleEditor, type EditorSession } from './use-article-editor';
 import { useMarkupToolbar } from './use-markup-toolbar';
 import { useIsUploadingPhoto } from './use-photo-upload';
 
@@ -31,14 +32,13 @@ const CATEGORY_OPTIONS = Object.entries(CATEGORY_LABELS).map(([value, label]) =>
   label,
 }));
 
-/** Leaving asks no question, because unsaved writing stays on the phone. */
-export function ArticleForm({
-  title,
-  session,
-}: {
+interface ArticleFormProps {
   title: string;
   session: EditorSession;
-}): ReactNode {
+}
+
+/** Has no leave guard, because unsaved changes are kept as a local draft. */
+export function ArticleForm({ title, session }: ArticleFormProps): ReactNode {
   const { articleId } = session;
   const editor = useArticleEditor(session);
   const { form, article } = editor;
@@ -126,7 +126,7 @@ export function ArticleForm({
               message="A colleague has edited this article since you started. Saving may replace their changes."
             />
           )}
-          <PhotoField name="coverImageId" label="Cover" articleId={articleId} images={images} />
+          <PhotoField name="coverImageId" usage="cover" articleId={articleId} images={images} />
           <TextField
             name="title"
             label="Headline"

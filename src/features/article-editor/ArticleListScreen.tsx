@@ -64,7 +64,7 @@ export function ArticleListScreen(): ReactNode {
   const query = useArticles({ published });
   const articles = usePagedItems(query);
   const localDrafts = useLocalDrafts((drafts) => drafts);
-  // Unsaved writing leads the list. Drafts holds all of it, as some has no saved article yet.
+  // Local drafts come first. The Drafts tab lists them all, as some have no saved article yet.
   const listedDrafts = published
     ? localDrafts.filter((draft) => articles.some(({ id }) => id === draft.articleId))
     : localDrafts;

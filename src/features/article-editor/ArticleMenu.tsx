@@ -17,7 +17,7 @@ interface ArticleMenuProps {
   onUnpublish: () => Promise<void>;
 }
 
-/** The editor's less frequent actions. Each asks first. */
+/** The editor's less frequent actions. Each needs confirmation. */
 export function ArticleMenu({
   editor,
   hasUnsavedChanges,
@@ -50,7 +50,7 @@ export function ArticleMenu({
   async function confirmDelete(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: 'Delete this article?',
-      message: 'Its writing and photos will be deleted for everyone. This can’t be undone.',
+      message: 'Its text and photos will be deleted for everyone. This can’t be undone.',
       confirmLabel: 'Delete',
     });
     if (!isConfirmed) return;

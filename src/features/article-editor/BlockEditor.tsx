@@ -15,10 +15,10 @@ import type { ArticleFormValues, BlockType } from './article-form-schema';
 import { MarkupInput, type MarkupTargetRef } from './MarkupInput';
 import { PhotoField } from './PhotoField';
 
-const SHORT_INPUT = { minHeight: sizes.input };
+const SINGLE_LINE_STYLE = { minHeight: sizes.input };
 
 const INPUT_STYLES: Partial<Record<BlockType, TextStyle>> = {
-  heading: { ...typography.heading, ...SHORT_INPUT },
+  heading: { ...typography.heading, ...SINGLE_LINE_STYLE },
   quote: typography.heading,
 };
 
@@ -85,7 +85,7 @@ export function BlockEditor({
         <>
           <PhotoField
             name={`${name}.imageId`}
-            label="Photo"
+            usage="photo"
             articleId={articleId}
             images={images}
           />
@@ -96,7 +96,7 @@ export function BlockEditor({
             placeholder={placeholder}
             multiline
             submitBehavior="blurAndSubmit"
-            style={SHORT_INPUT}
+            style={SINGLE_LINE_STYLE}
             onFocus={() => onActivate(null)}
           />
         </>
@@ -123,11 +123,11 @@ export function BlockEditor({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.sm, paddingTop: spacing.xs },
+  card: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.xs },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.sm,
+    marginRight: -spacing.sm,
     marginBottom: -spacing.xs,
   },
   label: { flex: 1, marginLeft: spacing.sm },

@@ -23,7 +23,7 @@ function createSession(article: Article): EditorSession {
   return { articleId: article.id, values, lastSave: { values, baseline, isQueued: false } };
 }
 
-/** Opens the phone's unsaved writing if there is any, and otherwise the server's latest version. */
+/** Opens the local draft if there is one, and otherwise the server's latest version. */
 export function EditArticleScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useArticle(id, { refetchOnMount: 'always' });

@@ -24,7 +24,7 @@ export function MarkupInput({ name, onActivate, ...inputProps }: MarkupInputProp
   } = useController({ name });
   const targetRef = useRef<MarkupTarget>(null);
   const currentSelection = useRef<TextSelection>({ start: value.length, end: value.length });
-  // The selection is controlled only just after a toolbar edit; controlling it while typing disturbs Android's keyboard.
+  // Set only after a toolbar edit: a controlled selection breaks Android's IME while typing.
   const [requestedSelection, setRequestedSelection] = useState<TextSelection>();
 
   useImperativeHandle(targetRef, () => ({

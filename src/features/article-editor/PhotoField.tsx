@@ -12,17 +12,20 @@ import type { ArticleImage } from '@/features/insider/types';
 import { usePhotoUpload } from './use-photo-upload';
 
 const PLACEHOLDER_HEIGHT = 148;
+// A portrait is cropped, so that the fields below it stay in view.
+const MAX_HEIGHT_RATIO = 3 / 4;
 
 interface PhotoFieldProps {
   /** The form field that holds the image's id. */
   name: string;
-  label: string;
+  /** A body photo has no label, because its block's header names it. */
+  usage: 'cover' | 'photo';
   articleId: string;
   /** The article's uploads. */
   images: ArticleImage[];
 }
 
-export function PhotoField({ name, label, articleId, images }: PhotoFieldProps): ReactNode {
+export function PhotoField({ name, usage, articleId, images }: PhotoFieldProps): ReactNode {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -30,18 +33,17 @@ export function PhotoField({ name, label, articleId, images }: PhotoFieldProps):
   const { progress, errorMessage, choosePhoto, retryUpload } = usePhotoUpload(articleId, onChange);
   const [width, setWidth] = useState(0);
   const image = images.find(({ id }) => id === value);
+  const height = image
+    ? width * Math.min(MAX_HEIGHT_RATIO, image.height / image.width)
+    : PLACEHOLDER_HEIGHT;
   const isUploading = progress !== null;
-  const actionLabel = `${value ? 'Replace' : 'Choose'} ${label.toLowerCase()}`;
+  const actionLabel = `${value ? 'Replace' : 'Choose'} ${usage}`;
 
   function renderContent(): ReactNode {
     if (image && width > 0 && !isUploading) {
       return (
         <>
-          <ArticleCover
-            cover={image}
-            width={width}
-            height={Math.min(width, (width * image.height) / image.width)}
-          />
+          <ArticleCover cover={image} width={width} height={height} />
           <View style={styles.replaceLabel}>
             <ImagePlus size={16} color={colors.textPrimary} />
             <Text variant="label">Replace</Text>
@@ -50,7 +52,13 @@ export function PhotoField({ name, label, articleId, images }: PhotoFieldProps):
       );
     }
     return (
-      <View style={[styles.placeholder, error && styles.invalid]}>
+      <View
+        style={[
+          styles.placeholder,
+          { minHeight: Math.max(height, PLACEHOLDER_HEIGHT) },
+          error && styles.invalid,
+        ]}
+      >
         {isUploading ? (
           <ActivityIndicator color={colors.accent} />
         ) : (
@@ -64,7 +72,11 @@ export function PhotoField({ name, label, articleId, images }: PhotoFieldProps):
   }
 
   return (
-    <Field label={label} error={error?.message} focusRef={ref}>
+    <Field
+      label={usage === 'cover' ? 'Cover' : undefined}
+      error={errorMessage ? undefined : error?.message}
+      focusRef={ref}
+    >
       <Touchable
         aria-label={actionLabel}
         aria-busy={isUploading}
@@ -87,7 +99,6 @@ export function PhotoField({ name, label, articleId, images }: PhotoFieldProps):
 
 const styles = StyleSheet.create({
   placeholder: {
-    minHeight: PLACEHOLDER_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
@@ -108,6 +119,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.round,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.canvasOverlay,
   },
 });

@@ -36,7 +36,8 @@ function toBlockValues(block: ArticleBlock): BlockValues {
       });
     case 'list':
       return createBlock(block.ordered ? 'numberedList' : 'bulletList', {
-        text: block.items.map(formatMarkup).join('\n'),
+        // A blank line shows where an item that wraps ends.
+        text: block.items.map(formatMarkup).join('\n\n'),
       });
     case 'image':
       return createBlock('image', { text: block.caption, imageId: block.imageId });

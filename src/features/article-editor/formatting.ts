@@ -15,7 +15,7 @@ const EMAIL_PATTERN = /^[^\s@/:]+@[^\s@/:]+\.[^\s@/:]+$/;
 const HOST_PATTERN = /^[^\s@/:.]+(\.[^\s@/:.]+)+(:\d+)?([/?#]|$)/;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{M}\p{N}]/u;
 
-function measureMatch(text: string, pattern: RegExp): number {
+function getMatchLength(text: string, pattern: RegExp): number {
   return pattern.exec(text)?.[0].length ?? 0;
 }
 
@@ -23,12 +23,12 @@ function measureMatch(text: string, pattern: RegExp): number {
 function expandCaret({ text, selection }: SelectedText): TextSelection {
   if (selection.start < selection.end) return selection;
   return {
-    start: selection.start - measureMatch(text.slice(0, selection.start), /[^\s*[\]]*$/),
-    end: selection.end + measureMatch(text.slice(selection.end), /^[^\s*[\]]*/),
+    start: selection.start - getMatchLength(text.slice(0, selection.start), /[^\s*[\]]*$/),
+    end: selection.end + getMatchLength(text.slice(selection.end), /^[^\s*[\]]*/),
   };
 }
 
-/** Markdown ignores a marker that faces whitespace, or punctuation in the middle of a word. */
+/** Markdown ignores a marker next to whitespace, or punctuation in the middle of a word. */
 function trimForMarkers(text: string, { start, end }: TextSelection): TextSelection {
   const leadingPattern = WORD_CHARACTER_PATTERN.test(text.charAt(start - 1))
     ? /^[\s\p{P}\p{S}]*/u
@@ -36,10 +36,10 @@ function trimForMarkers(text: string, { start, end }: TextSelection): TextSelect
   const trailingPattern = WORD_CHARACTER_PATTERN.test(text.charAt(end))
     ? /[\s\p{P}\p{S}]*$/u
     : /[\s*]*$/;
-  const trimmedStart = start + measureMatch(text.slice(start, end), leadingPattern);
+  const trimmedStart = start + getMatchLength(text.slice(start, end), leadingPattern);
   return {
     start: trimmedStart,
-    end: end - measureMatch(text.slice(trimmedStart, end), trailingPattern),
+    end: end - getMatchLength(text.slice(trimmedStart, end), trailingPattern),
   };
 }
 
@@ -47,7 +47,7 @@ function toggleMarker({ text, selection }: SelectedText, emphasis: Emphasis): Se
   const { start, end } = trimForMarkers(text, selection);
   const [before, content, after] = [text.slice(0, start), text.slice(start, end), text.slice(end)];
   const marker = EMPHASIS_MARKERS[emphasis];
-  const asteriskCount = Math.min(measureMatch(before, /\**$/), measureMatch(after, /^\**/));
+  const asteriskCount = Math.min(getMatchLength(before, /\**$/), getMatchLength(after, /^\**/));
   const isApplied = emphasis === 'bold' ? asteriskCount >= 2 : asteriskCount % 2 === 1;
 
   const prefix = isApplied ? before.slice(0, -marker.length) : before + marker;
@@ -58,7 +58,7 @@ function toggleMarker({ text, selection }: SelectedText, emphasis: Emphasis): Se
   };
 }
 
-/** Adds or removes the markers around the selection. Each line gets its own, as each may be a list item. */
+/** Adds or removes the markers around each selected line, because a line may be a list item. */
 export function toggleEmphasis(input: SelectedText, emphasis: Emphasis): SelectedText {
   const { start, end } = expandCaret(input);
   const lines = [...input.text.slice(start, end).matchAll(/\S.*/g)];
@@ -85,7 +85,7 @@ export function toggleEmphasis(input: SelectedText, emphasis: Emphasis): Selecte
   };
 }
 
-/** Completes an address as people type it (`example.com`, `name@example.com`); `null` if it is no allowed link. */
+/** Adds the scheme to `example.com` or `name@example.com`. Returns `null` for a disallowed link. */
 export function normalizeLink(address: string): string | null {
   const trimmedAddress = address.trim();
   if (EMAIL_PATTERN.test(trimmedAddress)) return `mailto:${trimmedAddress}`;

@@ -13,7 +13,7 @@ export interface Baseline {
   updatedAt: string;
 }
 
-/** Writing that the server does not have yet. */
+/** Form values that the server does not have yet. */
 export interface LocalDraft {
   ownerId: string;
   articleId: string;
@@ -55,7 +55,7 @@ export async function deleteAccountLocalDrafts(userId: string): Promise<void> {
   }));
 }
 
-/** Applies `select` to the signed-in user's drafts that have not expired, re-rendering only when its result changes. */
+/** Applies `select` to the current user's unexpired drafts. Re-renders when its result changes. */
 export function useLocalDrafts<Result>(select: (drafts: LocalDraft[]) => Result): Result {
   const userId = useCurrentUser()?.id;
   const queuedIds = useQueueEntries((entry) => entry.invalidates.includes('articles')).map(

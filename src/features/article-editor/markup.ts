@@ -66,7 +66,7 @@ function listMarkers({ bold, italic, link }: SpanStyle): [opening: string, closi
 }
 
 /** Counts the leading spans that carry the marker that ends with `closing`. */
-function measureRun(spans: ArticleSpan[], closing: string): number {
+function getRunLength(spans: ArticleSpan[], closing: string): number {
   const endIndex = spans.findIndex(
     (span) => !listMarkers(span).some((marker) => marker[1] === closing),
   );
@@ -74,17 +74,17 @@ function measureRun(spans: ArticleSpan[], closing: string): number {
 }
 
 /** Wraps the longest run of a shared style first, so that markers nest instead of repeating. */
-function wrapSpans(spans: ArticleSpan[], openClosings: string[] = []): string {
+function wrapSpans(spans: ArticleSpan[], pendingClosings: string[] = []): string {
   const [firstSpan, ...otherSpans] = spans;
   if (!firstSpan) return '';
   const [run] = listMarkers(firstSpan)
-    .filter(([, closing]) => !openClosings.includes(closing))
-    .map(([opening, closing]) => ({ opening, closing, length: measureRun(spans, closing) }))
+    .filter(([, closing]) => !pendingClosings.includes(closing))
+    .map(([opening, closing]) => ({ opening, closing, length: getRunLength(spans, closing) }))
     .sort((first, second) => second.length - first.length);
-  if (!run) return firstSpan.text + wrapSpans(otherSpans, openClosings);
+  if (!run) return firstSpan.text + wrapSpans(otherSpans, pendingClosings);
 
-  const content = wrapSpans(spans.slice(0, run.length), [...openClosings, run.closing]);
-  return run.opening + content + run.closing + wrapSpans(spans.slice(run.length), openClosings);
+  const content = wrapSpans(spans.slice(0, run.length), [...pendingClosings, run.closing]);
+  return run.opening + content + run.closing + wrapSpans(spans.slice(run.length), pendingClosings);
 }
 
 /** The inverse of `parseMarkup`. Literal markers are escaped only when they would be misread. */

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { insertLink, type SelectedText } from './formatting';
-import { MarkupToolbar } from './MarkupToolbar';
 import { LinkSheet } from './LinkSheet';
 import type { MarkupTargetRef } from './MarkupInput';
+import { MarkupToolbar } from './MarkupToolbar';
 
 interface MarkupControls {
   /** Present while a markup input is being edited. */

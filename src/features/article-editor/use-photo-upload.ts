@@ -35,7 +35,7 @@ export function usePhotoUpload(
   const { getValues } = useFormContext<ArticleFormValues>();
   const [progress, setProgress] = useState(0);
 
-  /** Images belong to an article, so a new one is created first. For an existing one this changes nothing. */
+  /** An image needs its article to exist. The request changes nothing if it already does. */
   function createArticle(): Promise<Article> {
     const title = articleFormSchema.shape.title.safeParse(getValues('title')).data ?? '';
     return services.api.post('/articles', {
@@ -59,7 +59,7 @@ export function usePhotoUpload(
         ...article,
         images: [...article.images, image],
       });
-      // This also brings in any photo that was uploaded at the same time.
+      // The refetch also returns any photo that was uploaded concurrently.
       void queryClient.invalidateQueries({ queryKey: ['articles'] });
       return image.id;
     },

@@ -1,23 +1,19 @@
-import { pressButton } from '@test/interactions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildArticle, buildArticleImage } from '@test/factories/articles';
 import { buildUser } from '@test/factories/users';
 import { createPage, createProblem } from '@test/fakes/api';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
-import type { Article } from '@/features/insider/types';
 import { useLocalDraftStore } from '../local-drafts';
 
 const PATCH_ROUTE = 'PATCH /articles/silk';
 const FIRST_BLOCK = 'Paragraph, block 1';
-
-type App = Awaited<ReturnType<typeof renderApp>>;
+const PARAGRAPH = { type: 'paragraph', spans: [{ text: 'First' }] };
+const HEADING = { type: 'heading', spans: [{ text: 'Second' }] };
 
 beforeEach(() => useLocalDraftStore.setState({ drafts: [] }));
 
-async function openEditor(
-  article: Article = buildArticle(),
-  user = buildUser('staff'),
-): Promise<App> {
+async function openEditor(article = buildArticle(), user = buildUser('staff')) {
   const app = await renderApp({
     url: '/staff/articles/silk',
     user,
@@ -32,7 +28,7 @@ async function openEditor(
   return app;
 }
 
-async function saveChanges({ api }: App): Promise<Record<string, unknown>> {
+async function saveAndGetBody({ api }) {
   await pressButton('Save changes');
   await waitFor(() => expect(api.getRequests(PATCH_ROUTE)).toHaveLength(1));
   return api.getRequests(PATCH_ROUTE)[0].body;
@@ -43,7 +39,7 @@ test('a save sends only the changed fields', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Headline'), 'Silk');
 
-  expect(await saveChanges(app)).toEqual({ title: 'Silk' });
+  expect(await saveAndGetBody(app)).toEqual({ title: 'Silk' });
 });
 
 test('the toolbar wraps the selection', async () => {
@@ -58,25 +54,21 @@ test('the toolbar wraps the selection', async () => {
 });
 
 test('a moved block is saved in its new position', async () => {
-  const paragraph = { type: 'paragraph' as const, spans: [{ text: 'First' }] };
-  const heading = { type: 'heading' as const, spans: [{ text: 'Second' }] };
-  const app = await openEditor(buildArticle({ body: [paragraph, heading] }));
+  const app = await openEditor(buildArticle({ body: [PARAGRAPH, HEADING] }));
 
   await pressButton('Move block 2 up');
 
-  expect(await saveChanges(app)).toEqual({ body: [heading, paragraph] });
+  expect(await saveAndGetBody(app)).toEqual({ body: [HEADING, PARAGRAPH] });
 });
 
-test('a removed block is left out of the saved story', async () => {
-  const paragraph = { type: 'paragraph' as const, spans: [{ text: 'First' }] };
-  const heading = { type: 'heading' as const, spans: [{ text: 'Second' }] };
-  const app = await openEditor(buildArticle({ body: [paragraph, heading] }));
+test('a removed block is omitted from the saved body', async () => {
+  const app = await openEditor(buildArticle({ body: [PARAGRAPH, HEADING] }));
 
   await pressButton('Options for block 1');
   await pressButton('Remove block');
   await pressButton('Remove');
 
-  expect(await saveChanges(app)).toEqual({ body: [heading] });
+  expect(await saveAndGetBody(app)).toEqual({ body: [HEADING] });
 });
 
 test('a block keeps its text when its type changes', async () => {
@@ -85,7 +77,7 @@ test('a block keeps its text when its type changes', async () => {
   await pressButton('Options for block 1');
   await pressButton('Change to heading');
 
-  expect(await saveChanges(app)).toEqual({
+  expect(await saveAndGetBody(app)).toEqual({
     body: [{ type: 'heading', spans: [{ text: 'We began before sunrise.' }] }],
   });
 });
@@ -99,7 +91,7 @@ test('publishing without a cover names what is missing and sends nothing', async
   expect(api.getRequests(PATCH_ROUTE)).toEqual([]);
 });
 
-test('a refused save shows the reason and keeps the writing', async () => {
+test('a refused save shows the reason and keeps the input', async () => {
   const { api } = await openEditor();
   api.on(PATCH_ROUTE, createProblem(422, 'This photo is no longer available. Add it again.'));
   fireEvent.changeText(screen.getByLabelText(FIRST_BLOCK), 'Rewritten');
@@ -122,18 +114,31 @@ test('a failed upload can be retried', async () => {
   await act(async () => requests[1].respond(201, buildArticleImage('new-cover')));
   await screen.findByText('Unsaved, kept on this phone');
 
-  expect(await saveChanges(app)).toEqual({ coverImageId: 'new-cover' });
+  expect(await saveAndGetBody(app)).toEqual({ coverImageId: 'new-cover' });
 });
 
-describe('unsaved writing', () => {
-  async function writeAndClose(): Promise<void> {
+test('an upload error replaces the missing-cover error', async () => {
+  const { device } = await openEditor(buildArticle({ published: false, cover: null }));
+  await pressButton('Publish');
+  await screen.findByText('A published article needs a cover');
+  await pressButton('Choose cover');
+  await waitFor(() => expect(device.uploader.requests).toHaveLength(1));
+
+  await act(async () => device.uploader.requests[0].fail());
+
+  expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
+  expect(screen.queryByText('A published article needs a cover')).toBeNull();
+});
+
+describe('a local draft', () => {
+  async function editAndUnmount() {
     const { unmount } = await openEditor();
     fireEvent.changeText(screen.getByLabelText(FIRST_BLOCK), 'Rewritten');
     unmount();
   }
 
-  test('returns when the editor reopens', async () => {
-    await writeAndClose();
+  test('is restored when the editor reopens', async () => {
+    await editAndUnmount();
 
     await openEditor();
 
@@ -141,26 +146,26 @@ describe('unsaved writing', () => {
   });
 
   test('is hidden from another account', async () => {
-    await writeAndClose();
+    await editAndUnmount();
 
     await openEditor(buildArticle(), buildUser('admin'));
 
     expect(screen.getByLabelText(FIRST_BLOCK)).toHaveDisplayValue('We began before sunrise.');
   });
 
-  test('carries a warning when a colleague has saved since', async () => {
-    await writeAndClose();
+  test('shows a warning when a colleague has saved since', async () => {
+    await editAndUnmount();
 
     await openEditor(buildArticle({ updatedAt: '2027-02-09T10:00:00+05:30' }));
 
     expect(await screen.findByText(/A colleague has edited/)).toBeOnTheScreen();
   });
 
-  test('is deleted from the phone once it is saved', async () => {
+  test('is deleted once it is saved', async () => {
     const app = await openEditor();
     fireEvent.changeText(screen.getByLabelText(FIRST_BLOCK), 'Rewritten');
 
-    await saveChanges(app);
+    await saveAndGetBody(app);
 
     await waitFor(() => expect(useLocalDraftStore.getState().drafts).toEqual([]));
   });

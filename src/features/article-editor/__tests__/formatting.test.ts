@@ -1,7 +1,7 @@
-import { insertLink, normalizeLink, toggleEmphasis, type SelectedText } from '../formatting';
+import { insertLink, normalizeLink, toggleEmphasis } from '../formatting';
 
 /** `‹` and `›` mark the selection. */
-function parseSelection(notation: string): SelectedText {
+function parseSelection(notation) {
   return {
     text: notation.replace(/[‹›]/g, ''),
     selection: { start: notation.indexOf('‹'), end: notation.indexOf('›') - 1 },

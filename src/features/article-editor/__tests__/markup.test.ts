@@ -1,10 +1,9 @@
-import type { ArticleSpan } from '@/features/insider/types';
 import { formatMarkup, parseMarkup } from '../markup';
 
 const LINK = 'https://example.com/a_b?c=1&d=%20';
 
 describe('parseMarkup', () => {
-  test.each<[string, ArticleSpan[]]>([
+  test.each([
     ['a **bold** word', [{ text: 'a ' }, { text: 'bold', bold: true }, { text: ' word' }]],
     ['*छवि*।', [{ text: 'छवि', italic: true }, { text: '।' }]],
     ['***both***', [{ text: 'both', bold: true, italic: true }]],
@@ -40,7 +39,7 @@ describe('formatMarkup', () => {
     expect(formatMarkup(parseMarkup(markup))).toBe(markup);
   });
 
-  test.each<[ArticleSpan[]]>([
+  test.each([
     [[{ text: '**not bold**' }]],
     [[{ text: `[not a link](${LINK})` }]],
     [[{ text: 'ends with \\' }, { text: 'bold\\', bold: true }]],
