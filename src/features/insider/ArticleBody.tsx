@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Text } from '@/components/ui/Text';
-import { colors, spacing } from '@/constants/theme';
+import { colors, fonts, spacing } from '@/constants/theme';
 import { RichText, textStyles } from './RichText';
 import type { ArticleBlock, ArticleImage } from './types';
 
@@ -26,7 +26,7 @@ function List({ items, ordered }: BlockOfType<'list'>): ReactNode {
     <View role="list" style={styles.list}>
       {items.map((spans, index) => (
         <View key={index} role="listitem" style={styles.listItem}>
-          <Text color="accent" style={[textStyles.body, styles.listMarker]}>
+          <Text color="accent" style={[textStyles.body, ordered ? styles.number : styles.bullet]}>
             {ordered ? `${index + 1}.` : '•'}
           </Text>
           <View style={styles.listText}>
@@ -100,7 +100,8 @@ const styles = StyleSheet.create({
   },
   list: { gap: spacing.md },
   listItem: { flexDirection: 'row', gap: spacing.xs },
-  listMarker: { minWidth: spacing.xl },
+  number: { minWidth: spacing.xl },
+  bullet: { minWidth: spacing.lg, fontFamily: fonts.serif },
   listText: { flex: 1 },
   figure: { gap: spacing.md, marginVertical: spacing.sm },
   figureImage: { marginHorizontal: -spacing.gutter },

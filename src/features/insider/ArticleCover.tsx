@@ -1,12 +1,14 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Size } from '@/components/ui/image-source';
 import { PhotoCaption } from '@/components/ui/PhotoCaption';
 import { RemoteImage } from '@/components/ui/RemoteImage';
+import { colors } from '@/constants/theme';
 import { getCropLeftPercent } from './crop';
 import type { ArticleImage } from './types';
 
-// A long headline extends below the cover instead of dimming this top part, where faces usually are.
+// The top fraction of the cover, where faces usually are. A long headline never dims it.
 const CLEAR_FRACTION = 0.42;
 
 interface ArticleCoverProps extends Size {
@@ -37,8 +39,9 @@ export function TitledCover({
         { minHeight: coverProps.height, paddingTop: coverProps.height * CLEAR_FRACTION },
       ]}
     >
-      <View style={StyleSheet.absoluteFill}>
+      <View style={styles.cover}>
         <ArticleCover {...coverProps} />
+        <LinearGradient colors={[colors.canvasClear, colors.canvas]} style={styles.edgeFade} />
       </View>
       <PhotoCaption>{children}</PhotoCaption>
     </View>
@@ -47,4 +50,7 @@ export function TitledCover({
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'flex-end' },
+  cover: { position: 'absolute', top: 0, left: 0 },
+  // Hides the cover's lower edge when a long caption extends past it.
+  edgeFade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 48 },
 });

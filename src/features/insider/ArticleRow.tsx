@@ -9,7 +9,7 @@ import type { ArticleSummary } from './types';
 
 const NARROW_SCREEN_WIDTH = 360;
 
-/** A narrow screen gets a smaller picture, which leaves room for the dateline. */
+/** A narrow screen gets a smaller thumbnail, which leaves room for the dateline. */
 export function useThumbnailSize(): Size {
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return isNarrow ? { width: 72, height: 72 } : { width: 104, height: 84 };

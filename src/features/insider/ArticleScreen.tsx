@@ -18,7 +18,7 @@ import { useArticle, useArticles } from './queries';
 
 const MORE_STORIES_COUNT = 3;
 
-/** The stories that follow `articleId` in the list, wrapping round to the newest. */
+/** The articles that follow `articleId` in the list, wrapping to the newest. */
 function MoreStories({ articleId }: { articleId: string }): ReactNode {
   const articles = usePagedItems(useArticles());
   const index = articles.findIndex((article) => article.id === articleId);
