@@ -75,13 +75,18 @@ test('a failed upload survives a restart and is sent on reconnect', async ({ pag
 test('dragging a tile reorders the portfolio', async ({ page, phone, backend }) => {
   const { media } = await getPortfolio(backend);
   await phone.openAs('talent', '/talent/portfolio');
-  await getTile(page, 'Photo 2 of 10').hover();
-  const target = await getTile(page, 'Photo 4 of 10').boundingBox();
+  const draggedTile = getTile(page, 'Photo 2 of 10');
+  const targetTile = getTile(page, 'Photo 4 of 10');
+  await draggedTile.hover();
+  const target = await targetTile.boundingBox();
 
   await page.mouse.down();
-  await page.waitForTimeout(1000);
+  // A tile grows once its drag is active.
+  await expect
+    .poll(async () => (await draggedTile.boundingBox()).width)
+    .toBeGreaterThan(target.width + 1);
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 20 });
-  await page.waitForTimeout(500);
+  await expect.poll(async () => (await targetTile.boundingBox()).y).toBeLessThan(target.y - 1);
   await page.mouse.up();
 
   await expect.poll(async () => (await getPortfolio(backend)).media[3].id).toBe(media[1].id);

@@ -15,12 +15,15 @@ import type { ModelSummary } from '@/features/models/queries';
 import { formatTimeAgo } from '@/utils/dates';
 import { formatCount, joinDetails } from '@/utils/text';
 import { MediaPreview } from './MediaPreview';
-import type { Media, PendingMediaGroup } from './queries';
-import { useHasUnsentWrite } from './use-has-unsent-write';
 import { useMediaWrites } from './mutations';
+import type { Media, PendingMediaGroup } from './queries';
+import { useHasUnsentWrite, useItemsWithoutUnsentWrite } from './unsent-writes';
+
+export const PREVIEW_HEIGHT_RATIO = 0.54;
 
 export function ApprovalGroupHeader({ model, media }: PendingMediaGroup): ReactNode {
   const writes = useMediaWrites(model);
+  const unreviewedItems = useItemsWithoutUnsentWrite(media);
   return (
     <View style={styles.group}>
       <View style={styles.row}>
@@ -39,13 +42,13 @@ export function ApprovalGroupHeader({ model, media }: PendingMediaGroup): ReactN
             </Text>
           </View>
         </Touchable>
-        {media.length > 1 && (
+        {unreviewedItems.length > 1 && (
           <Button
             label="Approve all"
             accessibilityLabel={`Approve all for ${model.displayName}`}
             variant="link"
             isLoading={writes.isSaving}
-            onPress={() => writes.approveAll(media)}
+            onPress={() => writes.approveAll(unreviewedItems)}
           />
         )}
       </View>
@@ -61,14 +64,14 @@ interface ApprovalCardProps {
 
 export function ApprovalCard({ model, item }: ApprovalCardProps): ReactNode {
   const writes = useMediaWrites(model);
-  const hasUnsentWrite = useHasUnsentWrite(item.id);
+  const hasUnsentWrite = useHasUnsentWrite(item);
   const buttonProps = { isCompact: true, isDisabled: writes.isSaving || hasUnsentWrite };
   const subject = `${model.displayName}’s ${item.kind}`;
 
   return (
     <View style={styles.card}>
-      <MediaPreview item={item} maxHeightRatio={0.54} />
-      <View style={styles.row}>
+      <MediaPreview item={item} maxHeightRatio={PREVIEW_HEIGHT_RATIO} />
+      <View style={[styles.row, styles.details]}>
         <Text variant="overline" color="textMuted" style={styles.fill}>
           {joinDetails(item.kind, formatTimeAgo(item.createdAt))}
         </Text>
@@ -80,7 +83,7 @@ export function ApprovalCard({ model, item }: ApprovalCardProps): ReactNode {
           label="Reject"
           accessibilityLabel={`Reject ${subject}`}
           icon={X}
-          variant="danger"
+          variant="secondary"
           onPress={() => writes.reviewMedia(item, 'rejected')}
           {...buttonProps}
         />
@@ -99,7 +102,9 @@ export function ApprovalCard({ model, item }: ApprovalCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
-  card: { gap: spacing.md, paddingBottom: spacing.xxl },
+  card: { gap: spacing.sm, paddingBottom: spacing.xxl },
+  // As high as the badge, so that its arrival does not move the buttons.
+  details: { minHeight: spacing.xl },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
 });

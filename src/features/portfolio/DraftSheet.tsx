@@ -28,7 +28,14 @@ export function DraftSheet({ draft, onClose }: { draft: Draft; onClose: () => vo
       onClose={onClose}
       footer={
         <>
-          {failure && <Button label="Retry upload" icon={RotateCw} onPress={retryUpload} />}
+          {failure && (
+            <Button
+              label="Retry upload"
+              icon={RotateCw}
+              variant={failure.isRefusal ? 'secondary' : 'primary'}
+              onPress={retryUpload}
+            />
+          )}
           <Button
             label={failure ? 'Remove draft' : 'Cancel upload'}
             variant="danger"
@@ -39,8 +46,8 @@ export function DraftSheet({ draft, onClose }: { draft: Draft; onClose: () => vo
     >
       {failure && <Notice tone="danger" message={failure.message} />}
       <Text variant="caption" color="textSecondary">
-        It’s kept on this phone as a draft until it uploads. If you remove it here, the original
-        stays in your gallery.
+        {!failure?.isRefusal && 'It’s kept on this phone as a draft until it uploads. '}
+        If you {failure ? 'remove' : 'cancel'} it, the original stays in your gallery.
       </Text>
     </Sheet>
   );

@@ -1,13 +1,13 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { QueryList, usePagedItems } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { radii, sizes, spacing } from '@/constants/theme';
-import { ApprovalCard, ApprovalGroupHeader } from './ApprovalRows';
+import { ApprovalCard, ApprovalGroupHeader, PREVIEW_HEIGHT_RATIO } from './ApprovalRows';
 import { usePendingMedia, type Media, type PendingMediaGroup } from './queries';
 
 /** A row without an `item` is its group's header. */
@@ -31,10 +31,11 @@ function renderRow({ item: row }: { item: Row }): ReactElement {
 }
 
 function ApprovalsSkeleton(): ReactNode {
+  const previewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO;
   return (
     <Skeleton style={styles.skeleton}>
       <SkeletonShape width="55%" height={52} radius={radii.control} />
-      <SkeletonShape height={466} radius={radii.photo} />
+      <SkeletonShape height={previewHeight} radius={radii.photo} />
       <SkeletonShape width="40%" height={16} />
       <SkeletonShape height={sizes.touchTarget} radius={radii.control} />
     </Skeleton>

@@ -1,9 +1,10 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import Clock from 'lucide-react-native/icons/clock';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -12,22 +13,33 @@ import { Notice } from '@/components/ui/Notice';
 import { OptionRow, type SheetOption } from '@/components/ui/OptionSheet';
 import { EqualColumns } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { useIsShortScreen } from '@/components/ui/use-is-short-screen';
 import { spacing } from '@/constants/theme';
 import { describeItem } from '@/features/media-viewer/media-labels';
 import { MediaPreview } from './MediaPreview';
 import type { Media } from './queries';
 import type { MediaWrites } from './mutations';
 
-const STATUS_NOTICES = {
-  pending: {
-    tone: 'accent',
-    message: 'Waiting for the agency’s approval. Clients can’t see it yet.',
+const STATUS_MESSAGES = {
+  talent: {
+    pending: 'Waiting for the agency’s approval. Clients can’t see it yet.',
+    rejected: 'The agency didn’t approve this one. Clients can’t see it.',
   },
-  rejected: {
-    tone: 'danger',
-    message: 'The agency didn’t approve this one. Clients can’t see it.',
+  staff: {
+    pending: 'Waiting for your approval.',
+    rejected: 'Rejected. Hidden from visitors.',
   },
-} as const;
+};
+
+function StatusNotice({ item, canReview }: Pick<MediaSheetProps, 'item' | 'canReview'>): ReactNode {
+  if (item.status === 'approved') return null;
+  const message = STATUS_MESSAGES[canReview ? 'staff' : 'talent'][item.status];
+  return item.status === 'pending' ? (
+    <Notice tone="accent" icon={Clock} message={message} />
+  ) : (
+    <Notice tone="danger" message={message} />
+  );
+}
 
 interface MediaSheetProps {
   item: Media;
@@ -51,6 +63,7 @@ export function MediaSheet({
   onClose,
 }: MediaSheetProps): ReactNode {
   const askConfirmation = useConfirmation();
+  const isShortScreen = useIsShortScreen();
   const { status, kind } = item;
 
   async function confirmDeletion(): Promise<void> {
@@ -74,7 +87,7 @@ export function MediaSheet({
     canReview &&
       status !== 'rejected' && {
         label: 'Reject',
-        icon: EyeOff,
+        icon: X,
         onPress: () => writes.reviewMedia(item, 'rejected'),
       },
     { label: 'Delete', icon: Trash, isDestructive: true, onPress: confirmDeletion },
@@ -82,8 +95,8 @@ export function MediaSheet({
 
   return (
     <Sheet title={describeItem(kind, index, itemCount)} isOpen onClose={onClose}>
-      <MediaPreview item={item} maxHeightRatio={0.38} />
-      {status !== 'approved' && <Notice {...STATUS_NOTICES[status]} />}
+      <MediaPreview item={item} maxHeightRatio={isShortScreen ? 0.26 : 0.38} />
+      <StatusNotice item={item} canReview={canReview} />
       <EqualColumns>
         <Button
           label="Move earlier"

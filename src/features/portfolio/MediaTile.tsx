@@ -8,16 +8,18 @@ import { colors, radii, spacing, type ColorName } from '@/constants/theme';
 import { DurationBadge } from '@/features/media-viewer/DurationBadge';
 import type { Media } from './queries';
 import { TileButton } from './TileButton';
-import { useHasUnsentWrite } from './use-has-unsent-write';
+import { useHasUnsentWrite } from './unsent-writes';
 
-interface Mark {
+const BADGE_INSET = 6;
+
+interface TileBadge {
   label: string;
   color: ColorName;
   background: ColorName;
 }
 
-const COVER_MARK: Mark = { label: 'Cover', color: 'canvas', background: 'textPrimary' };
-const STATUS_MARKS: Partial<Record<Media['status'], Mark>> = {
+const COVER_BADGE: TileBadge = { label: 'Cover', color: 'canvas', background: 'textPrimary' };
+const STATUS_BADGES: Partial<Record<Media['status'], TileBadge>> = {
   pending: { label: 'Pending', color: 'accent', background: 'canvasOverlay' },
   rejected: { label: 'Rejected', color: 'danger', background: 'canvasOverlay' },
 };
@@ -38,9 +40,9 @@ export function MediaTile({
   size,
   ...handlers
 }: MediaTileProps): ReactNode {
-  const hasUnsentWrite = useHasUnsentWrite(item.id);
-  const mark = isCover ? COVER_MARK : STATUS_MARKS[item.status];
-  const label = [positionLabel, mark?.label, hasUnsentWrite && 'Waiting to send']
+  const hasUnsentWrite = useHasUnsentWrite(item);
+  const badge = isCover ? COVER_BADGE : STATUS_BADGES[item.status];
+  const label = [positionLabel, badge?.label, hasUnsentWrite && 'Waiting to send']
     .filter(Boolean)
     .join(', ');
 
@@ -48,10 +50,10 @@ export function MediaTile({
     <TileButton label={label} {...handlers}>
       <RemoteImage image={item} {...size}>
         {item.status === 'rejected' && <View style={[StyleSheet.absoluteFill, styles.overlay]} />}
-        {mark && (
-          <View style={[styles.pill, styles.mark, { backgroundColor: colors[mark.background] }]}>
-            <Text variant="badge" color={mark.color} numberOfLines={1}>
-              {mark.label}
+        {badge && (
+          <View style={[styles.pill, styles.badge, { backgroundColor: colors[badge.background] }]}>
+            <Text variant="badge" color={badge.color} numberOfLines={1}>
+              {badge.label}
             </Text>
           </View>
         )}
@@ -66,8 +68,6 @@ export function MediaTile({
   );
 }
 
-const INSET = 6;
-
 const styles = StyleSheet.create({
   overlay: { backgroundColor: colors.scrim },
   pill: {
@@ -76,6 +76,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.canvasOverlay,
   },
-  mark: { top: INSET, left: INSET, paddingHorizontal: 10 },
-  unsent: { bottom: INSET, right: INSET },
+  // The border keeps the light cover badge distinct on a white photo.
+  badge: {
+    top: BADGE_INSET,
+    left: BADGE_INSET,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderWidth: 1,
+    borderColor: colors.scrim,
+  },
+  unsent: { bottom: BADGE_INSET, right: BADGE_INSET },
 });

@@ -12,8 +12,9 @@ import { UPLOAD_LIMITS } from '@/features/uploads/prepare-media';
 import { formatCount } from '@/utils/text';
 import { DraftSheet } from './DraftSheet';
 import { MediaSheet } from './MediaSheet';
-import { PortfolioGrid } from './PortfolioGrid';
 import type { MediaWrites } from './mutations';
+import { PortfolioGrid } from './PortfolioGrid';
+import { useItemsWithoutUnsentWrite } from './unsent-writes';
 import { useOrderedMedia } from './use-ordered-media';
 
 interface PortfolioContentProps {
@@ -39,7 +40,9 @@ export function PortfolioContent({
   const selectedDraft = drafts.find(({ id }) => id === selectedId);
   // Without a chosen cover the server picks one, and identifies it only by its URL.
   const coverId = items.find(({ url }) => url === model.cover?.url)?.id;
-  const pendingItems = items.filter(({ status }) => status === 'pending');
+  const pendingItems = useItemsWithoutUnsentWrite(
+    items.filter(({ status }) => status === 'pending'),
+  );
   const approvalHint = `New uploads go live once ${canReview ? 'you approve' : 'the agency approves'} them.`;
 
   if (items.length + drafts.length === 0) {
@@ -61,7 +64,7 @@ export function PortfolioContent({
         <Notice
           tone="accent"
           icon={Clock}
-          message={`${formatCount(pendingItems.length, 'upload')} awaiting approval`}
+          message={`${formatCount(pendingItems.length, 'upload')} pending`}
           action={{
             label: pendingItems.length === 1 ? 'Approve' : 'Approve all',
             onPress: () => void writes.approveAll(pendingItems),

@@ -13,7 +13,7 @@ import { MediaTile } from './MediaTile';
 import type { Media } from './queries';
 import { TILE_GAP, useTileLayout } from './tile-layout';
 
-// Long enough that a slow tap or the start of a scroll does not lift a tile.
+// Long enough that a slow tap or the start of a scroll does not start a drag.
 const DRAG_DELAY_MS = 300;
 
 interface PortfolioGridProps {

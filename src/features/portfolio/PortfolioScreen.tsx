@@ -62,7 +62,7 @@ function PortfolioScreen({ modelId, canReview }: PortfolioScreenProps): ReactNod
       )}
       {freeSlotCount <= 0 && (
         <Text variant="caption" color="textSecondary" align="center">
-          The portfolio is full. Delete one to make room.
+          Portfolio full. Delete one to make room.
         </Text>
       )}
       <Button

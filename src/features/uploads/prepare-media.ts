@@ -24,7 +24,7 @@ export interface PreparedMedia {
   posterUri: string | null;
 }
 
-/** Like `getErrorMessage`, and also words a `MediaFileError`. */
+/** Like `getErrorMessage`, but also returns the message of a `MediaFileError`. */
 export function getUploadErrorMessage(error: unknown): string {
   return error instanceof MediaFileError ? error.message : getErrorMessage(error);
 }

@@ -4,7 +4,7 @@ import { buildUrl, readResponse, REQUEST_TIMEOUT_MS } from '@/services/api/trans
 import type { PathWith, RequestOptions, Result } from '@/services/api/types';
 import type { AppServices } from '@/services/app-services';
 
-// Progress counts bytes handed to the socket, and the server then processes the file.
+// Progress counts bytes written to the socket, and the server then processes the file.
 export const RESPONSE_TIMEOUT_MS = 60_000;
 
 interface UploadOptions {

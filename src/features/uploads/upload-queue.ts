@@ -15,7 +15,7 @@ import {
 import { getUploadErrorMessage, MediaFileError, type PreparedMedia } from './prepare-media';
 import { sendUpload } from './send-upload';
 
-// The request was cut short, the session ended or the server is busy: the file is not at fault.
+// A truncated request, an expired session and a rate limit: the file itself may be valid.
 const TRANSIENT_CLIENT_STATUSES = [400, 401, 429];
 
 interface DraftsState {
@@ -66,7 +66,7 @@ export function createUploadQueue(
   const progressStore = createStore<ProgressState>(() => ({ draftId: null, fraction: 0 }));
   const getDrafts = (): Draft[] => draftStore.getState().drafts;
   let activeUpload: AbortController | undefined;
-  let restoration: Promise<void> | undefined;
+  let draftsLoad: Promise<void> | undefined;
 
   /** Loads the drafts and deletes files that a crash left without one. */
   async function loadDrafts(): Promise<void> {
@@ -78,10 +78,10 @@ export function createUploadQueue(
     }
   }
 
-  function restore(): Promise<void> {
+  function loadDraftsOnce(): Promise<void> {
     // A failed clean-up must not block uploads; the next launch repeats it.
-    restoration ??= loadDrafts().catch(() => undefined);
-    return restoration;
+    draftsLoad ??= loadDrafts().catch(() => undefined);
+    return draftsLoad;
   }
 
   function setFailure(draftId: string, failure: Draft['failure']): void {
@@ -90,7 +90,7 @@ export function createUploadQueue(
     });
   }
 
-  async function discard(draft: Draft): Promise<void> {
+  async function discardDraft(draft: Draft): Promise<void> {
     draftStore.setState({ drafts: getDrafts().filter(({ id }) => id !== draft.id) });
     if (progressStore.getState().draftId === draft.id) activeUpload?.abort();
     await deleteDraftFiles(draftFiles, draft);
@@ -107,7 +107,7 @@ export function createUploadQueue(
         onProgress: (fraction) => progressStore.setState({ fraction }),
       });
       if (draft.ownerId === getCurrentUserId()) onUploaded(media);
-      await discard(draft);
+      await discardDraft(draft);
     } catch (error) {
       const failure = { message: getUploadErrorMessage(error), isRefusal: isRefusal(error) };
       setFailure(draft.id, failure);
@@ -133,18 +133,18 @@ export function createUploadQueue(
   return {
     draftStore,
     progressStore,
-    discard,
+    discard: discardDraft,
     interrupt: () => activeUpload?.abort(),
 
     async add(target, media) {
-      await restore();
+      await loadDraftsOnce();
       const draft = await createDraft(draftFiles, target, media);
       draftStore.setState({ drafts: [...getDrafts(), draft] });
       void sendWaitingDrafts();
     },
 
     async resume() {
-      await restore();
+      await loadDraftsOnce();
       for (const { id, failure } of getDrafts()) {
         if (failure && !failure.isRefusal) setFailure(id, undefined);
       }
@@ -157,9 +157,9 @@ export function createUploadQueue(
     },
 
     async discardAccountDrafts(userId) {
-      await restore();
+      await loadDraftsOnce();
       const drafts = getDrafts().filter(({ ownerId }) => ownerId === userId);
-      await Promise.all(drafts.map(discard));
+      await Promise.all(drafts.map(discardDraft));
     },
   };
 }

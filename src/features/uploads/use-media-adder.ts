@@ -13,7 +13,7 @@ interface MediaAdder {
   /** Opens the picker and queues up to `freeSlotCount` of the chosen files. */
   addMedia(freeSlotCount: number): Promise<void>;
   isPreparing: boolean;
-  /** Why chosen files were left out. */
+  /** Why picked files were not queued. */
   refusalMessage: string | null;
   dismissRefusals(): void;
 }

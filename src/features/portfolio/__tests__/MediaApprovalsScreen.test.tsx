@@ -1,9 +1,9 @@
-import { pressButton } from '@test/interactions';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildMedia, buildModel } from '@test/factories/models';
 import { buildUser } from '@test/factories/users';
 import { createPage } from '@test/fakes/api';
 import { getLatestSocket } from '@test/fakes/socket';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const QUEUE_ROUTE = 'GET /media/pending';
@@ -51,6 +51,15 @@ test('a decision made offline is marked and cannot be repeated', async () => {
 
   expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Reject Meher Sethi’s photo' })).toBeDisabled();
+});
+
+test('Approve all is hidden once its approvals are queued', async () => {
+  await openQueue({ [QUEUE_ROUTE]: createQueue('a', 'b') });
+
+  await pressButton('Approve all for Meher Sethi');
+
+  expect(await screen.findAllByText('Waiting to send')).toHaveLength(2);
+  expect(screen.queryByText('Approve all')).toBeNull();
 });
 
 test('media:pending refreshes the queue', async () => {

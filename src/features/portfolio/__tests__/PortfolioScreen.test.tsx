@@ -1,9 +1,9 @@
-import { pressButton } from '@test/interactions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildMedia, buildModel } from '@test/factories/models';
 import { buildUser } from '@test/factories/users';
 import { createProblem } from '@test/fakes/api';
 import { buildPickedPhoto, buildPickedVideo } from '@test/fakes/media-picker';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const PORTFOLIO = [
@@ -95,6 +95,17 @@ describe('managing items', () => {
     expect(await screen.findByText('That item is no longer in the portfolio.')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['talent', /^Waiting for the agency’s approval/],
+    ['staff', /^Waiting for your approval/],
+  ])('tells %s who approves a pending item', async (role, expected) => {
+    await openPortfolio({ role });
+
+    await runTileAction('Photo 3 of 3, Pending');
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   test('staff approve the pending items in one tap', async () => {
     const route = 'POST /models/meher/media-approvals';
     const { api } = await openPortfolio({ role: 'staff', routes: { [route]: undefined } });
@@ -108,6 +119,17 @@ describe('managing items', () => {
 });
 
 describe('adding items', () => {
+  test('a refused upload shows the server’s reason and no promise to upload later', async () => {
+    const { device } = await openPortfolio();
+    const request = await startUpload(device);
+    await act(async () => request.respond(422, { status: 422, detail: 'This photo is damaged.' }));
+
+    await runTileAction('Draft photo, not accepted');
+
+    expect(screen.getByText('This photo is damaged.')).toBeOnTheScreen();
+    expect(screen.queryByText(/until it uploads/)).toBeNull();
+  });
+
   test('shows an upload’s progress', async () => {
     const { device } = await openPortfolio();
     const request = await startUpload(device);
@@ -159,7 +181,7 @@ describe('adding items', () => {
     expect(request.fields.kind).toBe('photo');
   });
 
-  test('takes only as many files as there is room for', async () => {
+  test('queues only as many files as there are free slots', async () => {
     const media = Array.from({ length: 59 }, (_, index) => buildMedia(`item-${index}`));
     const { device } = await openPortfolio({ media });
     device.mediaPicker.selection = [buildPickedPhoto('a'), buildPickedPhoto('b')];

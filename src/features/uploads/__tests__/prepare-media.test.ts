@@ -32,7 +32,7 @@ test.each([
   await expect(prepareMedia(device, picked)).rejects.toThrow(message);
 });
 
-test('an unreadable photo is refused with the remedy', async () => {
+test('an unreadable photo is refused with advice to save it as a JPEG', async () => {
   device.mediaPicker.resizePhoto.mockRejectedValue(new Error('Cannot decode'));
 
   await expect(prepareMedia(device, buildPickedPhoto())).rejects.toThrow('Save it as a JPEG');

@@ -2,6 +2,7 @@ import { buildSession, buildUser } from '@test/factories/users';
 import { FakeApi } from '@test/fakes/api';
 import { createFakeDevice } from '@test/fakes/device';
 import { NetworkError } from '@/services/api/errors';
+import { REQUEST_TIMEOUT_MS } from '@/services/api/transport';
 import { createAppServices } from '@/services/app-services';
 import { RESPONSE_TIMEOUT_MS, sendUpload } from '../send-upload';
 
@@ -21,10 +22,10 @@ async function startUpload(routes = {}) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('times out after 15 s without progress', async () => {
+test('times out when no progress is reported', async () => {
   const { outcome } = await startUpload();
 
-  jest.advanceTimersByTime(15_000);
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
 
   expect(await outcome).toMatchObject({ isTimeout: true });
 });
@@ -33,7 +34,7 @@ test('does not time out while a slow upload makes progress', async () => {
   const { outcome, requests } = await startUpload();
 
   for (let percentage = 0; percentage < 100; percentage += 1) {
-    jest.advanceTimersByTime(14_000);
+    jest.advanceTimersByTime(REQUEST_TIMEOUT_MS - 1);
     requests[0].onProgress(percentage / 100);
   }
   requests[0].respond(201, { id: 'new' });
@@ -41,7 +42,7 @@ test('does not time out while a slow upload makes progress', async () => {
   expect(await outcome).toEqual({ id: 'new' });
 });
 
-test('gives the server time to process a file that was sent in full', async () => {
+test('waits for the response timeout once the file is sent in full', async () => {
   const { outcome, requests } = await startUpload();
 
   requests[0].onProgress(1);
@@ -51,7 +52,7 @@ test('gives the server time to process a file that was sent in full', async () =
   expect(await outcome).toEqual({ id: 'new' });
 });
 
-test('treats a captive portal’s page as no connection', async () => {
+test('throws NetworkError for a captive portal’s page', async () => {
   const { outcome, requests } = await startUpload();
 
   requests[0].respond(200, '<html>Sign in to Wi-Fi</html>');

@@ -11,13 +11,13 @@ const staff = buildUser('staff');
 const PHOTO = { kind: 'photo', uri: 'file:///photo', posterUri: null };
 const VIDEO = { kind: 'video', uri: 'file:///video', posterUri: 'file:///poster' };
 
-let device, services, queue, requests;
+let device, queue, requests;
 
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 const getDrafts = () => queue.draftStore.getState().drafts;
 
 async function launchApp(user = talent) {
-  services = createAppServices(device, 'https://api.example.com');
+  const services = createAppServices(device, 'https://api.example.com');
   await services.session.start(buildSession(user));
   queue = createUploadQueue(services, jest.fn());
   await queue.resume();
@@ -29,7 +29,7 @@ async function addDraft(media = PHOTO, ownerId = talent.id) {
   await flushPromises();
 }
 
-async function answerLastRequest(status, body = { status, detail: 'Reason' }) {
+async function respondToLastRequest(status, body = { status, detail: 'Reason' }) {
   requests.at(-1).respond(status, body);
   await flushPromises();
 }
@@ -48,7 +48,7 @@ test('uploads one file at a time', async () => {
   await addDraft();
   expect(requests).toHaveLength(1);
 
-  await answerLastRequest(201, buildMedia('new'));
+  await respondToLastRequest(201, buildMedia('new'));
 
   expect(requests).toHaveLength(2);
 });
@@ -65,9 +65,10 @@ test('sends a video with its poster', async () => {
 test('deletes the draft and its files once the server has them', async () => {
   await addDraft(VIDEO);
 
-  await answerLastRequest(201, buildMedia('new'));
+  await respondToLastRequest(201, buildMedia('new'));
 
-  expect([getDrafts(), await device.draftFiles.listFileNames()]).toEqual([[], []]);
+  expect(getDrafts()).toEqual([]);
+  expect(await device.draftFiles.listFileNames()).toEqual([]);
 });
 
 test('after a restart mid-upload, resends the draft with the same idempotency key', async () => {
@@ -81,7 +82,7 @@ test('after a restart mid-upload, resends the draft with the same idempotency ke
 
 test.each([400, 429, 500, 503])('resumes a draft that failed with a %i', async (status) => {
   await addDraft();
-  await answerLastRequest(status);
+  await respondToLastRequest(status);
 
   await queue.resume();
   await flushPromises();
@@ -91,7 +92,7 @@ test.each([400, 429, 500, 503])('resumes a draft that failed with a %i', async (
 
 test('keeps a refused draft with its reason and does not resume it', async () => {
   await addDraft();
-  await answerLastRequest(422);
+  await respondToLastRequest(422);
 
   await launchApp();
 
@@ -103,18 +104,19 @@ test('a refused draft does not block the next', async () => {
   await addDraft();
   await addDraft(VIDEO);
 
-  await answerLastRequest(422);
+  await respondToLastRequest(422);
 
   expect(requests[1].fields.kind).toBe('video');
 });
 
 test('never sends a draft as another account', async () => {
   await addDraft();
-  await answerLastRequest(503);
+  await respondToLastRequest(503);
 
   await launchApp(staff);
 
-  expect([requests.length, getDrafts().length]).toEqual([1, 1]);
+  expect(requests).toHaveLength(1);
+  expect(getDrafts()).toHaveLength(1);
 });
 
 test('discarding a draft aborts its upload', async () => {
@@ -135,7 +137,7 @@ test('discarding an account’s drafts leaves another account’s', async () => 
   expect([...device.draftFiles.files.values()]).toEqual([PHOTO.uri]);
 });
 
-test('says when a draft’s file has gone', async () => {
+test('refuses a draft whose file is missing', async () => {
   await addDraft();
   device.draftFiles.files.clear();
 
