@@ -10,7 +10,8 @@ import { formatCount, joinDetails } from '@/utils/text';
 function describeApprovedMedia({ media }: Model): string {
   const kindCounts = (['photo', 'video'] as const).map((kind) => {
     const count = media.filter((item) => item.status === 'approved' && item.kind === kind).length;
-    return count > 0 && formatCount(count, kind);
+    // A no-break space keeps each count with its noun when the row wraps.
+    return count > 0 && formatCount(count, kind).replace(' ', '\u00a0');
   });
   return (
     joinDetails(...kindCounts) || (media.length ? 'Nothing approved yet' : 'Add the first photos')

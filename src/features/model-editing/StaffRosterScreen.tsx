@@ -130,7 +130,7 @@ export function StaffRosterScreen(): ReactNode {
         emptyState={renderEmptyState()}
       />
       <OptionSheet
-        title="Show"
+        title="Visibility"
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         options={VISIBILITY_OPTIONS.map(({ value, ...option }) => ({

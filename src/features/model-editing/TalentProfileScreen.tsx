@@ -11,7 +11,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useModel, type Model } from '@/features/models/queries';
 import { PendingChangesNotice } from '@/features/offline/PendingChangesNotice';
-import { PendingMark } from '@/features/offline/PendingMark';
+import { useQueuedPatches } from '@/features/offline/use-queued-changes';
 import { AboutSection } from '@/features/profile/AboutSection';
 import { StatsSection } from '@/features/profile/StatsSection';
 import { useCurrentUser } from '@/stores/session';
@@ -19,6 +19,7 @@ import { CoverCard, CoverCardSkeleton } from './CoverCard';
 import { PortfolioRow, PublicProfileRow } from './ProfileRows';
 
 function ProfileOverview({ model }: { model: Model }): ReactNode {
+  const hasUnsentEdit = useQueuedPatches('/models/{id}')(model.id).length > 0;
   return (
     <>
       <CoverCard model={model} />
@@ -32,8 +33,7 @@ function ProfileOverview({ model }: { model: Model }): ReactNode {
         <MenuRow
           icon={Pencil}
           title="Edit profile"
-          subtitle="Measurements, city and bio"
-          accessory={<PendingMark recordId={model.id} />}
+          subtitle={hasUnsentEdit ? 'Waiting to send' : 'Measurements, city and bio'}
           onPress={() => router.push('/talent/edit-profile')}
         />
         <PortfolioRow model={model} href="/talent/portfolio" />
