@@ -39,7 +39,7 @@ test('a visitor reads an article that staff wrote in the editor', async ({
   await expect(secondPhone.getText('The courtyard at dawn')).toBeVisible();
 });
 
-test('unsaved writing survives a restart', async ({ page, phone }) => {
+test('an unsaved article survives a restart', async ({ page, phone }) => {
   await phone.openAs('staff', '/staff/articles/new');
   await phone.getInput('Headline').fill('Half a thought');
   await phone.getInput(FIRST_BLOCK).fill('It began on the train');

@@ -1,22 +1,21 @@
+import { LONG_HEADLINE, setLongHeadline } from '../support/articles';
 import { expect, test } from '../support/fixtures';
-import type { Phone } from '../support/phone';
-
-async function scrollBy({ page }: Phone, distance: number): Promise<void> {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, distance);
-}
 
 test('insider', async ({ page, phone }) => {
   await page.goto('/insider');
   await expect(phone.getText('The weight of silk')).toBeVisible();
   await phone.captureScreen('insider/list');
+  await phone.scrollBy(3000);
+  await phone.captureWhenVisible('Eleven of ours', 'insider/list-end');
 
   await phone.pressButton(/The weight of silk/);
   await expect(phone.getText('A Banarasi brocade')).toBeVisible();
   await phone.captureScreen('insider/article-cover');
-  await scrollBy(phone, 600);
+  await phone.scrollBy(600);
   await phone.captureScreen('insider/article-body');
-  await scrollBy(phone, 3000);
+  await phone.scrollBy(600);
+  await phone.captureScreen('insider/article-photo');
+  await phone.scrollBy(3000);
   await phone.captureScreen('insider/article-end');
 
   await phone.pressButton('Back');
@@ -24,7 +23,7 @@ test('insider', async ({ page, phone }) => {
   await phone.captureScreen('insider/category');
   await phone.pressButton(/What to bring/);
   await expect(phone.getText('Pack the night before')).toBeVisible();
-  await scrollBy(phone, 620);
+  await phone.scrollBy(620);
   await phone.captureScreen('insider/article-lists');
 
   await phone.waitForSavedData('Pack the night before');
@@ -33,6 +32,21 @@ test('insider', async ({ page, phone }) => {
   await page.reload();
   await expect(phone.getText('Showing what was saved')).toBeVisible();
   await phone.captureScreen('insider/article-offline');
+
+  await page.goto('/insider');
+  await expect(phone.getText('Showing what was saved')).toBeVisible();
+  await phone.captureScreen('insider/list-offline');
+});
+
+test('insider with a long headline', async ({ backend, page, phone }) => {
+  await setLongHeadline(backend);
+  await page.goto('/insider');
+  await expect(phone.getText(LONG_HEADLINE)).toBeVisible();
+  await phone.captureScreen('insider/list-long-headline');
+
+  await phone.pressButton(new RegExp(LONG_HEADLINE));
+  await expect(phone.getText('A Banarasi brocade')).toBeVisible();
+  await phone.captureScreen('insider/article-long-headline');
 });
 
 test.describe('without articles', () => {
@@ -48,6 +62,10 @@ test.describe('without articles', () => {
     await expect(phone.getText('No stories yet')).toBeVisible();
     await phone.captureScreen('insider/empty');
 
+    await phone.selectOption('Editorials');
+    await expect(phone.getText('Nothing in this section yet')).toBeVisible();
+    await phone.captureScreen('insider/category-empty');
+
     await phone.stallRequests('/articles?category=news');
     await phone.selectOption('News');
     await phone.captureScreen('insider/loading');
@@ -61,5 +79,10 @@ test.describe('without articles', () => {
     await page.goto(articlePath);
     await expect(page.getByRole('progressbar')).toBeVisible();
     await phone.captureScreen('insider/article-loading');
+
+    await phone.failRequests(articlePath);
+    await page.reload();
+    await expect(phone.getText('We couldn’t load this')).toBeVisible();
+    await phone.captureScreen('insider/article-error');
   });
 });

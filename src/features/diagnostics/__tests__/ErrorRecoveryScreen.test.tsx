@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildModel } from '@test/factories/models';
 import { buildUser } from '@test/factories/users';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { addToShortlist, useShortlistStore } from '@/stores/shortlist';
 
+const malformedNotice = { sections: null };
 const validNotice = {
   introduction: 'We collect little.',
   sections: [],
@@ -14,11 +16,11 @@ const validNotice = {
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
 afterEach(() => jest.restoreAllMocks());
 
-async function renderFailingScreen(user?) {
+async function renderFailingScreen(user = undefined) {
   const app = await renderApp({
     url: '/privacy',
     user,
-    routes: { 'GET /privacy-notice': { sections: null }, 'POST /error-reports': undefined },
+    routes: { 'GET /privacy-notice': malformedNotice, 'POST /error-reports': undefined },
   });
   await screen.findByText('Something went wrong');
   return app;
@@ -34,23 +36,27 @@ test('reports the error without the account’s token', async () => {
   expect(headers.Authorization).toBeUndefined();
 });
 
+async function reloadEverything(api) {
+  api.on('GET /privacy-notice', validNotice);
+  await pressButton(/Reload everything/);
+  await waitFor(() => expect(screen.queryByText('Something went wrong')).toBeNull());
+}
+
 test('Reload everything discards the data that could not be rendered', async () => {
   const { api, services } = await renderFailingScreen();
-  api.on('GET /privacy-notice', validNotice);
+  const getCachedNotice = () => services.queryClient.getQueryData(['privacy-notice']);
+  expect(getCachedNotice()).toEqual(malformedNotice);
 
-  fireEvent.press(screen.getByRole('button', { name: /Reload everything/ }));
+  await reloadEverything(api);
 
-  await waitFor(() => expect(screen.queryByText('Something went wrong')).toBeNull());
-  expect(services.queryClient.getQueryData(['privacy-notice'])?.sections).not.toBeNull();
+  expect(getCachedNotice()).not.toEqual(malformedNotice);
 });
 
 test('Reload everything keeps the shortlist', async () => {
   addToShortlist(buildModel());
   const { api } = await renderFailingScreen();
-  api.on('GET /privacy-notice', validNotice);
 
-  fireEvent.press(screen.getByRole('button', { name: /Reload everything/ }));
+  await reloadEverything(api);
 
-  await waitFor(() => expect(screen.queryByText('Something went wrong')).toBeNull());
   expect(useShortlistStore.getState().items).toHaveLength(1);
 });
