@@ -10,4 +10,3 @@ export const timeZoneListSchema = z.object({
 });
 
 export type TimeZoneList = z.infer<typeof timeZoneListSchema>;
-export type TimeZone = TimeZoneList['items'][number];

@@ -34,15 +34,15 @@ describe('GET /time-zones', () => {
     ]);
   });
 
-  test('changes a zone’s name and offset when daylight saving starts', async () => {
+  test('changes a zone’s offset, but not its name, when daylight saving starts', async () => {
     const lists = [
       await getTimeZones('2027-03-14T06:59Z'),
       await getTimeZones('2027-03-14T07:00Z'),
     ];
 
     expect(lists.map(({ items }) => items.find(({ city }) => city === 'New York'))).toMatchObject([
-      { name: 'Eastern Standard Time', offset: 'GMT-5' },
-      { name: 'Eastern Daylight Time', offset: 'GMT-4' },
+      { name: 'Eastern Time', offset: 'GMT-5' },
+      { name: 'Eastern Time', offset: 'GMT-4' },
     ]);
   });
 
