@@ -1,7 +1,7 @@
 import type { ArticleBlock } from '../../src/modules/articles/body-schema.js';
 import type { Article } from '../../src/modules/articles/schemas.js';
 
-/** A photo is named by its index among the editorial pictures, which wraps around. */
+/** A photo is selected by its index among the editorial pictures, which wraps around. */
 export type SeedBlock = ArticleBlock | { type: 'photo'; pictureIndex: number; caption: string };
 
 export interface SeedArticle extends Pick<Article, 'title' | 'category' | 'published'> {

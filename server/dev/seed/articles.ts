@@ -1,8 +1,8 @@
 import { DateTime } from 'luxon';
 import type { Dependencies } from '../../src/dependencies.js';
 import type { ArticleBlock } from '../../src/modules/articles/body-schema.js';
-import { createArticle, updateArticle } from '../../src/modules/articles/write-service.js';
 import { addArticleImage } from '../../src/modules/articles/image-service.js';
+import { createArticle, updateArticle } from '../../src/modules/articles/write-service.js';
 import { SEED_ARTICLES, type SeedArticle, type SeedBlock } from './article-content.js';
 import { readSeedPicture } from './pictures.js';
 

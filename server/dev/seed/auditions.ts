@@ -1,10 +1,9 @@
-import { eq } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { getOnlyRow } from '../../src/db/database.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import type { AuditionResponse } from '../../src/modules/auditions/schemas.js';
 import { assignments, auditions } from '../../src/modules/auditions/table.js';
-import { models } from '../../src/modules/models/table.js';
+import { getSeededModelId } from './models.js';
 
 interface SeedAudition {
   title: string;
@@ -96,12 +95,8 @@ async function seedAudition(
       .returning(),
   );
   for (const [name, response] of Object.entries(responsesByModelName)) {
-    const model = getOnlyRow(
-      await database.select().from(models).where(eq(models.displayName, name)),
-    );
-    await database
-      .insert(assignments)
-      .values({ auditionId: audition.id, modelId: model.id, response });
+    const modelId = await getSeededModelId(database, name);
+    await database.insert(assignments).values({ auditionId: audition.id, modelId, response });
   }
 }
 

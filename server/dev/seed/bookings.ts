@@ -5,13 +5,13 @@ import type { Dependencies } from '../../src/dependencies.js';
 import { bookings } from '../../src/modules/bookings/table.js';
 import { clients } from '../../src/modules/clients/table.js';
 import { enquiries } from '../../src/modules/enquiries/table.js';
-import { models } from '../../src/modules/models/table.js';
-import { SHOOTS, type SeedShoot } from './shoots.js';
+import { getSeededModelId } from './models.js';
+import { SEED_SHOOTS, type SeedShoot } from './shoots.js';
 
-function getCallTime(now: DateTime, { dayOffset, call }: SeedShoot): DateTime {
-  if (call === 'now') return now.startOf('hour').set({ minute: now.minute < 30 ? 0 : 30 });
+function getCallTime(now: DateTime, { dayOffset, localCallTime }: SeedShoot): DateTime {
+  if (localCallTime === 'now') return now.startOf('hour').set({ minute: now.minute < 30 ? 0 : 30 });
   const date = now.plus({ days: dayOffset }).toFormat('yyyy-MM-dd');
-  return DateTime.fromISO(`${date}T${call}`, { zone: now.zone });
+  return DateTime.fromISO(`${date}T${localCallTime}`, { zone: now.zone });
 }
 
 export async function seedBookings({ database, clock, config }: Dependencies): Promise<void> {
@@ -19,20 +19,17 @@ export async function seedBookings({ database, clock, config }: Dependencies): P
     await database.select().from(enquiries).where(eq(enquiries.status, 'converted')),
   );
 
-  for (const shoot of SHOOTS) {
+  for (const shoot of SEED_SHOOTS) {
     const timeZone = shoot.timeZone ?? config.agencyTimeZone;
     const callTime = getCallTime(DateTime.fromJSDate(clock.now(), { zone: timeZone }), shoot);
     const client = getOnlyRow(
-      await database.select().from(clients).where(eq(clients.company, shoot.company)),
+      await database.select().from(clients).where(eq(clients.company, shoot.clientCompany)),
     );
     for (const modelName of shoot.modelNames) {
-      const model = getOnlyRow(
-        await database.select().from(models).where(eq(models.displayName, modelName)),
-      );
       await database.insert(bookings).values({
         ...shoot,
         ...shoot.location,
-        modelId: model.id,
+        modelId: await getSeededModelId(database, modelName),
         clientId: client.id,
         enquiryId: shoot.isFromEnquiry ? enquiry.id : null,
         timeZone,

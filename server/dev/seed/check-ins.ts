@@ -1,10 +1,11 @@
 import { and, desc, eq, inArray, lt, ne } from 'drizzle-orm';
 import type { Dependencies } from '../../src/dependencies.js';
 import { bookings } from '../../src/modules/bookings/table.js';
-import { buildCheckInRow } from '../../src/modules/checkins/write-service.js';
 import { checkIns } from '../../src/modules/checkins/table.js';
+import { buildCheckInRow } from '../../src/modules/checkins/write-service.js';
 import { models } from '../../src/modules/models/table.js';
 import { MINUTE_MS } from '../../src/time/durations.js';
+import { TALENT_MODEL_NAME } from './roster/index.js';
 
 const METRES_PER_DEGREE_OF_LATITUDE = 111_195;
 
@@ -23,10 +24,10 @@ const FLAGGED_ARRIVALS: Arrival[] = [
   { distanceM: 85, minutesBeforeCall: 35, deliveryDelayMin: 190 },
 ];
 
-/** Checks in the bookings that have wrapped. The latest ones of other models await review. */
+/** Checks in the bookings that have wrapped. The latest await review, except the talent login's. */
 export async function seedCheckIns({ database, clock }: Dependencies): Promise<void> {
   const rows = await database
-    .select({ booking: bookings, isOtherModel: ne(models.displayName, 'Meher Sethi') })
+    .select({ booking: bookings, isOtherModel: ne(models.displayName, TALENT_MODEL_NAME) })
     .from(bookings)
     .innerJoin(models, eq(models.id, bookings.modelId))
     .where(

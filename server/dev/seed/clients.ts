@@ -7,7 +7,7 @@ function buildGstin(payload: string): string {
   return payload + computeCheckCharacter(payload);
 }
 
-const CLIENTS: ClientInput[] = [
+const SEED_CLIENTS: ClientInput[] = [
   {
     company: 'Studio Neel',
     contactName: 'Ananya Kapoor',
@@ -71,5 +71,5 @@ const CLIENTS: ClientInput[] = [
 ];
 
 export async function seedClients({ database }: Dependencies): Promise<void> {
-  for (const client of CLIENTS) await createClient(database, client);
+  for (const client of SEED_CLIENTS) await createClient(database, client);
 }

@@ -4,19 +4,19 @@ import type { Dependencies } from '../../src/dependencies.js';
 import { buildSearchText } from '../../src/modules/enquiries/mapping.js';
 import { generateRefCode } from '../../src/modules/enquiries/ref-code.js';
 import { enquiries, type EnquiryRow } from '../../src/modules/enquiries/table.js';
-import { models } from '../../src/modules/models/table.js';
+import { getSeededModelId } from './models.js';
 
-type TypedField =
+type SenderField =
   'name' | 'company' | 'email' | 'phone' | 'city' | 'usage' | 'budgetNote' | 'message';
 
-interface SeedEnquiry extends Pick<EnquiryRow, TypedField | 'status'> {
+interface SeedEnquiry extends Pick<EnquiryRow, SenderField | 'status'> {
   modelNames: string[];
   ageHours: number;
   /** The first and last shoot day, in days from today. */
   dayOffsets: [number, number];
 }
 
-const ENQUIRIES: SeedEnquiry[] = [
+const SEED_ENQUIRIES: SeedEnquiry[] = [
   {
     name: 'Ananya Kapoor',
     company: 'Studio Neel',
@@ -137,26 +137,19 @@ const ENQUIRIES: SeedEnquiry[] = [
 export async function seedEnquiries({ database, clock, config }: Dependencies): Promise<void> {
   const now = DateTime.fromJSDate(clock.now(), { zone: config.agencyTimeZone });
   const getDate = (days: number): string => now.plus({ days }).toFormat('yyyy-MM-dd');
-  const roster = await database.select().from(models);
-  const getModelId = (name: string): string => {
-    const model = roster.find(({ displayName }) => displayName === name);
-    if (!model) throw new Error(`No seeded model has displayName "${name}"`);
-    return model.id;
-  };
-
-  const rows = ENQUIRIES.map(({ modelNames, ageHours, dayOffsets, ...fields }) => {
+  const getModelId = (name: string): Promise<string> => getSeededModelId(database, name);
+  for (const { modelNames, ageHours, dayOffsets, ...fields } of SEED_ENQUIRIES) {
     const refCode = generateRefCode();
-    return {
+    await database.insert(enquiries).values({
       ...fields,
       refCode,
       searchText: buildSearchText({ ...fields, refCode }),
-      modelIds: modelNames.map(getModelId),
+      modelIds: await Promise.all(modelNames.map(getModelId)),
       dateFrom: getDate(dayOffsets[0]),
       dateTo: getDate(dayOffsets[1]),
       deviceId: randomUUID(),
       deviceSequence: 1,
       createdAt: now.minus({ hours: ageHours }).toJSDate(),
-    };
-  });
-  await database.insert(enquiries).values(rows);
+    });
+  }
 }

@@ -10,7 +10,7 @@ import { models } from '../../src/modules/models/table.js';
 import { users } from '../../src/modules/users/table.js';
 import { seedAccount } from './accounts.js';
 import { readSeedPicture } from './pictures.js';
-import { SEED_MODELS } from './roster.js';
+import { SEED_MODELS } from './roster/index.js';
 import { seedStaff } from './seed.js';
 
 const MAX_COVER_ORDER = 2;

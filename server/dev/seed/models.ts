@@ -1,5 +1,6 @@
 import { join } from 'node:path';
-import { getOnlyRow } from '../../src/db/database.js';
+import { eq } from 'drizzle-orm';
+import { getOnlyRow, type Database } from '../../src/db/database.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { ingestMedia, type MediaSource } from '../../src/modules/media/ingest.js';
 import { media, type MediaRow } from '../../src/modules/media/table.js';
@@ -8,7 +9,8 @@ import { normalizeSearchText } from '../../src/text/search.js';
 import { HOUR_MS } from '../../src/time/durations.js';
 import { seedAccount } from './accounts.js';
 import { ARTWORK_DIRECTORY, readSeedPicture, readSeedPictures } from './pictures.js';
-import { SEED_MODELS, TALENT_MODEL_NAME, type SeedModel } from './roster.js';
+import { SEED_MODELS, TALENT_MODEL_NAME } from './roster/index.js';
+import type { SeedModel } from './roster/seed-model.js';
 
 const APPROVED_AGE_HOURS = 30 * 24;
 const VIDEO_INDEX = 2;
@@ -19,8 +21,8 @@ interface PortfolioItem {
   ageHours: number;
 }
 
-async function loadPortfolio(seedModel: SeedModel): Promise<PortfolioItem[]> {
-  const { directoryName, hasVideo, additionalPhotos = [] } = seedModel;
+async function loadPortfolio(definition: SeedModel): Promise<PortfolioItem[]> {
+  const { directoryName, hasVideo, additionalPhotos = [] } = definition;
   const pictures = await readSeedPictures(directoryName);
   const sources = pictures.map((image): MediaSource => ({ kind: 'photo', image }));
   if (hasVideo) {
@@ -73,4 +75,10 @@ async function seedModel(dependencies: Dependencies, definition: SeedModel): Pro
 
 export async function seedModels(dependencies: Dependencies): Promise<void> {
   for (const definition of SEED_MODELS) await seedModel(dependencies, definition);
+}
+
+export async function getSeededModelId(database: Database, displayName: string): Promise<string> {
+  const [model] = await database.select().from(models).where(eq(models.displayName, displayName));
+  if (!model) throw new Error(`No seeded model has displayName "${displayName}"`);
+  return model.id;
 }

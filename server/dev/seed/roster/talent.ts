@@ -1,0 +1,67 @@
+import type { SeedModel } from './seed-model.js';
+
+export const TALENT: SeedModel[] = [
+  {
+    directoryName: 'woman-10',
+    profile: {
+      displayName: 'Lalitha Raghunathan',
+      division: 'talent',
+      heightCm: 168,
+      bustCm: 88,
+      waistCm: 70,
+      hipsCm: 96,
+      shoeEu: 38,
+      hair: 'Salt and pepper',
+      eyes: 'Brown',
+      city: 'Chennai',
+      bio: 'A Bharatanatyam dancer and stage actor of twenty years. Lalitha appears in films for silk houses, banks and tea.',
+    },
+  },
+  {
+    directoryName: 'woman-11',
+    profile: {
+      displayName: 'Kavya Deshmukh',
+      division: 'talent',
+      heightCm: 170,
+      shoeEu: 37,
+      hair: 'Black',
+      eyes: 'Brown',
+      city: 'Pune',
+      instagram: 'kavya.acts',
+      bio: 'An actor trained in Marathi theatre, with two streaming series and many commercials. Fluent in Marathi, Hindi and English.',
+    },
+  },
+  {
+    directoryName: 'man-06',
+    profile: {
+      displayName: 'Dev Chauhan',
+      division: 'talent',
+      heightCm: 180,
+      bustCm: 100,
+      waistCm: 83,
+      shoeEu: 43,
+      hair: 'Black',
+      eyes: 'Brown',
+      city: 'Udaipur',
+      instagram: 'devchauhan',
+      bio: 'An actor and voice artist with a background in Kalaripayattu. Dev performs his own movement and stunt work.',
+    },
+  },
+  {
+    directoryName: 'man-07',
+    profile: {
+      displayName: 'Harpreet Singh',
+      division: 'talent',
+      heightCm: 187,
+      bustCm: 106,
+      waistCm: 88,
+      hipsCm: 102,
+      shoeEu: 45,
+      hair: 'Black',
+      eyes: 'Dark brown',
+      city: 'Amritsar',
+      instagram: 'harpreet.live',
+      bio: 'A presenter and dhol player who hosts launches and live events in Punjabi, Hindi and English.',
+    },
+  },
+];
