@@ -5,7 +5,7 @@ import { createSmtpMailer } from './mail/mailer.js';
 import { startServer } from './server.js';
 import { systemClock } from './time/clock.js';
 
-// A slow upload, or a socket whose phone has lost its signal, must not hold up a deployment.
+// A slow upload, or a socket whose phone has lost its signal, must not block a deployment.
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 const config = parseProductionConfig(process.env);

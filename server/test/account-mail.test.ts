@@ -1,6 +1,7 @@
 import { afterEach, expect, test } from 'vitest';
 import { createSmtpMailer } from '../src/mail/mailer.js';
 import { signInWithPassword } from './factories/users.js';
+import { makeJobsDue } from './support/jobs.js';
 import { getLink } from './support/mailed-links.js';
 import { TestSmtpServer } from './support/smtp-server.js';
 import { useTestServer } from './support/test-server.js';
@@ -65,9 +66,7 @@ test('an invitation is delivered after an SMTP outage', async () => {
   expect(smtpServer.receivedMails).toEqual([]);
 
   await smtpServer.start();
-  await server.database.$client.query(
-    'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at := now())',
-  );
+  await makeJobsDue(server);
   await server.runJobs();
 
   expect((await logInThroughMailedLink()).status).toBe(200);

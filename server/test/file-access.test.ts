@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { insertStoredPhoto, processSolidPhoto } from './factories/stored-photos.js';
 import { insertModel } from './factories/models.js';
+import { insertStoredPhoto, processSolidPhoto } from './factories/stored-photos.js';
 import { ACTOR_NAMES, insertScenario } from './support/scenario.js';
 import { useTestServer } from './support/test-server.js';
 

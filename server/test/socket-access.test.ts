@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { io } from 'socket.io-client';
-import { afterEach, expect, onTestFinished, test } from 'vitest';
+import { afterEach, expect, test } from 'vitest';
 import { createSocketEventPublisher, createSocketServer } from '../src/realtime/socket-server.js';
 import { sendAllOperations } from './support/all-operations.js';
 import { insertScenario } from './support/scenario.js';
+import { connectSocket } from './support/sockets.js';
 import { useTestServer } from './support/test-server.js';
 
 /** Every event that each signed-in actor receives about the owner's records. */
@@ -29,42 +29,29 @@ async function startSocketServer() {
   return `http://127.0.0.1:${httpServer.address().port}`;
 }
 
-/** Resolves to the set that collects the names of the events that `actor` receives. */
-function collectEventNames(url, { accessToken }) {
-  const socket = io(url, {
-    transports: ['websocket'],
-    auth: { accessToken },
-    forceNew: true,
-    reconnection: false,
-  });
-  onTestFinished(() => socket.disconnect());
-  const eventNames = new Set();
-  socket.onAny((name) => eventNames.add(name));
-  return new Promise((resolve, reject) => {
-    socket.on('connect', () => resolve(eventNames));
-    socket.on('connect_error', reject);
-  });
-}
-
 test('a visitor cannot connect', async () => {
   const url = await startSocketServer();
 
-  await expect(collectEventNames(url, server.visitor)).rejects.toThrow('unauthorized');
+  await expect(connectSocket(url, undefined)).rejects.toThrow('unauthorized');
 });
 
 test('across all operations, each actor receives the events in the table and no other', async () => {
   const url = await startSocketServer();
   const scenario = await insertScenario(server);
-  const receivedNames = {};
+  const eventsByActor = {};
   for (const actorName of Object.keys(EVENT_TABLE)) {
-    receivedNames[actorName] = await collectEventNames(url, scenario.actors[actorName]);
+    const { events } = await connectSocket(url, scenario.actors[actorName].accessToken);
+    eventsByActor[actorName] = events;
   }
 
   await sendAllOperations(scenario, await server.signIn('admin'));
 
   const listReceivedNames = () =>
     Object.fromEntries(
-      Object.entries(receivedNames).map(([actorName, names]) => [actorName, [...names].sort()]),
+      Object.entries(eventsByActor).map(([actorName, events]) => [
+        actorName,
+        [...new Set(events.map(([name]) => name))].sort(),
+      ]),
     );
   await expect.poll(listReceivedNames, { timeout: 30_000 }).toEqual(EVENT_TABLE);
 });

@@ -4,7 +4,7 @@ import { insertArticle } from './factories/articles.js';
 import { insertAssignment, insertAudition } from './factories/auditions.js';
 import { buildBookingInput, insertBooking } from './factories/bookings.js';
 import { insertCheckIn } from './factories/check-ins.js';
-import { buildClient, insertClient } from './factories/clients.js';
+import { buildClientInput, insertClient } from './factories/clients.js';
 import { buildEnquiryInput, insertEnquiry } from './factories/enquiries.js';
 import { insertMedia, insertModel } from './factories/models.js';
 import { useTestServer } from './support/test-server.js';
@@ -82,7 +82,7 @@ const QUEUED_WRITES = {
     body: { status: 'approved' },
   }),
   'DELETE /media/{id}': async () => ({ agent: talent, id: (await insertPendingMedia()).id }),
-  'POST /clients': async () => ({ body: { ...buildClient(), id: randomUUID() } }),
+  'POST /clients': async () => ({ body: { ...buildClientInput(), id: randomUUID() } }),
   'PATCH /clients/{id}': async () => ({
     id: (await insertClient(server)).id,
     body: { notes: 'Pays on time' },

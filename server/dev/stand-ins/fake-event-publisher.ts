@@ -1,19 +1,14 @@
 import type { EventPublisher, RealtimeEvent } from '../../src/realtime/event-publisher.js';
 
+/** Records events. It has no sockets to disconnect. */
 export class FakeEventPublisher implements EventPublisher {
   events: RealtimeEvent[] = [];
-  disconnectedSessionIds: string[] = [];
-  disconnectedUserIds: string[] = [];
 
   publish(event: RealtimeEvent): void {
     this.events.push(event);
   }
 
-  disconnectSession(sessionId: string): void {
-    this.disconnectedSessionIds.push(sessionId);
-  }
+  disconnectSession(): void {}
 
-  disconnectUser(userId: string): void {
-    this.disconnectedUserIds.push(userId);
-  }
+  disconnectUser(): void {}
 }

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import { PASSWORD } from '../../test/factories/users.js';
-import { getLink } from '../../test/support/mailed-links.js';
+import { getLinkToken } from '../../test/support/mailed-links.js';
 import { useTestServer } from '../../test/support/test-server.js';
 
 const SCRIPT_PATH = fileURLToPath(new URL('invite-admin.ts', import.meta.url));
@@ -33,7 +33,7 @@ function runCommand(...commandArguments) {
 async function acceptPrintedLink({ stdout }) {
   // The command uses the system time.
   server.clock.setTime(new Date());
-  const token = getLink({ text: stdout }).searchParams.get('token');
+  const token = getLinkToken({ text: stdout });
   return server.visitor.post('/auth/invite-accept').send({ token, password: PASSWORD });
 }
 

@@ -5,7 +5,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-// TCP keep-alive exposes a connection whose server vanished without closing it.
+// TCP keep-alive detects a connection whose server stopped without closing it.
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const CLOSE_POLL_INTERVAL_MS = 10;
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 const EMAIL_MESSAGE = 'Enter an email like name@company.com';
 const PHONE_MESSAGE = 'Enter a phone number like 98765 43210, or with + and a country code';
 const EXTENSION_MESSAGE = 'Leave out the extension, or give a mobile number';
-// Zero-width and direction marks, which come along when copying from contacts and chats.
+// Zero-width and direction marks, which text copied from contacts and chats contains.
 const INVISIBLE_CHARACTER_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 // PostgreSQL cannot store NUL, nor an unpaired surrogate in JSON.
 const UNSTORABLE_CHARACTER_PATTERN = /\0|\p{Surrogate}/u;

@@ -44,8 +44,9 @@ async function runRoute(
   const params = route.params?.safeParse(request.params);
   if (params?.error) throw createNotFoundError('page');
   // Express skips a body of another type, which would turn a PATCH into a silent no-op.
-  if (route.body && request.is('json') === false)
+  if (route.body && request.is('json') === false) {
     throw new ApiError(415, 'We couldn’t read that request.');
+  }
 
   const result = await route.handle({
     caller,

@@ -3,7 +3,7 @@ import { ApiError } from './errors.js';
 
 const MAX_REPORTED_ERRORS = 20;
 
-/** Words the issues that a schema gives no message for. */
+/** Returns the message for an issue whose schema defines none. */
 function describeIssue(issue: z.core.$ZodRawIssue): string {
   if (issue.input === undefined) return 'This is required';
   if (issue.code === 'too_big') return `This is over the limit of ${issue.maximum}`;

@@ -5,9 +5,9 @@ import { deleteFailedJobsJob, unlockAbandonedJobsJob } from './maintenance-jobs.
 
 const server = useTestServer();
 
-async function insertMailJob(assignments) {
+async function insertMailJob(setClause) {
   await enqueueMail(server.database, { to: 'ira@example.com', subject: 'Hi', text: '', html: '' });
-  await server.database.$client.query(`update graphile_worker._private_jobs set ${assignments}`);
+  await server.database.$client.query(`update graphile_worker._private_jobs set ${setClause}`);
 }
 
 describe('a locked job', () => {
@@ -26,8 +26,8 @@ describe('a locked job', () => {
 
 describe('the cleanup of failed jobs', () => {
   test.each([
-    ['deletes a job that failed for good 31 days ago', 'max_attempts', 31, 0],
-    ['keeps a job that failed for good 29 days ago', 'max_attempts', 29, 1],
+    ['deletes a job that failed permanently 31 days ago', 'max_attempts', 31, 0],
+    ['keeps a job that failed permanently 29 days ago', 'max_attempts', 29, 1],
     ['keeps an old job that has attempts left', '1', 31, 1],
   ])('%s', async (_name, attempts, dayCount, expectedJobCount) => {
     await insertMailJob(`attempts = ${attempts}, run_at = now() - interval '${dayCount} days'`);

@@ -5,7 +5,7 @@ import type { Job } from './job.js';
 const LOCK_TIMEOUT_MINUTES = 2;
 const FAILED_JOB_RETENTION_DAYS = 30;
 
-/** graphile-worker itself frees the jobs of a crashed or disconnected worker only after 4 hours. */
+/** graphile-worker itself unlocks the jobs of a crashed or disconnected worker only after 4 hours. */
 export const unlockAbandonedJobsJob: Job = {
   name: 'unlock-abandoned-jobs',
   schedule: '* * * * *',

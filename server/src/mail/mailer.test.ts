@@ -21,8 +21,11 @@ const server = useTestServer({
 afterEach(() => smtpServer.stop());
 
 /** Makes one refused delivery attempt. */
-async function sendRefusedMail(responseCode, statusCode) {
-  smtpServer.recipientRefusal = { responseCode, message: `${statusCode} <${RECIPIENT}>: refused` };
+async function sendRefusedMail(responseCode, enhancedStatusCode) {
+  smtpServer.recipientRefusal = {
+    responseCode,
+    message: `${enhancedStatusCode} <${RECIPIENT}>: refused`,
+  };
   await enqueueMail(server.database, { to: RECIPIENT, subject: 'Hi', text: 'Hi', html: 'Hi' });
   await server.runJobs();
 }
@@ -42,8 +45,8 @@ test('mail to an unknown recipient is not retried', async () => {
 test.each([
   ['a temporary refusal', 450, '4.2.0'],
   ['a refusal to relay', 554, '5.7.1'],
-])('mail is kept for a delayed retry after %s', async (_name, responseCode, statusCode) => {
-  await sendRefusedMail(responseCode, statusCode);
+])('mail is kept for a delayed retry after %s', async (_name, responseCode, enhancedStatusCode) => {
+  await sendRefusedMail(responseCode, enhancedStatusCode);
 
   await expect
     .poll(listJobs, { timeout: 30_000 })

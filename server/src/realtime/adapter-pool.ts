@@ -2,7 +2,7 @@ import type pg from 'pg';
 
 /**
  * Wraps `pool` for the PostgreSQL adapter, which replaces a lost LISTEN connection without releasing
- * it. Unwrapped, every database restart would take one connection from the pool for good.
+ * it. Unwrapped, every database restart would leak one of the pool's connections.
  */
 export function createAdapterPool(pool: pg.Pool): pg.Pool {
   async function connect(): Promise<pg.PoolClient> {

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { io } from 'socket.io-client';
 import supertest from 'supertest';
-import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { loadDevelopmentConfig } from '../../dev/config.js';
 import { InMemoryMailer } from '../../dev/stand-ins/in-memory-mailer.js';
 import { insertModel } from '../../test/factories/models.js';
 import { PASSWORD } from '../../test/factories/users.js';
-import { getLink } from '../../test/support/mailed-links.js';
+import { getLinkToken } from '../../test/support/mailed-links.js';
+import { connectSocket } from '../../test/support/sockets.js';
 import { useTestDatabase } from '../../test/support/test-server.js';
 import { createLogger } from '../logger.js';
 import { hashPassword } from '../modules/auth/passwords.js';
@@ -22,7 +22,6 @@ const WAIT_OPTIONS = { timeout: 30_000 };
 
 const { database, databaseUrl } = useTestDatabase();
 const mailer = new InMemoryMailer();
-const openSockets = [];
 let mediaDirectory;
 let server;
 let otherServer;
@@ -38,10 +37,6 @@ beforeAll(async () => {
   const options = { config, mailer, clock: systemClock, logger: createLogger('silent') };
   server = await startServer(options);
   otherServer = await startServer(options);
-});
-
-afterEach(() => {
-  for (const socket of openSockets.splice(0)) socket.disconnect();
 });
 
 afterAll(async () => {
@@ -67,21 +62,8 @@ function createAgent({ accessToken }) {
   return supertest.agent(getUrl(server)).auth(accessToken, { type: 'bearer' });
 }
 
-/** Resolves to the socket and the `[name, payload]` events that it receives. */
-function connectSocket({ accessToken }, targetServer = server) {
-  const socket = io(getUrl(targetServer), {
-    transports: ['websocket'],
-    auth: { accessToken },
-    reconnection: false,
-    forceNew: true,
-  });
-  openSockets.push(socket);
-  const events = [];
-  socket.onAny((...event) => events.push(event));
-  return new Promise((resolve, reject) => {
-    socket.on('connect', () => resolve({ socket, events }));
-    socket.on('connect_error', reject);
-  });
+function connectAccount({ accessToken }, targetServer = server) {
+  return connectSocket(getUrl(targetServer), accessToken);
 }
 
 function publishEvent(event) {
@@ -94,7 +76,7 @@ function waitForEventCount(events, eventCount) {
 
 /** The adapter may reorder simultaneous events, so each is delivered before the next is published. */
 async function publishInOrder(events) {
-  const observer = await connectSocket(await createAccount('staff'));
+  const observer = await connectAccount(await createAccount('staff'));
   for (const [index, event] of events.entries()) {
     publishEvent(event);
     await waitForEventCount(observer.events, index + 1);
@@ -107,22 +89,22 @@ function expectDisconnection(socket) {
 
 describe('connecting', () => {
   test.each([undefined, 'not-a-token', { sid: 1 }])('refuses the token %j', async (accessToken) => {
-    await expect(connectSocket({ accessToken })).rejects.toThrow('unauthorized');
+    await expect(connectAccount({ accessToken })).rejects.toThrow('unauthorized');
   });
 
   test('refuses the token of an ended session', async () => {
     const staff = await createAccount('staff');
     await createAgent(staff).post('/auth/logout').send({ refreshToken: staff.refreshToken });
 
-    await expect(connectSocket(staff)).rejects.toThrow('unauthorized');
+    await expect(connectAccount(staff)).rejects.toThrow('unauthorized');
   });
 });
 
-describe('entitlement', () => {
+describe('event delivery', () => {
   const otherModelId = randomUUID();
 
   test.each(['staff', 'admin'])('%s receives every event, with ids only', async (role) => {
-    const { events } = await connectSocket(await createAccount(role));
+    const { events } = await connectAccount(await createAccount(role));
 
     await publishInOrder([
       { name: 'enquiry:new', enquiryId: 'enquiry' },
@@ -138,10 +120,10 @@ describe('entitlement', () => {
     ]);
   });
 
-  test('talent receives only its own booking changes', async () => {
+  test('talent receives only their own booking changes', async () => {
     const talent = await createAccount('talent');
     const { modelId } = talent;
-    const { events } = await connectSocket(talent);
+    const { events } = await connectAccount(talent);
 
     await publishInOrder([
       { name: 'enquiry:new', enquiryId: 'enquiry' },
@@ -155,7 +137,7 @@ describe('entitlement', () => {
   });
 
   test('an event reaches a socket on another server', async () => {
-    const { events } = await connectSocket(await createAccount('staff'), otherServer);
+    const { events } = await connectAccount(await createAccount('staff'), otherServer);
 
     publishEvent({ name: 'enquiry:new', enquiryId: 'enquiry' });
 
@@ -164,26 +146,27 @@ describe('entitlement', () => {
   });
 });
 
-describe('ending access', () => {
+describe('disconnection', () => {
   test('sign-out disconnects that session only', async () => {
     const staff = await createAccount('staff');
-    const signedOut = await connectSocket(staff);
-    const otherSession = await connectSocket(await createSession(server.dependencies, staff.id));
+    const signedOut = await connectAccount(staff);
+    const otherSession = await connectAccount(await createSession(server.dependencies, staff.id));
 
     await createAgent(staff).post('/auth/logout').send({ refreshToken: staff.refreshToken });
 
     await expectDisconnection(signedOut.socket);
     publishEvent({ name: 'enquiry:new', enquiryId: 'enquiry' });
     await waitForEventCount(otherSession.events, 1);
+    expect(signedOut.events).toEqual([]);
   });
 
   test('a password reset disconnects the user', async () => {
     const staff = await createAccount('staff');
-    const { socket } = await connectSocket(staff);
+    const { socket } = await connectAccount(staff);
     const visitor = supertest(getUrl(server));
     await visitor.post('/auth/reset-request').send({ email: staff.email });
     await vi.waitFor(() => expect(mailer.sentMails).toHaveLength(1), WAIT_OPTIONS);
-    const token = getLink(mailer.sentMails[0]).searchParams.get('token');
+    const token = getLinkToken(mailer.sentMails[0]);
 
     await visitor.post('/auth/reset-confirm').send({ token, password: 'jasmine at dawn' });
 
@@ -192,7 +175,7 @@ describe('ending access', () => {
 
   test('account deletion disconnects the user', async () => {
     const talent = await createAccount('talent');
-    const { socket } = await connectSocket(talent);
+    const { socket } = await connectAccount(talent);
 
     await createAgent(talent).delete('/me').send({ password: PASSWORD });
 
@@ -201,7 +184,7 @@ describe('ending access', () => {
 
   test('removal by an admin disconnects the user on another server', async () => {
     const staff = await createAccount('staff');
-    const { socket } = await connectSocket(staff, otherServer);
+    const { socket } = await connectAccount(staff, otherServer);
 
     await createAgent(await createAccount('admin')).delete(`/users/${staff.id}`);
 

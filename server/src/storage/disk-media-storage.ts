@@ -19,7 +19,7 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
     return absolutePath;
   }
 
-  // Both writes flush to disk, so that a power cut cannot empty a file whose row is committed.
+  // Both writes flush to disk, so that a power failure cannot truncate a file whose row is committed.
   return {
     async writeFile(path, content) {
       await writeFile(await prepareFilePath(path), content, { flush: true });

@@ -42,8 +42,11 @@ describe('processImage', () => {
   test('drops EXIF metadata, GPS included', async () => {
     const source = createPicture().withExif({ IFD3: { GPSLatitude: '19/1 4/1 0/1' } });
 
-    const fullSize = await processToFullSize(await source.jpeg().toBuffer());
+    const jpeg = await source.jpeg().toBuffer();
 
+    const fullSize = await processToFullSize(jpeg);
+
+    expect((await sharp(jpeg).metadata()).exif).toBeDefined();
     expect((await fullSize.metadata()).exif).toBeUndefined();
   });
 
@@ -75,7 +78,8 @@ describe('processImage', () => {
   test('computes a ThumbHash with the shape of the photo', async () => {
     const { thumbHash } = await processImage(await createJpeg({ width: 40, height: 80 }), 'file');
 
-    expect(thumbHashToApproximateAspectRatio(Buffer.from(thumbHash, 'base64'))).toBeCloseTo(0.5, 0);
+    // A ThumbHash stores the ratio in sevenths.
+    expect(thumbHashToApproximateAspectRatio(Buffer.from(thumbHash, 'base64'))).toBe(4 / 7);
   });
 
   test.each([

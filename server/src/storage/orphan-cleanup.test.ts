@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { createJpeg, postMedia } from '../../test/factories/media-files.js';
 import { insertModel } from '../../test/factories/models.js';
+import { makeJobsDue } from '../../test/support/jobs.js';
 import { useTestServer } from '../../test/support/test-server.js';
 
 const CONNECTION_ERROR = new Error('Connection terminated unexpectedly');
@@ -23,9 +24,7 @@ async function prepareArticleImageUpload() {
 }
 
 async function runDelayedJobs() {
-  await server.database.$client.query(
-    'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at := now())',
-  );
+  await makeJobsDue(server);
   await server.runJobs();
 }
 

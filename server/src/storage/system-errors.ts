@@ -1,4 +1,4 @@
-/** Tells a failed system call, such as a write to a full disk, from a fault in the input. */
+/** Distinguishes a failed system call, such as a write to a full disk, from invalid input. */
 export function isSystemError(error: unknown): boolean {
   return error instanceof Error && 'syscall' in error;
 }

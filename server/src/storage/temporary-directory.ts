@@ -30,7 +30,8 @@ export async function deleteStaleTemporaryDirectories(): Promise<void> {
     const directory = join(tmpdir(), name);
     // An upload that ends meanwhile removes its own directory.
     const stats = await stat(directory).catch(() => undefined);
-    if (stats && Date.now() - stats.mtimeMs > MAX_DIRECTORY_AGE_MS)
+    if (stats && Date.now() - stats.mtimeMs > MAX_DIRECTORY_AGE_MS) {
       await deleteDirectory(directory);
+    }
   }
 }

@@ -53,7 +53,7 @@ describe('processVideo', () => {
   test('puts the index before the samples, so that playback can start early', async () => {
     const { output } = await processContent(await createVideo());
 
-    expect(output.indexOf('moov')).toBeLessThan(output.indexOf('mdat'));
+    expect(output.toString('latin1').match(/moov|mdat/g)).toEqual(['moov', 'mdat']);
   });
 
   test('refuses a file that is not a video', async () => {

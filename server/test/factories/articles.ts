@@ -1,18 +1,16 @@
-import sharp from 'sharp';
 import type { Dependencies } from '../../src/dependencies.js';
 import type { ArticleBlock } from '../../src/modules/articles/body-schema.js';
-import { createArticle, updateArticle } from '../../src/modules/articles/write-service.js';
 import { addArticleImage } from '../../src/modules/articles/image-service.js';
 import type { ArticleChanges } from '../../src/modules/articles/schemas.js';
+import { createArticle, updateArticle } from '../../src/modules/articles/write-service.js';
+import { createJpeg } from './media-files.js';
 
 export function buildParagraph(text: string): ArticleBlock {
   return { type: 'paragraph', spans: [{ text }] };
 }
 
 export function createArticlePhoto(): Promise<Buffer> {
-  return sharp({ create: { width: 120, height: 80, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
+  return createJpeg({ width: 120, height: 80, background: 'teal' });
 }
 
 /** Inserts a published article with a stored cover. */

@@ -1,7 +1,10 @@
 import { bookings } from '../../src/modules/bookings/table.js';
+import { HOUR_MS } from '../../src/time/durations.js';
 import { getLocalDate } from '../../src/time/time-zones.js';
 import { insertClient } from './clients.js';
 import { insertModel } from './models.js';
+
+const DEFAULT_DURATION_MS = 10.5 * HOUR_MS;
 
 export const SHOOT_DETAILS = {
   title: 'Festive campaign',
@@ -18,7 +21,6 @@ export const SHOOT_DETAILS = {
 export async function insertBooking(server, values = {}) {
   const timeZone = values.timeZone ?? 'Asia/Kolkata';
   const callTime = new Date(values.callTime ?? '2027-02-12T06:30+05:30');
-  const defaultDurationMs = 10.5 * 60 * 60 * 1000;
   const [booking] = await server.database
     .insert(bookings)
     .values({
@@ -30,7 +32,7 @@ export async function insertBooking(server, values = {}) {
       timeZone,
       callDate: getLocalDate(callTime, timeZone),
       callTime,
-      wrapTime: new Date(values.wrapTime ?? callTime.getTime() + defaultDurationMs),
+      wrapTime: new Date(values.wrapTime ?? callTime.getTime() + DEFAULT_DURATION_MS),
     })
     .returning();
   return booking;

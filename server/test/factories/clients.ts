@@ -2,7 +2,8 @@ import type { Dependencies } from '../../src/dependencies.js';
 import type { Client, ClientInput } from '../../src/modules/clients/schemas.js';
 import { createClient } from '../../src/modules/clients/service.js';
 
-export function buildClient(values: Partial<ClientInput> = {}): ClientInput {
+/** Returns a valid body for `POST /clients`. */
+export function buildClientInput(values: Partial<ClientInput> = {}): ClientInput {
   return {
     company: 'Studio Neel',
     contactName: 'Ananya Kapoor',
@@ -16,5 +17,5 @@ export function insertClient(
   { database }: Pick<Dependencies, 'database'>,
   values: Partial<ClientInput> = {},
 ): Promise<Client> {
-  return createClient(database, buildClient(values));
+  return createClient(database, buildClientInput(values));
 }

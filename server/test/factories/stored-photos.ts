@@ -1,13 +1,11 @@
 import { dirname } from 'node:path/posix';
 import sharp from 'sharp';
 import { processImage, storeImage } from '../../src/storage/image-processing.js';
+import { createJpeg } from './media-files.js';
 import { insertMedia } from './models.js';
 
-export function processSolidPhoto(background, size = { width: 90, height: 120 }) {
-  return sharp({ create: { ...size, channels: 3, background } })
-    .jpeg()
-    .toBuffer()
-    .then((jpeg) => processImage(jpeg, 'file'));
+export async function processSolidPhoto(background, size = { width: 90, height: 120 }) {
+  return processImage(await createJpeg({ ...size, background }), 'file');
 }
 
 /** Inserts an approved photo's row and stores the files of `image`, a `processImage` result. */

@@ -1,14 +1,9 @@
 import { once } from 'node:events';
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
-import { buildClient } from '../factories/clients.js';
-import {
-  connectSocket,
-  createAgent,
-  getVisitorEmail,
-  postEnquiry,
-  startLoad,
-} from './support/clients.js';
+import { buildClientInput } from '../factories/clients.js';
+import { connectSocket } from '../support/sockets.js';
+import { createAgent, getVisitorEmail, postEnquiry, startLoad } from './support/clients.js';
 import { useDeployment } from './support/deployment.js';
 
 const deployment = useDeployment();
@@ -26,7 +21,7 @@ test.each(['fast', 'immediate'])(
     const requestKinds = [
       (index) => postEnquiry(server, deployment.modelId, index),
       () => admin.get('/models'),
-      () => admin.post('/clients').send(buildClient()),
+      () => admin.post('/clients').send(buildClientInput()),
       (index) => admin.patch(`/models/${deployment.modelId}`).send({ bio: `Edit ${index}` }),
     ];
     const load = startLoad((index) => requestKinds[index % requestKinds.length](index));
@@ -79,7 +74,7 @@ test('events pass between servers again after a restart', async () => {
     deployment.startServer(),
     deployment.startServer(),
   ]);
-  const socket = await connectSocket(server, await deployment.createAdmin(server));
+  const { socket } = await connectSocket(server.url, await deployment.createAdmin(server));
   await restartPostgres();
   await deployment.waitForEventListeners(2);
   const nextEvent = once(socket, 'enquiry:new');

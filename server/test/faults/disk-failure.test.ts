@@ -13,7 +13,7 @@ test.each([
 ])('a %s that cannot be written gets a 500 and leaves no row', async (kind, createContent) => {
   const server = await deployment.startServer();
   const admin = createAgent(server, await deployment.createAdmin(server));
-  // A file in place of the directory fails every write, even for root.
+  // A file at the directory's path fails every write, even for root.
   await writeFile(join(deployment.environment.MEDIA_DIRECTORY, 'media'), '');
 
   await postMedia(admin, deployment.modelId, await createContent(), kind).expect(500);

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import pLimit from 'p-limit';
 import { describe, expect, test, vi } from 'vitest';
 import { createJpeg, postMedia } from '../factories/media-files.js';
+import { makeJobsDue } from '../support/jobs.js';
 import { createAgent, getVisitorEmail, postEnquiry } from './support/clients.js';
 import { useDeployment } from './support/deployment.js';
 
@@ -79,9 +80,7 @@ describe('a kill between an upload’s files and its row', () => {
     const listMedia = () => readdir(join(deployment.environment.MEDIA_DIRECTORY, 'media'));
     expect(await listMedia()).toHaveLength(1);
 
-    await deployment.queryRows(
-      'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at := now())',
-    );
+    await makeJobsDue(deployment);
 
     await expect.poll(listMedia).toEqual([]);
   });

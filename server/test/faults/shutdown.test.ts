@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { expect, test } from 'vitest';
-import { connectSocket, postEnquiry, startLoad } from './support/clients.js';
+import { connectSocket } from '../support/sockets.js';
+import { postEnquiry, startLoad } from './support/clients.js';
 import { useDeployment } from './support/deployment.js';
 
 const deployment = useDeployment();
@@ -44,7 +45,7 @@ test('a mail in progress is completed', async () => {
   expect(await deployment.queryRows(mailJobQuery)).toEqual([]);
 });
 
-test('busy keep-alive connections do not hold the server open', async () => {
+test('busy keep-alive connections do not delay the shutdown', async () => {
   const server = await deployment.startServer();
   const load = startLoad((index) => postEnquiry(server, deployment.modelId, index));
   await expect.poll(() => load.statuses.length).toBeGreaterThan(50);
@@ -58,7 +59,7 @@ test('busy keep-alive connections do not hold the server open', async () => {
 
 test('a socket is closed with a reason that makes its client reconnect', async () => {
   const server = await deployment.startServer();
-  const socket = await connectSocket(server, await deployment.createAdmin(server));
+  const { socket } = await connectSocket(server.url, await deployment.createAdmin(server));
   const disconnection = once(socket, 'disconnect');
 
   await terminateServer(server);

@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { expect, test } from 'vitest';
 import { createJpeg, postMedia } from '../factories/media-files.js';
 import { countStatuses } from '../support/concurrency.js';
-import { connectSocket, createAgent, getVisitorEmail, postEnquiry } from './support/clients.js';
+import { connectSocket } from '../support/sockets.js';
+import { createAgent, getVisitorEmail, postEnquiry } from './support/clients.js';
 import { useDeployment } from './support/deployment.js';
 
 const deployment = useDeployment();
@@ -49,7 +50,7 @@ test('one server sends the mail that a killed one enqueued', async () => {
 
 test('a socket receives the other server’s events', async () => {
   const [server, otherServer] = await startServers();
-  const socket = await connectSocket(server, await deployment.createAdmin(otherServer));
+  const { socket } = await connectSocket(server.url, await deployment.createAdmin(otherServer));
   await deployment.waitForEventListeners(2);
   const nextEvent = once(socket, 'enquiry:new');
 

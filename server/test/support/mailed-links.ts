@@ -1,9 +1,14 @@
+import { deliverMails } from './jobs.js';
+
 export function getLink(mail) {
   return new URL(mail.text.match(/https?:\/\/\S+/)[0]);
 }
 
+export function getLinkToken(mail) {
+  return getLink(mail).searchParams.get('token');
+}
+
 /** Runs the queued jobs and returns the token in the most recent mail. */
 export async function getMailedToken(server) {
-  await server.runJobs();
-  return getLink(server.mailer.sentMails.at(-1)).searchParams.get('token');
+  return getLinkToken((await deliverMails(server)).at(-1));
 }

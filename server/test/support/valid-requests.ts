@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildParagraph } from '../factories/articles.js';
 import { SHOOT_DETAILS } from '../factories/bookings.js';
-import { buildClient } from '../factories/clients.js';
+import { buildClientInput } from '../factories/clients.js';
 import { buildEnquiryInput } from '../factories/enquiries.js';
 import { createJpeg } from '../factories/media-files.js';
 import { PASSWORD } from '../factories/users.js';
@@ -72,10 +72,10 @@ function buildValidRequests(scenario) {
     updateEnquiry: { ...toPath(enquiry), body: { status: 'in_progress' } },
     convertEnquiry: {
       ...toPath(enquiry),
-      body: { ...SHOOT_DETAILS, ...shootPlan, client: buildClient() },
+      body: { ...SHOOT_DETAILS, ...shootPlan, client: buildClientInput() },
     },
 
-    createClient: { body: buildClient() },
+    createClient: { body: buildClientInput() },
     getClient: toPath(client),
     updateClient: { ...toPath(client), body: { notes: 'Pays in 30 days.' } },
 

@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { insertAssignment, insertAudition } from '../../../test/factories/auditions.js';
 import { insertModel } from '../../../test/factories/models.js';
+import { forceRace } from '../../../test/support/concurrency.js';
+import { deliverMails } from '../../../test/support/jobs.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 import { MAX_ASSIGNMENT_COUNT } from './schemas.js';
+import { assignments } from './table.js';
 
 const server = useTestServer();
 
@@ -55,17 +58,18 @@ describe('POST /assignments', () => {
     const newTalent = await server.signIn('talent', { modelId: newModel.id });
 
     await Promise.all(Array.from({ length: 30 }, () => assignModel(newModel.id).expect(201)));
-    await server.runJobs();
 
-    expect(server.mailer.sentMails).toMatchObject([{ to: newTalent.user.email }]);
+    expect(await deliverMails(server)).toMatchObject([{ to: newTalent.user.email }]);
   });
 
-  test('holds the limit under concurrent requests', async () => {
+  test('enforces the limit under concurrent requests', async () => {
     const newModels = await Promise.all(
       Array.from({ length: MAX_ASSIGNMENT_COUNT + 5 }, () => insertModel(server)),
     );
 
-    await Promise.all(newModels.map((model) => assignModel(model.id)));
+    await forceRace(server, assignments, () =>
+      Promise.all(newModels.map((model) => assignModel(model.id))),
+    );
 
     expect(await readAssignments()).toHaveLength(MAX_ASSIGNMENT_COUNT);
   });
@@ -139,9 +143,8 @@ describe('DELETE /assignments/{id}', () => {
   test('mails the model once when repeated', async () => {
     await staff.delete(`/assignments/${assignment.id}`).expect(204);
     await staff.delete(`/assignments/${assignment.id}`).expect(204);
-    await server.runJobs();
 
-    expect(server.mailer.sentMails).toMatchObject([{ to: talent.user.email }]);
+    expect(await deliverMails(server)).toMatchObject([{ to: talent.user.email }]);
   });
 
   test('refuses talent', async () => {

@@ -6,7 +6,7 @@ import {
   listAssignments,
   updateAssignment,
 } from './assignment-service.js';
-import { createAudition, deleteAudition, updateAudition } from './write-service.js';
+import { getAudition, listAuditions } from './read-service.js';
 import {
   assignmentChangesSchema,
   assignmentInputSchema,
@@ -19,7 +19,7 @@ import {
   auditionPageSchema,
   auditionSchema,
 } from './schemas.js';
-import { getAudition, listAuditions } from './read-service.js';
+import { createAudition, deleteAudition, updateAudition } from './write-service.js';
 
 export const auditionRoutes = [
   defineRoute({

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { insertAssignment, insertAudition } from '../../../test/factories/auditions.js';
 import { insertModel } from '../../../test/factories/models.js';
+import { deliverMails } from '../../../test/support/jobs.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 
 const server = useTestServer();
@@ -16,11 +17,6 @@ beforeEach(async () => {
   model = await insertModel(server);
   talent = await server.signIn('talent', { modelId: model.id });
 });
-
-async function sendMails() {
-  await server.runJobs();
-  return server.mailer.sentMails;
-}
 
 describe('POST /auditions', () => {
   function postAudition(values = {}) {
@@ -68,7 +64,7 @@ describe('POST /auditions', () => {
   test('mails an assigned model the local time', async () => {
     await postAudition({ modelIds: [model.id] }).expect(201);
 
-    expect(await sendMails()).toMatchObject([
+    expect(await deliverMails(server)).toMatchObject([
       {
         to: talent.user.email,
         subject: 'New audition: Denim casting',
@@ -80,7 +76,7 @@ describe('POST /auditions', () => {
   test('sends no mail for an audition in the past', async () => {
     await postAudition({ startsAt: '2027-01-12T14:30', modelIds: [model.id] }).expect(201);
 
-    expect(await sendMails()).toEqual([]);
+    expect(await deliverMails(server)).toEqual([]);
   });
 
   test('mails once for concurrent replays of an id', async () => {
@@ -88,7 +84,7 @@ describe('POST /auditions', () => {
 
     await Promise.all(Array.from({ length: 30 }, () => postAudition(values).expect(201)));
 
-    expect(await sendMails()).toHaveLength(1);
+    expect(await deliverMails(server)).toHaveLength(1);
   });
 
   test('stores nothing when a model is unknown', async () => {
@@ -157,7 +153,9 @@ describe('with an attending model', () => {
       await patchAudition(changes);
       await patchAudition(changes);
 
-      expect(await sendMails()).toMatchObject([{ subject: `${heading}: ${audition.title}` }]);
+      expect(await deliverMails(server)).toMatchObject([
+        { subject: `${heading}: ${audition.title}` },
+      ]);
     });
 
     test('returns 404 for an unknown audition', async () => {
@@ -180,7 +178,7 @@ describe('with an attending model', () => {
       await deleteAudition();
       await deleteAudition();
 
-      expect(await sendMails()).toMatchObject([
+      expect(await deliverMails(server)).toMatchObject([
         { subject: `Audition cancelled: ${audition.title}` },
       ]);
     });
@@ -192,7 +190,7 @@ describe('with an attending model', () => {
 
       await deleteAudition();
 
-      expect(await sendMails()).toMatchObject([{ to: talent.user.email }]);
+      expect(await deliverMails(server)).toMatchObject([{ to: talent.user.email }]);
     });
   });
 });

@@ -7,9 +7,9 @@ import { createNotFoundError } from '../../http/errors.js';
 import { toExistingInstant, toLocalTime } from '../../time/time-zones.js';
 import { assertModelsExist } from '../models/assertions.js';
 import { enqueueAuditionMails } from './mails.js';
+import { getAudition } from './read-service.js';
 import { lockAudition } from './rows.js';
 import type { Audition, AuditionChanges, AuditionInput } from './schemas.js';
-import { getAudition } from './read-service.js';
 import { assignments, auditions, type AuditionRow } from './table.js';
 
 /** A change of `timeZone` alone keeps the wall-clock time. */

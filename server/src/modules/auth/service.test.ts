@@ -133,7 +133,7 @@ describe('sessions', () => {
     expect((await refreshSession(staff)).status).toBe(401);
   });
 
-  test('the clean-up job deletes only expired sessions', async () => {
+  test('the cleanup job deletes only expired sessions', async () => {
     await server.signIn('staff');
     server.clock.advanceBy(60 * DAY_MS);
     const activeStaff = await server.signIn('staff');
@@ -159,11 +159,14 @@ describe('POST /auth/logout', () => {
     expect((await refreshSession(staff)).status).toBe(401);
   });
 
-  test('leaves the user’s other sessions', async () => {
+  test('keeps the user’s other sessions', async () => {
     const staff = await signInWithPassword(server, 'staff', { email: EMAIL });
     const { body: otherSession } = await logIn(EMAIL, PASSWORD);
 
-    await server.visitor.post('/auth/logout').send({ refreshToken: otherSession.refreshToken });
+    await server.visitor
+      .post('/auth/logout')
+      .send({ refreshToken: otherSession.refreshToken })
+      .expect(204);
 
     expect((await staff.get('/me')).status).toBe(200);
   });

@@ -16,10 +16,10 @@ import { alias, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Dependencies } from '../../dependencies.js';
 import { isStaff, type Caller } from '../../http/caller.js';
 import { formatZonedTime, getZoneAbbreviation } from '../../time/time-zones.js';
+import { loadBookedModels } from '../booked-models/service.js';
 import { toCheckInSummary } from '../checkins/mapping.js';
 import { checkIns } from '../checkins/table.js';
 import { clients } from '../clients/table.js';
-import { loadBookedModels } from '../booked-models/service.js';
 import type { Booking } from './schemas.js';
 import { bookings } from './table.js';
 

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildBookingInput, insertBooking } from '../../../test/factories/bookings.js';
 import { insertModel } from '../../../test/factories/models.js';
+import { deliverMails } from '../../../test/support/jobs.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 
 const server = useTestServer();
@@ -13,14 +14,9 @@ beforeEach(async () => {
   await server.signIn('talent', { modelId, email: 'meher@example.com' });
 });
 
-async function deliverMails() {
-  await server.runJobs();
-  return server.mailer.sentMails;
-}
-
-async function patchAndDeliver({ id }, changes) {
+async function patchAndDeliverMails({ id }, changes) {
   await staff.patch(`/bookings/${id}`).send(changes).expect(200);
-  return deliverMails();
+  return deliverMails(server);
 }
 
 function getCalendarProperty(mail, name) {
@@ -32,7 +28,7 @@ test('mails the model a new confirmed booking, with its local call time', async 
     .post('/bookings')
     .send(await buildBookingInput(server, { modelId, status: 'confirmed' }));
 
-  expect(await deliverMails()).toMatchObject([
+  expect(await deliverMails(server)).toMatchObject([
     {
       to: 'meher@example.com',
       subject: 'Confirmed: Studio Neel, Fri 12 Feb',
@@ -47,7 +43,7 @@ test('does not mail a new option', async () => {
     .send(await buildBookingInput(server, { modelId }))
     .expect(201);
 
-  expect(await deliverMails()).toEqual([]);
+  expect(await deliverMails(server)).toEqual([]);
 });
 
 test.each([
@@ -59,7 +55,7 @@ test.each([
 ])('%s with %j mails "%s"', async (status, changes, subject) => {
   const booking = await insertBooking(server, { modelId, status });
 
-  expect(await patchAndDeliver(booking, changes)).toMatchObject([{ subject }]);
+  expect(await patchAndDeliverMails(booking, changes)).toMatchObject([{ subject }]);
 });
 
 test.each([
@@ -70,21 +66,21 @@ test.each([
 ])('%s with %j mails nothing', async (status, changes) => {
   const booking = await insertBooking(server, { modelId, status });
 
-  expect(await patchAndDeliver(booking, changes)).toEqual([]);
+  expect(await patchAndDeliverMails(booking, changes)).toEqual([]);
 });
 
 test('mails once when a change is replayed', async () => {
   const booking = await insertBooking(server, { modelId, status: 'option' });
 
-  await patchAndDeliver(booking, { status: 'confirmed' });
+  await patchAndDeliverMails(booking, { status: 'confirmed' });
 
-  expect(await patchAndDeliver(booking, { status: 'confirmed' })).toHaveLength(1);
+  expect(await patchAndDeliverMails(booking, { status: 'confirmed' })).toHaveLength(1);
 });
 
 test('does not mail about a booking that has wrapped', async () => {
   const booking = await insertBooking(server, { modelId, callTime: '2027-01-20T09:00+05:30' });
 
-  expect(await patchAndDeliver(booking, { status: 'cancelled' })).toEqual([]);
+  expect(await patchAndDeliverMails(booking, { status: 'cancelled' })).toEqual([]);
 });
 
 test('cancels for the previous model and confirms for the new one', async () => {
@@ -92,7 +88,7 @@ test('cancels for the previous model and confirms for the new one', async () => 
   const newModel = await insertModel(server);
   await server.signIn('talent', { modelId: newModel.id, email: 'tara@example.com' });
 
-  const mails = await patchAndDeliver(booking, { modelId: newModel.id });
+  const mails = await patchAndDeliverMails(booking, { modelId: newModel.id });
 
   expect(mails.map((mail) => `${mail.to} ${mail.icalEvent.method}`).sort()).toEqual([
     'meher@example.com CANCEL',
@@ -103,7 +99,7 @@ test('cancels for the previous model and confirms for the new one', async () => 
 test('never mentions the rate', async () => {
   const booking = await insertBooking(server, { modelId, status: 'option', rate: 987_654 });
 
-  const [mail] = await patchAndDeliver(booking, { status: 'confirmed' });
+  const [mail] = await patchAndDeliverMails(booking, { status: 'confirmed' });
 
   expect(mail.text + mail.icalEvent.content).not.toMatch(/9,?87,?654/);
 });
@@ -112,9 +108,9 @@ describe('the calendar attachment', () => {
   test('updates one event as the booking is confirmed, moved and cancelled', async () => {
     const booking = await insertBooking(server, { modelId, status: 'option' });
 
-    await patchAndDeliver(booking, { status: 'confirmed' });
-    await patchAndDeliver(booking, { callTime: '2027-02-12T05:30' });
-    const mails = await patchAndDeliver(booking, { status: 'cancelled' });
+    await patchAndDeliverMails(booking, { status: 'confirmed' });
+    await patchAndDeliverMails(booking, { callTime: '2027-02-12T05:30' });
+    const mails = await patchAndDeliverMails(booking, { status: 'cancelled' });
 
     const events = mails.map((mail) =>
       ['UID', 'SEQUENCE', 'METHOD', 'DTSTART'].map((name) => getCalendarProperty(mail, name)),
@@ -129,7 +125,7 @@ describe('the calendar attachment', () => {
   test('spans the elapsed time of a New York shoot across a clock change', async () => {
     const booking = await insertBooking(server, { modelId });
 
-    const [mail] = await patchAndDeliver(booking, {
+    const [mail] = await patchAndDeliverMails(booking, {
       timeZone: 'America/New_York',
       callTime: '2027-03-13T22:00',
       wrapTime: '2027-03-14T06:00',

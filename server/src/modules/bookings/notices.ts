@@ -2,7 +2,7 @@ import type { BookingRow } from './table.js';
 
 export type NoticeKind = 'confirmed' | 'moved' | 'cancelled' | 'released';
 
-/** Something that the model of `booking` is told by mail. */
+/** A change that is mailed to the model of `booking`. */
 export interface Notice {
   kind: NoticeKind;
   booking: BookingRow;

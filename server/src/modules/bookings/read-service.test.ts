@@ -63,6 +63,7 @@ describe('GET /bookings', () => {
 
     const items = [...firstPage.body.items, ...lastPage.body.items];
     expect(items.map((booking) => booking.callDate)).toEqual(expectedDates);
+    expect(new Set(items.map((booking) => booking.id)).size).toBe(4);
   });
 });
 
@@ -134,22 +135,22 @@ describe('talent', () => {
 
 describe('hasOverlap', () => {
   test.each([
-    { status: 'confirmed', otherStatus: 'confirmed', otherCall: '16:59', expected: true },
-    { status: 'confirmed', otherStatus: 'confirmed', otherCall: '17:00', expected: false },
-    { status: 'option', otherStatus: 'confirmed', otherCall: '12:00', expected: true },
-    { status: 'confirmed', otherStatus: 'option', otherCall: '12:00', expected: false },
-    { status: 'cancelled', otherStatus: 'confirmed', otherCall: '12:00', expected: false },
+    { status: 'confirmed', otherStatus: 'confirmed', otherCallTime: '16:59', expectedValue: true },
+    { status: 'confirmed', otherStatus: 'confirmed', otherCallTime: '17:00', expectedValue: false },
+    { status: 'option', otherStatus: 'confirmed', otherCallTime: '12:00', expectedValue: true },
+    { status: 'confirmed', otherStatus: 'option', otherCallTime: '12:00', expectedValue: false },
+    { status: 'cancelled', otherStatus: 'confirmed', otherCallTime: '12:00', expectedValue: false },
   ])(
-    'is $expected for $status until 17:00 beside $otherStatus from $otherCall',
-    async ({ status, otherStatus, otherCall, expected }) => {
+    'is $expectedValue for $status until 17:00 beside $otherStatus from $otherCallTime',
+    async ({ status, otherStatus, otherCallTime, expectedValue }) => {
       const booking = await insertBooking(server, { status });
       await insertBooking(server, {
         modelId: booking.modelId,
         status: otherStatus,
-        callTime: `2027-02-12T${otherCall}+05:30`,
+        callTime: `2027-02-12T${otherCallTime}+05:30`,
       });
 
-      expect((await getBooking(booking)).hasOverlap).toBe(expected);
+      expect((await getBooking(booking)).hasOverlap).toBe(expectedValue);
     },
   );
 

@@ -12,8 +12,8 @@ import {
   timeZoneSchema,
   zonedTimeSchema,
 } from '../../time/time-zones.js';
-import { checkInSummarySchema } from '../checkins/schemas.js';
 import { bookedModelSchema } from '../booked-models/schemas.js';
+import { checkInSummarySchema } from '../checkins/schemas.js';
 import { rateSchema } from './rate.js';
 
 export const BOOKING_STATUSES = ['option', 'confirmed', 'completed', 'cancelled'] as const;
@@ -43,7 +43,7 @@ export const shootDetailsSchema = z.object({
   notes: createTextSchema(2000).optional(),
 });
 
-/** Who works when: each model on each day. */
+/** Describes one booking for each of `modelIds` on each of `days`. */
 export const shootPlanSchema = z.object({
   modelIds: z
     .array(idSchema)

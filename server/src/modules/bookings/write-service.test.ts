@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { buildBookingInput, insertBooking } from '../../../test/factories/bookings.js';
 import { insertCheckIn } from '../../../test/factories/check-ins.js';
 import { insertModel } from '../../../test/factories/models.js';
+import { forceRace } from '../../../test/support/concurrency.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 import { getViolatedConstraint } from '../../db/database.js';
 import { BOOKING_STATUSES } from './schemas.js';
@@ -168,10 +169,12 @@ describe('PATCH /bookings/{id}', () => {
   test('keeps concurrent edits to different fields', async () => {
     const booking = await insertBooking(server);
 
-    await Promise.all([
-      patchBooking(booking, { wardrobe: 'Flat sandals' }),
-      patchBooking(booking, { callTime: '2027-02-12T07:00' }),
-    ]);
+    await forceRace(server, bookings, () =>
+      Promise.all([
+        patchBooking(booking, { wardrobe: 'Flat sandals' }),
+        patchBooking(booking, { callTime: '2027-02-12T07:00' }),
+      ]),
+    );
 
     const { body } = await staff.get(`/bookings/${booking.id}`);
     expect(body).toMatchObject({ wardrobe: 'Flat sandals', callTime: '2027-02-12T07:00:00+05:30' });

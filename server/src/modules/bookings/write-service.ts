@@ -85,7 +85,7 @@ function applyChanges(row: BookingRow, changes: BookingChanges): BookingRow {
     timeZone = row.timeZone,
     ...fields
   } = changes;
-  const isRescheduled = changes.callTime ?? changes.wrapTime ?? changes.timeZone;
+  const isRescheduled = Boolean(changes.callTime ?? changes.wrapTime ?? changes.timeZone);
   const schedule = isRescheduled ? resolveSchedule({ callTime, wrapTime }, timeZone) : {};
   return { ...row, ...fields, ...schedule };
 }

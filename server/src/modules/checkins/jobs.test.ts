@@ -42,7 +42,7 @@ describe('completeBookingsJob', () => {
     expect(await getStatus(booking)).toBe('confirmed');
   });
 
-  test('catches up when its first run is days after wrap', async () => {
+  test('completes a booking when its first run is days after wrap', async () => {
     const booking = await insertCheckedInBooking();
 
     await runJobAfterWrap(booking, 3 * DAY_MS);

@@ -3,7 +3,7 @@ import type { Job } from '../../jobs/job.js';
 import { bookings } from '../bookings/table.js';
 import { checkIns } from './table.js';
 
-/** Selects by state, not by the minute of the run, so it catches up after any downtime. */
+/** Selects by state, not by the minute of the run, so it covers bookings missed during downtime. */
 export const completeBookingsJob: Job = {
   name: 'complete-bookings',
   schedule: '* * * * *',

@@ -9,9 +9,9 @@ import {
   type Page,
 } from '../../http/pagination.js';
 import { formatZonedTime, getZoneAbbreviation } from '../../time/time-zones.js';
+import { loadBookedModels } from '../booked-models/service.js';
 import { bookings } from '../bookings/table.js';
 import { clients } from '../clients/table.js';
-import { loadBookedModels } from '../booked-models/service.js';
 import { toCheckInSummary } from './mapping.js';
 import type { CheckIn, CheckInListQuery } from './schemas.js';
 import { checkIns } from './table.js';

@@ -8,7 +8,7 @@ describe('getDistanceM', () => {
     expect(distanceM / 1000).toBeCloseTo(2886.45, 1);
   });
 
-  test('takes the short way across the antimeridian', () => {
+  test('returns the shorter arc across the antimeridian', () => {
     expect(getDistanceM({ lat: 0, lng: 179.9995 }, { lat: 0, lng: -179.9995 })).toBe(111);
   });
 

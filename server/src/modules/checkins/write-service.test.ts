@@ -245,6 +245,18 @@ describe('POST /checkins: one for each booking', () => {
     expect(responses.map(({ body }) => body.id)).toEqual(Array(50).fill(id));
   });
 
+  test('publishes booking:changed once for a check-in and its replay', async () => {
+    const { booking, postCheckIn } = await setUpShoot();
+    const id = randomUUID();
+
+    await postCheckIn({ id }).expect(201);
+    await postCheckIn({ id }).expect(201);
+
+    expect(server.eventPublisher.events).toEqual([
+      { name: 'booking:changed', bookingId: booking.id, modelId: booking.modelId },
+    ]);
+  });
+
   test('refuses an id that belongs to another booking’s check-in', async () => {
     const { postCheckIn } = await setUpShoot();
     const otherCheckIn = await insertCheckIn(server, await insertBooking(server));
@@ -265,17 +277,5 @@ describe('POST /checkins: access', () => {
     const { postCheckIn } = await setUpShoot();
 
     expect((await postCheckIn({ bookingId: randomUUID() })).status).toBe(404);
-  });
-
-  test('publishes booking:changed once for a check-in and its replay', async () => {
-    const { booking, postCheckIn } = await setUpShoot();
-    const id = randomUUID();
-
-    await postCheckIn({ id }).expect(201);
-    await postCheckIn({ id }).expect(201);
-
-    expect(server.eventPublisher.events).toEqual([
-      { name: 'booking:changed', bookingId: booking.id, modelId: booking.modelId },
-    ]);
   });
 });

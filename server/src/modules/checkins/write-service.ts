@@ -44,16 +44,16 @@ export function buildCheckInRow(
 ): typeof checkIns.$inferInsert {
   const position = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
   const distanceM = position && getDistanceM(position, booking);
-  const facts = { ...times, mocked, flag: getFlag(distanceM) };
+  const reviewInput = { ...times, mocked, flag: getFlag(distanceM) };
   return {
-    ...facts,
+    ...reviewInput,
     ...position,
     id,
     bookingId: booking.id,
     modelId: booking.modelId,
     accuracyM: position && accuracyM,
     distanceM,
-    reviewStatus: getReviewReasons(facts).length > 0 ? 'pending' : 'accepted',
+    reviewStatus: getReviewReasons(reviewInput).length > 0 ? 'pending' : 'accepted',
   };
 }
 

@@ -1,23 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildClient, insertClient } from '../../../test/factories/clients.js';
+import { buildClientInput, insertClient } from '../../../test/factories/clients.js';
+import { forceRace } from '../../../test/support/concurrency.js';
 import { useTestServer } from '../../../test/support/test-server.js';
+import { clients } from './table.js';
 
 const server = useTestServer();
-let staff: Awaited<ReturnType<typeof server.signIn>>;
+let staff;
 
 beforeEach(async () => {
   staff = await server.signIn('staff');
 });
 
-async function listCompanies(query: object = {}): Promise<string[]> {
+async function listCompanies(query = {}) {
   const { body } = await staff.get('/clients').query(query).expect(200);
-  return body.items.map((client: { company: string }) => client.company);
+  return body.items.map((client) => client.company);
 }
 
 describe('POST /clients', () => {
   test('stores the client with a normalised email and phone', async () => {
-    const input = buildClient({ email: ' Ananya@Example.com', phone: '098765 43210' });
+    const input = buildClientInput({ email: ' Ananya@Example.com', phone: '098765 43210' });
 
     const created = await staff.post('/clients').send(input).expect(201);
 
@@ -26,7 +28,7 @@ describe('POST /clients', () => {
   });
 
   test('creates one client from concurrent replays', async () => {
-    const input = buildClient({ id: randomUUID() });
+    const input = buildClientInput({ id: randomUUID() });
 
     await Promise.all(
       Array.from({ length: 20 }, () => staff.post('/clients').send(input).expect(201)),
@@ -38,7 +40,7 @@ describe('POST /clients', () => {
   test('refuses a blank company', async () => {
     const { body } = await staff
       .post('/clients')
-      .send(buildClient({ company: '  ' }))
+      .send(buildClientInput({ company: '  ' }))
       .expect(422);
 
     expect(body.errors).toEqual([{ field: 'company', message: 'Enter the company’s name' }]);
@@ -49,10 +51,10 @@ describe('POST /clients', () => {
     [' 27 aapfu-0939f 1zv ', '27AAPFU0939F1ZV'],
     ['29AAGCB7383J1Z4', '29AAGCB7383J1Z4'],
     ['', null],
-  ])('stores the GSTIN "%s" as %s', async (gstin, expected) => {
-    const { body } = await staff.post('/clients').send(buildClient({ gstin })).expect(201);
+  ])('stores the GSTIN "%s" as %s', async (gstin, expectedGstin) => {
+    const { body } = await staff.post('/clients').send(buildClientInput({ gstin })).expect(201);
 
-    expect(body.gstin).toBe(expected);
+    expect(body.gstin).toBe(expectedGstin);
   });
 
   test.each([
@@ -60,7 +62,7 @@ describe('POST /clients', () => {
     ['transposed characters', '27AAPFU9039F1ZV', /typing mistake/],
     ['14 characters', '27AAPFU0939F1Z', /15 letters and digits/],
   ])('refuses a GSTIN with %s', async (_name, gstin, message) => {
-    const { body } = await staff.post('/clients').send(buildClient({ gstin })).expect(422);
+    const { body } = await staff.post('/clients').send(buildClientInput({ gstin })).expect(422);
 
     expect(body.errors).toEqual([{ field: 'gstin', message: expect.stringMatching(message) }]);
   });
@@ -68,8 +70,9 @@ describe('POST /clients', () => {
 
 describe('GET /clients', () => {
   test('pages by company name, ignoring case', async () => {
-    for (const company of ['Studio Neel', 'loom Denim', 'Ambar'])
+    for (const company of ['Studio Neel', 'loom Denim', 'Ambar']) {
       await insertClient(server, { company });
+    }
 
     const { body } = await staff.get('/clients').query({ limit: 2 });
 
@@ -99,10 +102,12 @@ describe('PATCH /clients/{id}', () => {
   test('keeps concurrent edits to different fields searchable', async () => {
     const { id } = await insertClient(server);
 
-    await Promise.all([
-      staff.patch(`/clients/${id}`).send({ company: 'Loom Denim' }).expect(200),
-      staff.patch(`/clients/${id}`).send({ contactName: 'Rohan Bhatia' }).expect(200),
-    ]);
+    await forceRace(server, clients, () =>
+      Promise.all([
+        staff.patch(`/clients/${id}`).send({ company: 'Loom Denim' }).expect(200),
+        staff.patch(`/clients/${id}`).send({ contactName: 'Rohan Bhatia' }).expect(200),
+      ]),
+    );
 
     expect(await listCompanies({ search: 'rohan' })).toEqual(['Loom Denim']);
     expect(await listCompanies({ search: 'loom' })).toEqual(['Loom Denim']);

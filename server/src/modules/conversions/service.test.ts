@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { SHOOT_DETAILS } from '../../../test/factories/bookings.js';
-import { buildClient, insertClient } from '../../../test/factories/clients.js';
+import { buildClientInput, insertClient } from '../../../test/factories/clients.js';
 import { insertEnquiry } from '../../../test/factories/enquiries.js';
 import { insertModel } from '../../../test/factories/models.js';
 import { countStatuses, forceRace } from '../../../test/support/concurrency.js';
+import { deliverMails } from '../../../test/support/jobs.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 import { bookings } from '../bookings/table.js';
 import { clients } from '../clients/table.js';
@@ -23,16 +24,16 @@ beforeEach(async () => {
   enquiry = await insertEnquiry(server, modelIds);
 });
 
-function buildDay(date, call = '06:30', wrap = '17:00') {
-  return { callTime: `${date}T${call}`, wrapTime: `${date}T${wrap}` };
+function buildDay(date, callTime = '06:30', wrapTime = '17:00') {
+  return { callTime: `${date}T${callTime}`, wrapTime: `${date}T${wrapTime}` };
 }
 
-function convert(values = {}, enquiryId = enquiry.id) {
+function convertEnquiry(values = {}, enquiryId = enquiry.id) {
   return staff.post(`/enquiries/${enquiryId}/convert`).send({
     ...SHOOT_DETAILS,
     modelIds,
     days: [buildDay('2027-02-12'), buildDay('2027-02-13')],
-    client: buildClient(),
+    client: buildClientInput(),
     ...values,
   });
 }
@@ -43,7 +44,7 @@ async function getEnquiryStatus() {
 }
 
 test('creates a confirmed booking for each model on each day', async () => {
-  await convert().expect(201);
+  await convertEnquiry().expect(201);
 
   const { body } = await staff.get('/bookings').query({ enquiryId: enquiry.id });
   const descriptions = body.items.map(
@@ -58,13 +59,13 @@ test('creates a confirmed booking for each model on each day', async () => {
 });
 
 test('marks the enquiry converted', async () => {
-  await convert();
+  await convertEnquiry();
 
   expect(await getEnquiryStatus()).toBe('converted');
 });
 
 test('creates options on request', async () => {
-  const { body } = await convert({ status: 'option' });
+  const { body } = await convertEnquiry({ status: 'option' });
 
   expect(body.items.map((item) => item.status)).toEqual(Array(4).fill('option'));
 });
@@ -72,19 +73,19 @@ test('creates options on request', async () => {
 test('books for an existing client', async () => {
   const client = await insertClient(server, { company: 'Loom Denim' });
 
-  const { body } = await convert({ client: undefined, clientId: client.id });
+  const { body } = await convertEnquiry({ client: undefined, clientId: client.id });
 
   expect(body.items[0].client).toEqual({ id: client.id, company: 'Loom Denim' });
 });
 
 test('books a repeated model once a day', async () => {
-  const { body } = await convert({ modelIds: [modelIds[0], modelIds[0]] });
+  const { body } = await convertEnquiry({ modelIds: [modelIds[0], modelIds[0]] });
 
   expect(body.items).toHaveLength(2);
 });
 
 test('keeps the local call time on both sides of a clock change in New York', async () => {
-  const { body } = await convert({
+  const { body } = await convertEnquiry({
     modelIds: [modelIds[0]],
     timeZone: 'America/New_York',
     days: [buildDay('2027-03-13'), buildDay('2027-03-14')],
@@ -97,7 +98,7 @@ test('keeps the local call time on both sides of a clock change in New York', as
 });
 
 test('publishes booking:changed for each booking', async () => {
-  const { body } = await convert();
+  const { body } = await convertEnquiry();
 
   const publishedIds = server.eventPublisher.events.map((event) => event.bookingId);
   expect(publishedIds.sort()).toEqual(body.items.map((item) => item.id).sort());
@@ -106,16 +107,17 @@ test('publishes booking:changed for each booking', async () => {
 test('mails each booking to a model who has an account', async () => {
   await server.signIn('talent', { modelId: modelIds[0], email: 'meher@example.com' });
 
-  await convert();
-  await server.runJobs();
+  await convertEnquiry();
 
-  expect(server.mailer.sentMails.map((mail) => mail.to)).toEqual(
+  expect((await deliverMails(server)).map((mail) => mail.to)).toEqual(
     Array(2).fill('meher@example.com'),
   );
 });
 
 test('converts once under 50 concurrent requests', async () => {
-  const statusCounts = await forceRace(server, enquiries, () => countStatuses(50, () => convert()));
+  const statusCounts = await forceRace(server, enquiries, () =>
+    countStatuses(50, () => convertEnquiry()),
+  );
 
   expect(statusCounts).toEqual({ 201: 1, 409: 49 });
   expect(await server.database.$count(bookings)).toBe(4);
@@ -123,7 +125,7 @@ test('converts once under 50 concurrent requests', async () => {
 });
 
 test('changes nothing when one model is unknown', async () => {
-  await convert({ modelIds: [...modelIds, randomUUID()] }).expect(422);
+  await convertEnquiry({ modelIds: [...modelIds, randomUUID()] }).expect(422);
 
   expect(await getEnquiryStatus()).toBe('new');
   expect(await server.database.$count(clients)).toBe(0);
@@ -136,11 +138,14 @@ test.each([
   ['a wrap before call', { days: [buildDay('2027-02-12', '09:00', '08:00')] }, 'days.0.wrapTime'],
   ['no client', { client: undefined }, 'clientId'],
   ['an unknown client', { client: undefined, clientId: randomUUID() }, 'clientId'],
-  ['an invalid new client', { client: buildClient({ email: 'ananya@' }) }, 'client.email'],
+  ['an invalid new client', { client: buildClientInput({ email: 'ananya@' }) }, 'client.email'],
 ])('refuses %s', async (_description, values, field) => {
-  expect(await convert(values)).toMatchObject({ status: 422, body: { errors: [{ field }] } });
+  expect(await convertEnquiry(values)).toMatchObject({
+    status: 422,
+    body: { errors: [{ field }] },
+  });
 });
 
 test('returns 404 for an unknown enquiry', async () => {
-  expect((await convert({}, randomUUID())).status).toBe(404);
+  expect((await convertEnquiry({}, randomUUID())).status).toBe(404);
 });

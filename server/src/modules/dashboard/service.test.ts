@@ -22,8 +22,9 @@ describe('GET /dashboard', () => {
   });
 
   test('counts today’s bookings unless cancelled', async () => {
-    for (const status of ['option', 'confirmed', 'cancelled'])
+    for (const status of ['option', 'confirmed', 'cancelled']) {
       await insertBooking(server, { status });
+    }
     await insertBooking(server, { callTime: '2027-02-13T06:30+05:30' });
 
     expect((await getDashboard()).todayBookingCount).toBe(2);

@@ -1,24 +1,21 @@
 import { describe, expect, test } from 'vitest';
+import { countStatuses } from '../../../test/support/concurrency.js';
+import { createLogRecorder } from '../../../test/support/log-recorder.js';
 import { useTestServer } from '../../../test/support/test-server.js';
-import { createLogger } from '../../logger.js';
 import { ERROR_REPORT_RATE_LIMIT } from './routes.js';
 
-const report = {
+const REPORT = {
   errorName: 'TypeError',
   frames: [{ functionName: 'ProfileScreen', line: 1, column: 48213 }],
   platform: 'android',
   appVersion: '1.0.0',
 };
 
-let loggedReports;
+const server = useTestServer({ createOverrides: createLogRecorder });
 
-const server = useTestServer({
-  createOverrides() {
-    loggedReports = [];
-    const write = (line) => loggedReports.push(JSON.parse(line).report);
-    return { logger: createLogger('error', { write }) };
-  },
-});
+function listLoggedReports() {
+  return server.logLines.flatMap((line) => line.report ?? []);
+}
 
 function postReport(body) {
   return server.visitor.post('/error-reports').send(body);
@@ -26,31 +23,29 @@ function postReport(body) {
 
 describe('POST /error-reports', () => {
   test('logs the report', async () => {
-    await postReport(report).expect(204);
+    await postReport(REPORT).expect(204);
 
-    expect(loggedReports).toEqual([report]);
+    expect(listLoggedReports()).toEqual([REPORT]);
   });
 
   test('drops fields outside the schema', async () => {
-    await postReport({ ...report, message: 'No user meher@example.com' }).expect(204);
+    await postReport({ ...REPORT, message: 'No user meher@example.com' }).expect(204);
 
-    expect(loggedReports).toEqual([report]);
+    expect(listLoggedReports()).toEqual([REPORT]);
   });
 
   test('refuses free text as the error name', async () => {
-    await postReport({ ...report, errorName: 'No user meher@example.com' }).expect(422);
+    await postReport({ ...REPORT, errorName: 'No user meher@example.com' }).expect(422);
 
-    expect(loggedReports).toEqual([]);
+    expect(listLoggedReports()).toEqual([]);
   });
 
   test('logs no more than the hourly limit from one address', async () => {
     const { maxRequests } = ERROR_REPORT_RATE_LIMIT;
 
-    const responses = await Promise.all(
-      Array.from({ length: maxRequests + 1 }, () => postReport(report)),
-    );
+    const counts = await countStatuses(maxRequests + 1, () => postReport(REPORT));
 
-    expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
-    expect(loggedReports).toHaveLength(maxRequests);
+    expect(counts).toEqual({ 204: maxRequests, 429: 1 });
+    expect(listLoggedReports()).toHaveLength(maxRequests);
   });
 });

@@ -56,9 +56,13 @@ describe('GET /enquiries', () => {
     for (const name of ['A', 'B', 'C']) await addEnquiry({ name });
 
     const { body } = await staff.get('/enquiries').query({ limit: 2 });
-    const lastNames = await listNames({ limit: 2, cursor: body.nextCursor });
+    const lastPageNames = await listNames({ limit: 2, cursor: body.nextCursor });
 
-    expect([...body.items.map(({ name }) => name), ...lastNames].sort()).toEqual(['A', 'B', 'C']);
+    expect([...body.items.map(({ name }) => name), ...lastPageNames].sort()).toEqual([
+      'A',
+      'B',
+      'C',
+    ]);
   });
 
   test('embeds the models in the order chosen, unpublished ones included', async () => {

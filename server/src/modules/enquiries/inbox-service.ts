@@ -107,7 +107,8 @@ export async function updateEnquiry(
     .set({ status })
     .where(and(eq(enquiries.id, id), ne(enquiries.status, 'converted')));
   const enquiry = await getEnquiry(caller, dependencies, id);
-  if (rowCount === 0)
+  if (rowCount === 0) {
     throw new ApiError(409, 'This enquiry has already been converted to a booking.');
+  }
   return enquiry;
 }

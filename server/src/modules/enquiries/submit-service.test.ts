@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { buildEnquiryInput } from '../../../test/factories/enquiries.js';
 import { insertModel } from '../../../test/factories/models.js';
 import { countStatuses, forceRace } from '../../../test/support/concurrency.js';
+import { deliverMails } from '../../../test/support/jobs.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 import { MINUTE_MS } from '../../time/durations.js';
 import { enquiries } from './table.js';
@@ -98,19 +99,19 @@ describe('POST /enquiries', () => {
   });
 
   test.each([
-    ['name', ' '],
-    ['name', 'A\0B'],
-    ['email', 'casting@studio'],
-    ['phone', '12345'],
-    ['dateTo', '2027-02-11'],
-    ['dateTo', '2027-02-31'],
-    ['city', ''],
-    ['usage', 'runway'],
-    ['message', 'Too short'],
-    ['message', 'x'.repeat(2001)],
-    ['modelIds', []],
-    ['modelIds', [randomUUID()]],
-  ])('refuses invalid input %#, naming %s', async (field, value) => {
+    ['a blank', 'name', ' '],
+    ['NUL in the', 'name', 'A\0B'],
+    ['a malformed', 'email', 'casting@studio'],
+    ['a short', 'phone', '12345'],
+    ['a date before dateFrom as', 'dateTo', '2027-02-11'],
+    ['31 February as', 'dateTo', '2027-02-31'],
+    ['an empty', 'city', ''],
+    ['an unknown', 'usage', 'runway'],
+    ['9 characters as the', 'message', 'Too short'],
+    ['2,001 characters as the', 'message', 'x'.repeat(2001)],
+    ['empty', 'modelIds', []],
+    ['unknown', 'modelIds', [randomUUID()]],
+  ])('refuses %s %s', async (_description, field, value) => {
     const { body } = await postEnquiry({ [field]: value }).expect(422);
 
     expect(body.errors.map((error) => error.field)).toEqual([field]);
@@ -153,9 +154,8 @@ describe('idempotency', () => {
 
   test('50 concurrent requests with one key notify once', async () => {
     await forceRace(server, enquiries, () => postConcurrently(50, () => ({ key })));
-    await server.runJobs();
 
-    expect(server.mailer.sentMails).toHaveLength(1);
+    expect(await deliverMails(server)).toHaveLength(1);
     expect(server.eventPublisher.events).toHaveLength(1);
   });
 
@@ -176,7 +176,7 @@ describe('the limit per device', () => {
     expect(await countEnquiries()).toBe(5);
   });
 
-  test('says when the oldest enquiry leaves the hour', async () => {
+  test('reports the time until the oldest enquiry leaves the window', async () => {
     await postEnquiry();
     server.clock.advanceBy(20 * MINUTE_MS);
     await postConcurrently(4);
@@ -219,10 +219,10 @@ describe('the limit per device', () => {
 });
 
 describe('the limit per IP address', () => {
-  const createDevice = () => ({ deviceId: randomUUID() });
+  const createDeviceOrigin = () => ({ deviceId: randomUUID() });
 
-  test('holds under concurrent requests from many devices', async () => {
-    const counts = await countStatuses(IP_LIMIT + 10, () => postEnquiry({}, createDevice()));
+  test('is enforced under concurrent requests from many devices', async () => {
+    const counts = await countStatuses(IP_LIMIT + 10, () => postEnquiry({}, createDeviceOrigin()));
 
     expect(counts).toEqual({ 201: IP_LIMIT, 429: 10 });
   });
@@ -237,11 +237,11 @@ describe('the limit per IP address', () => {
   test('does not count refusals by the device limit', async () => {
     await postConcurrently(IP_LIMIT);
 
-    await postEnquiry({}, createDevice()).expect(201);
+    await postEnquiry({}, createDeviceOrigin()).expect(201);
   });
 
   test('does not affect another address', async () => {
-    await postConcurrently(IP_LIMIT, createDevice);
+    await postConcurrently(IP_LIMIT, createDeviceOrigin);
 
     await postEnquiry().set('X-Forwarded-For', '203.0.113.7').expect(201);
   });

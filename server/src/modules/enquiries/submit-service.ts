@@ -22,14 +22,14 @@ export interface EnquiryOrigin {
   clientNetwork: string;
 }
 
-type SubmissionState = {
+interface SubmissionState {
   /** The enquiry that this device already sent with this idempotency key. */
   replayedId: string | null;
   knownModelCount: number;
   lastSequence: number;
   /** The time until the device may send again; zero or less when it may now. */
   retryAfterMs: number;
-};
+}
 
 function buildStateQuery(database: Database) {
   const isFromDevice = eq(enquiries.deviceId, sql.placeholder('deviceId'));

@@ -3,6 +3,7 @@ import { insertMedia, insertModel } from '../../../test/factories/models.js';
 import { createTestDirectory } from '../../../test/support/temporary-directory.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 import { createDiskMediaStorage } from '../../storage/disk-media-storage.js';
+import { HOUR_MS } from '../../time/durations.js';
 
 const CONTENT = '0123456789';
 
@@ -108,7 +109,7 @@ describe('a file that is not public', () => {
   test('is a 404 once the signature has expired', async () => {
     const signedUrl = await getSignedUrl(await insertFile({ status: 'pending' }));
 
-    server.clock.setTime('2027-02-01T06:30:00Z');
+    server.clock.advanceBy(2 * HOUR_MS);
 
     expect((await server.visitor.get(signedUrl)).status).toBe(404);
   });

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { insertModel } from '../../../test/factories/models.js';
 import { PASSWORD } from '../../../test/factories/users.js';
-import { countStatuses } from '../../../test/support/concurrency.js';
+import { countStatuses, forceRace } from '../../../test/support/concurrency.js';
+import { deliverMails } from '../../../test/support/jobs.js';
 import { getMailedToken } from '../../../test/support/mailed-links.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 import { DAY_MS } from '../../time/durations.js';
@@ -58,14 +59,20 @@ describe('POST /auth/invite', () => {
   });
 
   test('accepts one of several simultaneous invitations for an email', async () => {
-    expect(await countStatuses(20, () => sendInvitation())).toEqual({ 201: 1, 422: 19 });
+    const counts = await forceRace(server, invitations, () =>
+      countStatuses(20, () => sendInvitation()),
+    );
+
+    expect(counts).toEqual({ 201: 1, 422: 19 });
   });
 
   test('accepts one of several simultaneous invitations for a model', async () => {
     const { id: modelId } = await insertModel(server);
 
-    const counts = await countStatuses(20, (index) =>
-      sendInvitation({ email: `${index}@example.com`, role: 'talent', modelId }),
+    const counts = await forceRace(server, invitations, () =>
+      countStatuses(20, (index) =>
+        sendInvitation({ email: `${index}@example.com`, role: 'talent', modelId }),
+      ),
     );
 
     expect(counts).toEqual({ 201: 1, 422: 19 });
@@ -78,7 +85,7 @@ describe('POST /auth/invite', () => {
   });
 
   test('queues no token in the job payload', async () => {
-    const { body } = await sendInvitation();
+    const { body } = await sendInvitation().expect(201);
 
     const { rows } = await server.database.$client.query(
       'select payload from graphile_worker._private_jobs',
@@ -177,12 +184,11 @@ describe('revoking', () => {
   });
 
   test('cancels a mail that is still queued', async () => {
-    const { body } = await sendInvitation();
+    const { body } = await sendInvitation().expect(201);
 
-    await admin.delete(`/invitations/${body.id}`);
-    await server.runJobs();
+    await admin.delete(`/invitations/${body.id}`).expect(204);
 
-    expect(server.mailer.sentMails).toEqual([]);
+    expect(await deliverMails(server)).toEqual([]);
   });
 });
 
@@ -237,7 +243,7 @@ describe('GET /models/{id}/account', () => {
   });
 });
 
-test('the clean-up job deletes an invitation 30 days after its expiry', async () => {
+test('the cleanup job deletes an invitation 30 days after its expiry', async () => {
   await sendInvitation({ email: 'a@example.com' });
   await advanceDays(1);
   await sendInvitation({ email: 'b@example.com' });

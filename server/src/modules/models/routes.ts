@@ -2,13 +2,13 @@ import { idParamsSchema } from '../../http/field-schemas.js';
 import { defineRoute } from '../../http/route.js';
 import { getFilterOptions } from './filter-service.js';
 import { listModels } from './list-service.js';
+import { getModel } from './read-service.js';
 import {
   filterOptionsSchema,
   modelListQuerySchema,
   modelPageSchema,
   modelSchema,
 } from './schemas.js';
-import { getModel } from './read-service.js';
 
 export const modelRoutes = [
   defineRoute({

@@ -1,8 +1,8 @@
 import { idParamsSchema } from '../../http/field-schemas.js';
 import { defineRoute } from '../../http/route.js';
+import { modelSchema } from './schemas.js';
 import { modelChangesSchema, modelInputSchema } from './write-schemas.js';
 import { createModel, updateModel } from './write-service.js';
-import { modelSchema } from './schemas.js';
 
 export const modelWriteRoutes = [
   defineRoute({

@@ -7,10 +7,10 @@ import { ApiError, createFieldError, createNotFoundError } from '../../http/erro
 import { normalizeSearchText } from '../../text/search.js';
 import { media } from '../media/table.js';
 import { lockTalentAccount } from '../users/account-lock.js';
-import { talentChangesSchema, type ModelChanges, type ModelInput } from './write-schemas.js';
-import type { Model } from './schemas.js';
 import { getModel } from './read-service.js';
+import type { Model } from './schemas.js';
 import { models } from './table.js';
+import { talentChangesSchema, type ModelChanges, type ModelInput } from './write-schemas.js';
 
 function assertTalentMayChange(changes: ModelChanges): void {
   if (Object.keys(changes).every((field) => field in talentChangesSchema.shape)) return;

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { insertAudition } from '../../../test/factories/auditions.js';
 import { insertBooking } from '../../../test/factories/bookings.js';
 import { insertCheckIn } from '../../../test/factories/check-ins.js';
 import { insertMedia, insertModel } from '../../../test/factories/models.js';
@@ -6,7 +7,6 @@ import { PASSWORD, signInWithPassword } from '../../../test/factories/users.js';
 import { countStatuses, forceRace } from '../../../test/support/concurrency.js';
 import { useTestServer } from '../../../test/support/test-server.js';
 import { auditions } from '../auditions/table.js';
-import { insertAudition } from '../../../test/factories/auditions.js';
 import { checkIns } from '../checkins/table.js';
 import { media } from '../media/table.js';
 import { models } from '../models/table.js';
@@ -23,11 +23,12 @@ function deleteAccount(agent, password = PASSWORD) {
   return agent.delete('/me').send({ password });
 }
 
-/** Sends a request that is authenticated while the account's deletion is uncommitted. */
-function sendDuringDeletion(talent, sendRequest) {
-  return forceRace(server, users, (waitForBlockedCount) =>
-    Promise.all([deleteAccount(talent), waitForBlockedCount(1).then(sendRequest)]),
+/** Sends a request that is authenticated while the deletion is uncommitted, and returns its status. */
+async function sendDuringDeletion(talent, sendRequest) {
+  const [, response] = await forceRace(server, users, (waitForBlockedCount) =>
+    Promise.all([deleteAccount(talent).expect(204), waitForBlockedCount(1).then(sendRequest)]),
   );
+  return response.status;
 }
 
 async function insertStoredMedia(modelId, status) {
@@ -133,10 +134,11 @@ describe('DELETE /me', () => {
   test('is not undone by a concurrent profile edit', async () => {
     const talent = await signInTalent();
 
-    await sendDuringDeletion(talent, () =>
+    const status = await sendDuringDeletion(talent, () =>
       talent.patch(`/models/${talent.user.modelId}`).send({ bio: 'Actor' }),
     );
 
+    expect(status).toBe(401);
     expect(await server.database.select().from(models)).toMatchObject([{ bio: '' }]);
   });
 
@@ -147,10 +149,11 @@ describe('DELETE /me', () => {
       callTime: server.clock.now(),
     });
 
-    await sendDuringDeletion(talent, () =>
+    const status = await sendDuringDeletion(talent, () =>
       talent.post('/checkins').send({ bookingId: id, lat, lng }),
     );
 
+    expect(status).toBe(401);
     expect(await server.database.$count(checkIns)).toBe(0);
   });
 
@@ -158,7 +161,7 @@ describe('DELETE /me', () => {
     const otherModel = await insertModel(server, { bio: 'Actor' });
     await insertMedia(server, otherModel.id, { status: 'pending' });
 
-    await deleteAccount(await signInTalent());
+    await deleteAccount(await signInTalent()).expect(204);
 
     expect((await server.visitor.get(`/models/${otherModel.id}`)).body.bio).toBe('Actor');
     expect(await server.database.$count(media)).toBe(1);
@@ -221,10 +224,12 @@ describe('DELETE /users/{id}', () => {
     expect((await admin.delete(`/users/${admin.user.id}`)).status).toBe(409);
   });
 
-  test('leaves one admin when two remove each other', { repeats: 9 }, async () => {
+  test('leaves one admin when two remove each other', async () => {
     const admins = [await server.signIn('admin'), await server.signIn('admin')];
 
-    await countStatuses(2, (index) => admins[index].delete(`/users/${admins[1 - index].user.id}`));
+    await forceRace(server, users, () =>
+      countStatuses(2, (index) => admins[index].delete(`/users/${admins[1 - index].user.id}`)),
+    );
 
     expect(await server.database.$count(users)).toBe(1);
   });

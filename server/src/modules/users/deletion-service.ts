@@ -15,7 +15,7 @@ import { models } from '../models/table.js';
 import { getCurrentUser } from './service.js';
 import { users, type UserRow } from './table.js';
 
-/** Sessions and reset links go with the row. Records that the user created stay. */
+/** The deletion cascades to sessions and reset links. Records that the user created are kept. */
 async function deleteUserRow(transaction: Transaction, userId: string): Promise<void> {
   // Without the lock, two admins removing each other would each see the other remain.
   await acquireLock(transaction, 'user-deletion');

@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import { io } from 'socket.io-client';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 import { buildEnquiryInput } from '../../factories/enquiries.js';
@@ -24,17 +22,6 @@ export async function postEnquiry(server, modelId, index) {
 
 export function createAgent(server, accessToken) {
   return supertest.agent(server.url).auth(accessToken, { type: 'bearer' });
-}
-
-export async function connectSocket(server, accessToken) {
-  const socket = io(server.url, {
-    transports: ['websocket'],
-    auth: { accessToken },
-    reconnection: false,
-  });
-  onTestFinished(() => void socket.disconnect());
-  await once(socket, 'connect');
-  return socket;
 }
 
 /** Calls `sendRequest(index)` in a loop from several clients, until `stop` is called. */

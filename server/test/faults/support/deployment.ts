@@ -7,7 +7,7 @@ import { createDatabase } from '../../../src/db/database.js';
 import { createLogger } from '../../../src/logger.js';
 import { insertModel } from '../../factories/models.js';
 import { PASSWORD } from '../../factories/users.js';
-import { getLink } from '../../support/mailed-links.js';
+import { getLinkToken } from '../../support/mailed-links.js';
 import { TestSmtpServer } from '../../support/smtp-server.js';
 import { createTestDirectory } from '../../support/temporary-directory.js';
 import { createPostgresCluster } from './postgres-cluster.js';
@@ -67,10 +67,10 @@ class Deployment {
 
   /** Creates the first admin as an operator would, and returns its access token. */
   async createAdmin(server) {
-    const link = getLink({ text: await this.runScript('admin:invite', ADMIN_EMAIL) });
+    const token = getLinkToken({ text: await this.runScript('admin:invite', ADMIN_EMAIL) });
     const { body } = await supertest(server.url)
       .post('/auth/invite-accept')
-      .send({ token: link.searchParams.get('token'), password: PASSWORD })
+      .send({ token, password: PASSWORD })
       .expect(200);
     return body.accessToken;
   }
@@ -79,7 +79,7 @@ class Deployment {
     return (await this.database.$client.query(text)).rows;
   }
 
-  /** Ages the current job locks past their timeout, in place of waiting for it. */
+  /** Ages the current job locks past their timeout, instead of waiting for it. */
   expireJobLocks() {
     return this.queryRows(
       `update graphile_worker._private_jobs set locked_at = locked_at - interval '2 minutes'`,

@@ -25,7 +25,7 @@ async function findFreePort() {
   return port;
 }
 
-/** Starts a throwaway cluster on a loopback port, so that no existing one is ever stopped. */
+/** Starts a temporary cluster on a loopback port, so that no existing one is ever stopped. */
 export async function createPostgresCluster() {
   const directory = await runAsClusterOwner('mktemp', ['-d', '/tmp/chhavi-postgres-XXXXXX']);
   const port = await findFreePort();

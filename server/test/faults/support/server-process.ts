@@ -12,10 +12,6 @@ export class ServerProcess {
 
   constructor(private readonly environment) {}
 
-  get isRunning() {
-    return this.child.exitCode === null && this.child.signalCode === null;
-  }
-
   /** Rejects with the process's output if it exits instead of listening. */
   start() {
     this.child = spawn(process.execPath, ['dist/main.js'], {
