@@ -4,6 +4,7 @@ import { queueRejectedConfirmation } from '../support/pending-changes';
 
 test('rejected change', async ({ page, phone, backend }) => {
   await queueRejectedConfirmation(phone, backend);
+  await expect(phone.getText('Saved on this phone')).toBeHidden();
   await phone.captureScreen('pending-changes/notice');
   await phone.pressButton('View');
   await phone.captureScreen('pending-changes/rejected');
@@ -26,4 +27,5 @@ test('waiting change', async ({ phone }) => {
   await phone.captureScreen('pending-changes/waiting');
   await phone.pressButton('Show what you entered');
   await phone.captureScreen('pending-changes/waiting-expanded');
+  await phone.captureWhenVisible('Send now', 'pending-changes/waiting-expanded-end');
 });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
 import { navigateBack } from '@/components/ui/Header';
+import { useRetryWrite } from '@/features/offline/use-retry-write';
 import { useServices } from '@/services/context';
 import { hasShootDetails, saveDraft, useDraftStore } from './draft-store';
 import type { DeliveryStatus, VisitorEnquiry } from './visitor-enquiries';
@@ -14,14 +15,9 @@ const REMOVAL_MESSAGES: Record<DeliveryStatus, string> = {
 type EnquiryActions = Record<'retryEnquiry' | 'editEnquiry' | 'removeEnquiry', () => Promise<void>>;
 
 export function useEnquiryActions({ entryId, status, values }: VisitorEnquiry): EnquiryActions {
-  const { offlineQueue, device } = useServices();
+  const { offlineQueue } = useServices();
   const askConfirmation = useConfirmation();
-
-  async function retryEnquiry(): Promise<void> {
-    await offlineQueue.retry(entryId);
-    const entry = offlineQueue.store.getState().entries.find(({ id }) => id === entryId);
-    if (entry?.status === 'queued') device.toast.show('Still waiting. We’ll keep trying.');
-  }
+  const retryWrite = useRetryWrite();
 
   /** Moves the enquiry back into the form. */
   async function editEnquiry(): Promise<void> {
@@ -50,5 +46,5 @@ export function useEnquiryActions({ entryId, status, values }: VisitorEnquiry): 
     await offlineQueue.discard(entryId);
   }
 
-  return { retryEnquiry, editEnquiry, removeEnquiry };
+  return { retryEnquiry: () => retryWrite(entryId), editEnquiry, removeEnquiry };
 }

@@ -17,6 +17,7 @@ import type { QueueEntry } from '@/services/offline-queue/entries';
 import { useQueueEntries } from '@/services/offline-queue/hooks';
 import { formatTimeAgo } from '@/utils/dates';
 import { describeBody } from './describe-body';
+import { useRetryWrite } from './use-retry-write';
 
 const STATUS_BADGES: Record<QueueEntry['status'], BadgeProps> = {
   queued: { label: 'Waiting to send', tone: 'info' },
@@ -55,6 +56,7 @@ function EnteredValues({ entry }: { entry: QueueEntry }): ReactNode {
 function PendingChangeCard({ entry }: { entry: QueueEntry }): ReactNode {
   const { offlineQueue } = useServices();
   const askConfirmation = useConfirmation();
+  const retryWrite = useRetryWrite();
   const { problem, status } = entry;
   const reason = problem?.errors?.map(({ message }) => message).join('\n') ?? problem?.detail;
 
@@ -93,7 +95,7 @@ function PendingChangeCard({ entry }: { entry: QueueEntry }): ReactNode {
           variant="secondary"
           isCompact
           isLoading={status === 'sending'}
-          onPress={() => offlineQueue.retry(entry.id)}
+          onPress={() => retryWrite(entry.id)}
         />
       </EqualColumns>
     </Card>
@@ -109,7 +111,7 @@ export function PendingChangesScreen(): ReactNode {
           <EmptyState
             icon={CloudCheck}
             title="Everything is sent"
-            message="Changes you make without a signal wait here, and send by themselves when you’re back online."
+            message="Changes you make without a signal wait here until you’re back online."
           />
         )}
         {entries.map((entry) => (

@@ -14,8 +14,23 @@ test('a local time is formatted', () => {
   expect(describeBody({ callTime: '2020-02-12T06:30' })[0].text).toBe('Wed 12 Feb 2020, 6:30 am');
 });
 
-test('the text of nested blocks is kept', () => {
-  const body = [{ spans: [{ text: 'First' }] }, { spans: [{ text: 'Second' }] }];
+test('a time zone is named by its city', () => {
+  expect(describeBody({ timeZone: 'America/New_York' })[0].text).toBe('New York');
+});
 
-  expect(describeBody({ body })[0].text).toBe('First\nSecond');
+test('the spans of a paragraph stay on one line', () => {
+  const body = [{ type: 'paragraph', spans: [{ text: 'Raw ' }, { text: 'silk', bold: true }] }];
+
+  expect(describeBody({ body })[0].text).toBe('Raw silk');
+});
+
+test('each block, list item, attribution and caption has a line', () => {
+  const body = [
+    { type: 'heading', spans: [{ text: 'Heading' }] },
+    { type: 'list', items: [[{ text: 'First' }], [{ text: 'Second' }]] },
+    { type: 'quote', spans: [{ text: 'Quote' }], attribution: 'Meher' },
+    { type: 'image', imageId: 'loom', caption: 'Caption' },
+  ];
+
+  expect(describeBody({ body })[0].text).toBe('Heading\nFirst\nSecond\nQuote\nMeher\nCaption');
 });
