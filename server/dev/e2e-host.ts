@@ -17,13 +17,13 @@ import {
   replaceDatabaseName,
 } from './databases.js';
 import { seedLargeAgency } from './seed/large-agency.js';
-import { runSeed, seedAgency, seedStaff } from './seed/seed.js';
+import { runSeed, seedAgencyRecords, seedAgencySchedule, seedStaff } from './seed/seed.js';
 import { FakeClock } from './stand-ins/fake-clock.js';
 import { InMemoryMailer } from './stand-ins/in-memory-mailer.js';
 
 const HOST_PORT = Number(process.env.E2E_PORT);
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('../../dev/dist', import.meta.url));
-const SEEDS = { agency: seedAgency, empty: seedStaff, large: seedLargeAgency };
+const SEEDS = { agency: seedAgencyRecords, empty: seedStaff, large: seedLargeAgency };
 
 type SeedName = keyof typeof SEEDS;
 
@@ -53,7 +53,7 @@ async function deleteData(config: Config): Promise<void> {
 }
 
 async function createTemplate(seedName: SeedName): Promise<Config> {
-  const config = createConfig(seedName);
+  const config = createConfig(`template_${seedName}`);
   if (process.env.E2E_REUSE_SEED && (await hasDatabase(config.databaseUrl))) return config;
   await deleteData(config);
   await createEmptyDatabase(config.databaseUrl);
@@ -74,6 +74,8 @@ async function startInstance(seedName: SeedName): Promise<{ id: string; apiUrl: 
   const [config, template] = [createConfig(id), await ensureTemplate(seedName)];
   await copyDatabase(config.databaseUrl, template.databaseUrl);
   await cp(template.mediaDirectory, config.mediaDirectory, { recursive: true });
+  // A template outlives midnight, so each test gets a schedule around its own start time.
+  if (seedName === 'agency') await runSeed(config, seedAgencySchedule);
   const [clock, mailer] = [new FakeClock(), new InMemoryMailer()];
   const server = await startServer({ config, clock, mailer, logger: createLogger('error') });
   // The port is known only once the server listens.

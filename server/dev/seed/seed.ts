@@ -21,17 +21,26 @@ export async function seedStaff(dependencies: Dependencies): Promise<void> {
   await seedAccount(dependencies, 'staff');
 }
 
-/** Builds the demo agency, with dates around today. */
-export async function seedAgency(dependencies: Dependencies): Promise<void> {
+/** The part of the demo agency that stays valid from one day to the next. */
+export async function seedAgencyRecords(dependencies: Dependencies): Promise<void> {
   await seedStaff(dependencies);
   await seedModels(dependencies);
   await seedInvitations(dependencies);
   await seedClients(dependencies);
+  await seedArticles(dependencies);
+}
+
+/** Adds the enquiries and work around the current time to `seedAgencyRecords`. */
+export async function seedAgencySchedule(dependencies: Dependencies): Promise<void> {
   await seedEnquiries(dependencies);
   await seedBookings(dependencies);
   await seedCheckIns(dependencies);
   await seedAuditions(dependencies);
-  await seedArticles(dependencies);
+}
+
+export async function seedAgency(dependencies: Dependencies): Promise<void> {
+  await seedAgencyRecords(dependencies);
+  await seedAgencySchedule(dependencies);
 }
 
 /** Runs `seed` against the configured database and media directory. */
