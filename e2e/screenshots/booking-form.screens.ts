@@ -20,9 +20,8 @@ test('booking form', async ({ phone }) => {
   await phone.captureScreen('bookings/form-early-wrap');
 
   await chooseTime(phone, 'Wrap time', '6:00 pm');
-  await expect(phone.getText('You can still save.')).toBeVisible();
   await scrollToSection(phone, 'When');
-  await phone.captureScreen('bookings/form-overlap');
+  await phone.captureWhenVisible('You can still save.', 'bookings/form-overlap');
 
   await phone.getInput('Rate').fill('1,25,000');
   await scrollToSection(phone, 'Where');
@@ -111,8 +110,7 @@ test('edit booking', async ({ page, phone, backend }) => {
 test('duplicate booking', async ({ phone, backend }) => {
   const { id } = await findBooking(backend, 'Wedding silks');
   await phone.openAs('staff', `/staff/bookings/${id}`);
-  await scrollToSection(phone, 'Agency only');
-  await phone.captureScreen('bookings/detail-from-enquiry');
+  await phone.captureWhenVisible('Original enquiry', 'bookings/detail-from-enquiry');
   await phone.pressButton('More actions');
   await phone.pressButton(/^Duplicate/);
   await phone.getInput('Title').fill('Wedding silks, day two');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import accounts from '../../dev/accounts.json';
-import { findBooking, getAgencyDate, scrollToSection } from '../support/booking-form';
+import { findBooking, getAgencyDate } from '../support/booking-form';
 import { expect, test } from '../support/fixtures';
 
 test('agenda', async ({ page, phone }) => {
@@ -85,8 +85,7 @@ test('deleted account', async ({ phone, backend }) => {
   await phone.captureScreen('bookings/deleted-account-agenda');
 
   await phone.pressButton(/Meher Sethi.*6:30 am – 5:30 pm/);
-  await expect(phone.getText('Account deleted')).toBeVisible();
-  await phone.captureScreen('bookings/deleted-account-detail');
+  await phone.captureWhenVisible('Account deleted', 'bookings/deleted-account-detail');
 });
 
 test('booking', async ({ page, phone, backend }) => {
@@ -105,8 +104,7 @@ test('booking', async ({ page, phone, backend }) => {
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
     await phone.captureScreen(`bookings/detail-${name}`);
   }
-  await scrollToSection(phone, 'Agency only');
-  await phone.captureScreen('bookings/detail-terms');
+  await phone.captureWhenVisible('Contact and booking history', 'bookings/detail-terms');
   await phone.pressButton('More actions');
   await phone.captureScreen('bookings/detail-actions');
   await phone.pressButton('Cancel booking');
@@ -152,8 +150,6 @@ test('long names without a photo', async ({ page, phone, backend }) => {
     ['model', `/staff/models/${model.id}`],
   ]) {
     await page.goto(path);
-    await expect(phone.getText('Thiruvananthapuram').first()).toBeVisible();
-    if (name === 'model') await scrollToSection(phone, 'Next bookings');
-    await phone.captureScreen(`bookings/long-names-${name}`);
+    await phone.captureWhenVisible('Thiruvananthapuram', `bookings/long-names-${name}`);
   }
 });

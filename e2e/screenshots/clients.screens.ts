@@ -47,8 +47,7 @@ test('booking history error', async ({ phone }) => {
   await phone.failRequests('/bookings?*');
   await phone.openAs('staff', '/staff/clients');
   await phone.pressButton(/Loom Denim/);
-  await phone.getText('Retry').scrollIntoViewIfNeeded();
-  await phone.captureScreen('clients/history-error');
+  await phone.captureWhenVisible('Retry', 'clients/history-error');
 });
 
 test.describe('without clients', () => {
@@ -72,7 +71,9 @@ test.describe('without clients', () => {
     await phone.getInput('Phone').fill('98765 43210');
     await phone.getInput('GST number').fill('');
     await phone.pressButton('Save client');
-    await expect(phone.getText('No bookings with this client yet.')).toBeVisible();
-    await phone.captureScreen('clients/detail-without-bookings');
+    await phone.captureWhenVisible(
+      'No bookings with this client',
+      'clients/detail-without-bookings',
+    );
   });
 });

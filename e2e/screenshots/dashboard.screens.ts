@@ -5,8 +5,7 @@ test('dashboard', async ({ page, phone }) => {
   await phone.openAs('staff', '/staff');
   await phone.waitForSavedData('newEnquiryCount');
   await phone.captureScreen('dashboard/loaded');
-  await scrollToSection(phone, 'On set today');
-  await phone.captureScreen('dashboard/on-set');
+  await phone.captureWhenVisible('Ambar Jewels', 'dashboard/on-set');
 
   await phone.setOffline(true);
   await page.clock.setSystemTime(Date.now() + 60_000);
@@ -18,8 +17,8 @@ test('dashboard', async ({ page, phone }) => {
 test('check-ins', async ({ phone, backend }) => {
   await backend.setTime(`${getAgencyDate(-1)}T12:00:00+05:30`);
   await phone.openAs('staff', '/staff');
-  await scrollToSection(phone, 'On set today');
-  await phone.captureScreen('dashboard/check-ins');
+  await expect(phone.getText('Imran Sheikh')).toBeVisible();
+  await phone.captureScreen('dashboard/check-ins', phone.getText('Monsoon Magazine').last());
 });
 
 test.describe('without records', () => {
@@ -41,6 +40,6 @@ test.describe('without records', () => {
     await expect(phone.getText('Add your first model')).toBeVisible();
     await phone.captureScreen('dashboard/empty');
     await scrollToSection(phone, 'On set today');
-    await phone.captureScreen('dashboard/nobody-on-set');
+    await phone.captureWhenVisible('Confirmed shoots', 'dashboard/nobody-on-set');
   });
 });

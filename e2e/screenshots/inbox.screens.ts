@@ -10,8 +10,7 @@ test('inbox', async ({ page, phone }) => {
   await phone.pressButton(/Studio Neel/);
   await expect(phone.getText('Tara Pillai')).toBeVisible();
   await phone.captureScreen('inbox/detail');
-  await scrollToSection(phone, 'Models · 3');
-  await phone.captureScreen('inbox/detail-end');
+  await phone.captureWhenVisible('Bandra Picture Company', 'inbox/detail-end');
 
   await phone.pressButton('Status');
   await phone.captureScreen('inbox/detail-status');
@@ -89,13 +88,12 @@ test('long names without a photo', async ({ page, phone, backend }) => {
   await phone.pressButton(/Thiruvananthapuram/);
   await expect(phone.getText('Onam catalogue')).toBeVisible();
   await phone.captureScreen('inbox/long-names-detail');
-  await scrollToSection(phone, 'Models · 1');
-  await phone.captureScreen('inbox/long-names-detail-end');
+  await phone.captureWhenVisible('No bookings on these dates', 'inbox/long-names-detail-end');
 
   await phone.pressButton('Convert to booking');
   await expect(phone.getInput('Title')).toBeVisible();
   await phone.captureScreen('conversion/long-names');
-  await phone.pressButton('Create bookings');
+  await phone.pressButton('Choose a day');
   await scrollToSection(phone, 'When');
   await phone.captureScreen('conversion/no-days');
 });

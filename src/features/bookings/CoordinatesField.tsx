@@ -54,6 +54,10 @@ export function CoordinatesField(): ReactNode {
   const text = useWatch({ control, name: 'coordinates' });
   const coordinates = parseCoordinates(text);
   const isConverted = coordinates && formatCoordinates(coordinates) !== text.trim();
+  const isSwapped = coordinates && isProbablySwapped(coordinates);
+  const hint = isConverted
+    ? `Read as ${formatCoordinates(coordinates)}`
+    : 'Check-ins are measured from this point.';
 
   function setCoordinates(point: Coordinates): void {
     setValue('coordinates', formatCoordinates(point), { shouldDirty: true, shouldValidate: true });
@@ -72,20 +76,16 @@ export function CoordinatesField(): ReactNode {
         name="coordinates"
         label="Coordinates or map link"
         placeholder="26.9124, 75.7873"
-        hint={
-          isConverted
-            ? `Read as ${formatCoordinates(coordinates)}`
-            : 'Check-ins are measured from this point.'
-        }
+        hint={isSwapped ? undefined : hint}
         autoCapitalize="none"
         autoCorrect={false}
         onChange={positionReading.reset}
       />
-      {coordinates && isProbablySwapped(coordinates) && (
+      {isSwapped && (
         <Notice
           tone="accent"
           icon={TriangleAlert}
-          message={`This point is in the ${coordinates.lat > 0 ? 'Arctic' : 'Antarctic'}. Are latitude and longitude swapped?`}
+          message={`This is in the ${coordinates.lat > 0 ? 'Arctic' : 'Antarctic'}. Latitude comes first.`}
           action={{ label: 'Swap', onPress: () => setCoordinates(swapCoordinates(coordinates)) }}
         />
       )}

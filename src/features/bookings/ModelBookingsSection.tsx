@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BadgeLine } from '@/components/ui/BadgeLine';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePagedItems } from '@/components/ui/QueryList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { formatDay, getToday } from '@/utils/dates';
 import { formatTimeSpan } from './booking-times';
-import { BookingStatusBadge } from './BookingStatusBadge';
+import { BOOKING_STATUS_BADGES } from './BookingStatusBadge';
 import { useBookings } from './queries';
 
 const MAX_BOOKING_COUNT = 5;
@@ -33,12 +33,9 @@ export function ModelBookingsSection({ modelId }: { modelId: string }): ReactNod
           overline={formatDay(booking.callDate)}
           title={booking.title}
           subtitle={formatTimeSpan(booking)}
-          accessory={<BookingStatusBadge status={booking.status} />}
           onPress={() => router.push(`/staff/bookings/${booking.id}`)}
         >
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {booking.client.company}
-          </Text>
+          <BadgeLine text={booking.client.company} badge={BOOKING_STATUS_BADGES[booking.status]} />
         </ListRow>
       ))}
     </View>

@@ -41,7 +41,7 @@ function ClientDetails({ client }: { client: Client }): ReactNode {
         <DetailRow icon={ReceiptText} label="GST number" value={client.gstin} />
         <DetailRow icon={StickyNote} label="Notes" value={client.notes} />
       </Card>
-      <View style={styles.historyLabel}>
+      <View style={styles.history}>
         <SectionLabel title="Booking history" />
       </View>
     </View>
@@ -62,7 +62,7 @@ function BookingHistory({ clientId, header }: { clientId: string; header: ReactN
         <Notice
           icon={CalendarDays}
           message="No bookings with this client yet."
-          style={styles.historyLabel}
+          style={styles.history}
         />
       }
       renderItem={({ item: booking }) => (
@@ -110,5 +110,5 @@ export function ClientScreen(): ReactNode {
 const styles = StyleSheet.create({
   details: { gap: spacing.lg, paddingTop: spacing.xs },
   card: { gap: spacing.sm },
-  historyLabel: { marginTop: spacing.md },
+  history: { marginTop: spacing.md },
 });

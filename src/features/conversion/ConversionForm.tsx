@@ -58,7 +58,12 @@ export function ConversionForm({
     name: ['modelIds', 'dates', 'status'],
   });
   const recordName = status === 'option' ? 'option' : 'booking';
-  const bookingCount = modelIds.length * dates.length;
+
+  function getSubmitLabel(): string {
+    if (modelIds.length === 0) return 'Choose a model';
+    if (dates.length === 0) return 'Choose a day';
+    return `Create ${formatCount(modelIds.length * dates.length, recordName)}`;
+  }
 
   async function submitConversion(output: ConversionFormOutput): Promise<void> {
     const { items } = await convertEnquiry(toConversion(output));
@@ -71,9 +76,7 @@ export function ConversionForm({
     <FormScreen
       form={form}
       title={CONVERSION_TITLE}
-      submitLabel={
-        bookingCount > 0 ? `Create ${formatCount(bookingCount, recordName)}` : 'Create bookings'
-      }
+      submitLabel={getSubmitLabel()}
       fieldNames={FIELD_NAMES}
       onSubmit={submitConversion}
     >

@@ -1,10 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Badge } from '@/components/ui/Badge';
+import { BadgeLine } from '@/components/ui/BadgeLine';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
 import { formatModelNames, formatShoot } from '@/features/enquiry/wording';
 import { ModelThumbnail } from '@/features/models/ModelRow';
 import { PendingMark } from '@/features/offline/PendingMark';
@@ -27,18 +24,8 @@ export function InboxRow({ enquiry }: { enquiry: InboxEnquiry }): ReactNode {
       subtitle={formatShoot(enquiry)}
       onPress={() => router.push(`/staff/enquiries/${id}`)}
     >
-      <View style={styles.lastLine}>
-        <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.names}>
-          {formatModelNames(models)}
-        </Text>
-        <Badge {...ENQUIRY_STATUS_BADGES[status]} />
-      </View>
+      <BadgeLine text={formatModelNames(models)} badge={ENQUIRY_STATUS_BADGES[status]} />
       <PendingMark recordId={id} />
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  lastLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  names: { flex: 1 },
-});

@@ -104,7 +104,7 @@ test('a location in the Arctic is saved despite the warning', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Coordinates or map link'), '69.6492, 18.9553');
 
-  expect(screen.getByText(/This point is in the Arctic/)).toBeOnTheScreen();
+  expect(screen.getByText(/This is in the Arctic/)).toBeOnTheScreen();
   expect(await saveAndGetChanges(api)).toEqual({ lat: 69.6492, lng: 18.9553 });
 });
 

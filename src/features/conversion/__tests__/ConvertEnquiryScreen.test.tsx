@@ -25,6 +25,12 @@ test('the button counts the chosen models and days', async () => {
   expect(screen.getByRole('button', { name: 'Create 3 bookings' })).toBeOnTheScreen();
 });
 
+test('without a chosen day, the button asks for one', async () => {
+  await renderConversion({ enquiry: { ...ENQUIRY, dateTo: '2027-03-31' } });
+
+  expect(await screen.findByRole('button', { name: 'Choose a day' })).toBeOnTheScreen();
+});
+
 test.each([
   ['email', { company: 'Neel Creative', email: 'ananya@studioneel.test' }],
   ['company', { company: 'STUDIO NEEL', email: 'accounts@studioneel.test' }],
