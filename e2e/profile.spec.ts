@@ -6,17 +6,28 @@ test.beforeEach(async ({ page, phone, backend }) => {
   await expect(phone.getText('01 / 07')).toBeVisible();
 });
 
-async function openViewer(page) {
-  await page.getByRole('button', { name: 'Photo 1 of 7', exact: true }).click();
-  const viewer = page.getByRole('dialog');
-  // The gallery takes gestures only after it has measured itself and the dialog has faded in.
-  await viewer.getByRole('button', { name: 'Close' }).hover();
-  await page.waitForTimeout(500);
-  return viewer;
+function getPhotoBox(viewer) {
+  return viewer.getByRole('img', { name: 'Photo 1 of 7' }).first().boundingBox();
 }
 
 async function getPhotoWidth(viewer) {
-  return (await viewer.getByRole('img', { name: 'Photo 1 of 7' }).first().boundingBox()).width;
+  return (await getPhotoBox(viewer)).width;
+}
+
+async function openViewer(page) {
+  await page.getByRole('button', { name: 'Photo 1 of 7', exact: true }).click();
+  const viewer = page.getByRole('dialog');
+  // The gallery takes gestures only after it has measured itself, which centres the photo.
+  await expect(async () => {
+    const { y, height } = await getPhotoBox(viewer);
+    expect(y + height / 2).toBeCloseTo(page.viewportSize().height / 2, 0);
+  }).toPass();
+  return viewer;
+}
+
+async function doubleTapPhoto(page) {
+  await page.touchscreen.tap(195, 400);
+  await page.touchscreen.tap(195, 400);
 }
 
 test('a swipe moves the gallery to the next picture', async ({ page, phone }) => {
@@ -38,6 +49,21 @@ test('a mosaic tile opens the viewer at that item', async ({ page, phone }) => {
   await phone.pressButton('Open photo 2 of 7');
 
   await expect(page.getByRole('dialog').getByText('02 / 07')).toBeVisible();
+});
+
+test('the play pill on a video slide opens the video', async ({ page, phone }) => {
+  for (const position of ['02', '03']) {
+    await swipeLeft(page);
+    await expect(phone.getText(`${position} / 07`)).toBeVisible();
+  }
+  await page.getByRole('button', { name: 'Video 3 of 7', exact: true }).hover();
+  const pill = phone.getText(/^0:\d\d$/).first();
+  await expect(pill).toBeInViewport();
+  const { x, y } = await pill.boundingBox();
+
+  await page.touchscreen.tap(x, y);
+
+  await expect(page.locator('video')).toHaveJSProperty('paused', false);
 });
 
 test('a swipe moves the viewer to the next picture', async ({ page }) => {
@@ -69,16 +95,14 @@ test('a pinch zooms the picture', async ({ page }) => {
 test('a double tap zooms the picture', async ({ page }) => {
   const viewer = await openViewer(page);
 
-  await page.touchscreen.tap(195, 400);
-  await page.touchscreen.tap(195, 400);
+  await doubleTapPhoto(page);
 
   await expect.poll(() => getPhotoWidth(viewer)).toBeGreaterThan(1000);
 });
 
 test('hiding the controls keeps the zoom', async ({ page }) => {
   const viewer = await openViewer(page);
-  await page.touchscreen.tap(195, 400);
-  await page.touchscreen.tap(195, 400);
+  await doubleTapPhoto(page);
   await expect.poll(() => getPhotoWidth(viewer)).toBe(1170);
 
   await page.touchscreen.tap(195, 400);

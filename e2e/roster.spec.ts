@@ -14,8 +14,9 @@ test.describe('with an empty database', () => {
   });
 
   test('scrolling to the end loads the next page', async ({ page, phone, backend }) => {
-    for (let number = 10; number < 40; number += 1)
-      await createModelWithPhotos(backend, { displayName: `Model ${number}` });
+    for (let modelNumber = 10; modelNumber < 40; modelNumber += 1) {
+      await createModelWithPhotos(backend, { displayName: `Model ${modelNumber}` });
+    }
     await page.goto('/');
     await page.getByRole('link', { name: /Model 10/ }).hover();
 

@@ -22,7 +22,7 @@ test('enquiry form', async ({ page, phone, backend }) => {
 
   await fillEnquiryForm(phone, { Email: 'casting@studio' });
   await phone.pressButton('Send enquiry');
-  await phone.captureScreen('enquiry/form-invalid-email');
+  await phone.captureScreen('enquiry/form-invalid-email', phone.getText('Privacy notice'));
 
   await page.reload();
   await expect(phone.getText('We kept your unsent enquiry.')).toBeVisible();
@@ -89,6 +89,8 @@ test('your enquiries', async ({ page, phone, backend }) => {
 
   await phone.pressButton(/Meher, Tara and Kabir/);
   await phone.captureScreen('enquiry/sent');
+  await phone.pressButton('Remove from this phone');
+  await phone.captureScreen('enquiry/remove-confirmation');
 
   await page.goto('/enquiries/unknown');
   await expect(phone.getText('isn’t on this phone')).toBeVisible();

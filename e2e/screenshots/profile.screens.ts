@@ -8,14 +8,13 @@ test('profile and viewer', async ({ page, phone }) => {
   await phone.captureScreen('profile/top');
 
   await phone.selectOption('ft / in');
-  await phone.scrollBy(470);
-  await phone.captureScreen('profile/stats-and-portfolio');
+  await phone.captureScreen('profile/stats-and-portfolio', phone.getText('Comp card'));
   await phone.scrollBy(2000);
-  await phone.captureScreen('profile/about');
+  await phone.captureWhenVisible('Instagram', 'profile/about');
 
   await phone.pressButton(/^Open video/);
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
-  await page.waitForTimeout(1200);
+  await expect(page.locator('video')).not.toHaveJSProperty('currentTime', 0);
   await phone.captureScreen('profile/viewer-video');
   await page.getByRole('button', { name: /^Show photo 2/ }).click();
   await phone.captureScreen('profile/viewer-photo');
@@ -25,6 +24,18 @@ test('profile and viewer', async ({ page, phone }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await phone.scrollBy(-3000);
   await phone.captureScreen('profile/video-poster');
+});
+
+test('viewer with a video that fails to load', async ({ page, phone, backend }) => {
+  // In a browser, expo-video leaves the rejection of `play()` unhandled.
+  await page.addInitScript(() =>
+    window.addEventListener('unhandledrejection', (event) => event.preventDefault()),
+  );
+  await phone.failRequests('/files/**/video.mp4');
+  await page.goto(`/models/${(await backend.findModel('Meher Sethi')).id}`);
+  await page.getByRole('button', { name: /^Photo 1 of/, disabled: false }).click();
+  await phone.pressButton(/^Show video/);
+  await phone.captureWhenVisible('couldn’t be played', 'profile/viewer-video-error');
 });
 
 test('profile with a landscape picture', async ({ page, phone, backend }) => {
@@ -63,15 +74,19 @@ test('profile with little or much content', async ({ page, phone, backend }) => 
     {
       displayName: 'अनन्या जोशी',
       division: 'talent',
-      bustCm: 86,
-      waistCm: 66,
-      hipsCm: 94,
-      shoeEu: 38.5,
+      bustCm: 102,
+      waistCm: 84,
+      hipsCm: 104,
+      shoeEu: 42.5,
+      hair: 'Dark brown',
+      eyes: 'Dark brown',
     },
     photos,
   );
   await page.goto(`/models/${fullModel.id}`);
   await expect(phone.getText('Portfolio · 14')).toBeVisible();
+  await phone.scrollBy(300);
+  await phone.captureScreen('profile/long-stats');
   await phone.scrollBy(500);
   await phone.captureScreen('profile/large-portfolio');
 });
@@ -93,6 +108,9 @@ test('profile states', async ({ page, phone, backend }) => {
   await page.goto(`/models/${id}`);
   await expect(phone.getText('Something went wrong')).toBeVisible();
   await phone.captureScreen('profile/error');
+
+  await page.goto(`/models/${(await backend.findModel('Kabir Rao')).id}`);
+  await phone.captureWhenVisible('We couldn’t load this', 'profile/error-from-link');
 
   await page.goto('/no-such-page');
   await expect(phone.getText('This link leads nowhere')).toBeVisible();

@@ -17,8 +17,9 @@ test('roster', async ({ page, phone }) => {
 
 test('roster with long names and missing photos', async ({ page, phone, backend }) => {
   const displayNames = ['Lakshmi Priyadarshini Venkataraghavan', 'Lakshmi Rao'];
-  for (const displayName of displayNames)
+  for (const displayName of displayNames) {
     await createModelWithPhotos(backend, { displayName, city: 'Thiruvananthapuram' });
+  }
   await page.goto('/');
   await phone.getInput('Search by name').fill('Lakshmi');
   for (const name of displayNames) await phone.pressButton(`Add ${name} to shortlist`);
@@ -30,6 +31,9 @@ test('roster with long names and missing photos', async ({ page, phone, backend 
   await phone.pressButton('Enquire about all');
   await expect(phone.getText('Booking enquiry')).toBeVisible();
   await phone.captureScreen('enquiry/form-long-names');
+
+  await phone.pressButton('Add models');
+  await phone.captureScreen('enquiry/form-add-models-long-names');
 });
 
 test('roster offline', async ({ page, phone }) => {

@@ -6,8 +6,9 @@ test('shortlist', async ({ page, phone, backend }) => {
   await phone.captureScreen('shortlist/empty');
 
   await phone.selectTab('Roster');
-  for (const name of ['Meher Sethi', 'Ira Menon', 'Anaya Kapoor'])
+  for (const name of ['Meher Sethi', 'Ira Menon', 'Anaya Kapoor']) {
     await phone.pressButton(`Add ${name} to shortlist`);
+  }
   await phone.selectTab('Shortlist');
   await phone.captureScreen('shortlist/loaded');
 

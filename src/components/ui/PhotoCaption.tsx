@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CANVAS_FADE, colors } from '@/constants/theme';
 
+export const CAPTION_FADE_HEIGHT = 120;
+
 interface PhotoCaptionProps {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -20,4 +22,4 @@ export function PhotoCaption({ style, children }: PhotoCaptionProps): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ fade: { height: 120 } });
+const styles = StyleSheet.create({ fade: { height: CAPTION_FADE_HEIGHT } });

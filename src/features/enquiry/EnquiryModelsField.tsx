@@ -46,7 +46,7 @@ export function EnquiryModelsField({
           >
             <ModelThumbnail model={model} width={TILE_SIZE.width} />
             <View style={styles.removeDisc}>
-              <X size={14} color={colors.textPrimary} />
+              <X size={12} color={colors.textPrimary} />
             </View>
           </Touchable>
         ))}
@@ -76,16 +76,18 @@ export function EnquiryModelsField({
 const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: spacing.xs },
   removeDisc: {
     ...centered,
     position: 'absolute',
-    top: 3,
-    right: 3,
-    width: 22,
-    height: 22,
+    top: -6,
+    right: -6,
+    width: 24,
+    height: 24,
     borderRadius: radii.round,
-    backgroundColor: colors.scrim,
+    borderWidth: 2,
+    borderColor: colors.canvas,
+    backgroundColor: colors.ornament,
   },
   addTile: {
     ...centered,

@@ -36,8 +36,9 @@ function EnquiryStatus({ enquiry, isConfirmation }: EnquiryStatusProps): ReactNo
 
   function renderMainAction(): ReactNode {
     if (status === 'refused') return <Button label="Edit and send again" onPress={editEnquiry} />;
-    if (isConfirmation)
+    if (isConfirmation) {
       return <Button label="Back to the roster" onPress={() => router.dismissTo(homePath)} />;
+    }
     return (
       status === 'waiting' && (
         <Button label="Try now" isLoading={isSending} onPress={retryEnquiry} />
@@ -71,7 +72,10 @@ function EnquiryStatus({ enquiry, isConfirmation }: EnquiryStatusProps): ReactNo
           </View>
         </View>
         {refCode && (
-          <ReferenceCard refCode={refCode} caption={formatShoot(toEnquiryInput(values))} />
+          <ReferenceCard
+            refCode={refCode}
+            caption={isConfirmation ? formatShoot(toEnquiryInput(values)) : undefined}
+          />
         )}
         {status === 'refused' && <Notice tone="danger" message={describeRefusal(enquiry)} />}
         {status === 'waiting' && isConfirmation && (

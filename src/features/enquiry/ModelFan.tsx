@@ -5,23 +5,23 @@ import { colors, PORTRAIT_ASPECT_RATIO } from '@/constants/theme';
 import type { EnquiryModel } from './enquiry-form-schema';
 import { getTileUrl } from './model-tile';
 
-/** Offsets are fractions of the front picture's width. */
+/** For one, two and three models. Offsets are fractions of the front picture's width. */
 const LAYOUTS = [
   [{ offset: 0, angle: 0, scale: 1 }],
   [
-    { offset: -0.26, angle: -5, scale: 1 },
-    { offset: 0.34, angle: 8, scale: 0.86 },
+    { offset: -0.34, angle: -5, scale: 1 },
+    { offset: 0.4, angle: 8, scale: 0.86 },
   ],
   [
     { offset: 0, angle: 0, scale: 1 },
-    { offset: -0.5, angle: -9, scale: 0.84 },
-    { offset: 0.5, angle: 9, scale: 0.84 },
+    { offset: -0.66, angle: -9, scale: 0.84 },
+    { offset: 0.66, angle: 9, scale: 0.84 },
   ],
 ];
 
 interface ModelFanProps {
   models: EnquiryModel[];
-  /** Of the front picture. The fan is twice as wide. */
+  /** Of the front picture. */
   pictureWidth: number;
 }
 
@@ -30,7 +30,7 @@ export function ModelFan({ models, pictureWidth }: ModelFanProps): ReactNode {
   const height = pictureWidth / PORTRAIT_ASPECT_RATIO;
   const layout = LAYOUTS[Math.min(models.length, LAYOUTS.length) - 1] ?? [];
   return (
-    <View aria-hidden style={[styles.fan, { width: pictureWidth * 2, height }]}>
+    <View aria-hidden style={[styles.fan, { height }]}>
       {layout.map(({ offset, angle, scale }, index) => {
         const cover = models[index]?.cover ?? null;
         const transform = [
@@ -57,7 +57,7 @@ export function ModelFan({ models, pictureWidth }: ModelFanProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fan: { alignSelf: 'center', alignItems: 'center' },
+  fan: { alignItems: 'center' },
   picture: { position: 'absolute' },
   outline: { borderWidth: 2, borderColor: colors.canvas },
 });

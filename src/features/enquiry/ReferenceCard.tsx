@@ -10,7 +10,7 @@ import { useDevice } from '@/services/context';
 
 interface ReferenceCardProps {
   refCode: string;
-  caption: string;
+  caption?: string;
 }
 
 export function ReferenceCard({ refCode, caption }: ReferenceCardProps): ReactNode {
@@ -38,9 +38,11 @@ export function ReferenceCard({ refCode, caption }: ReferenceCardProps): ReactNo
           onPress={copyReference}
         />
       </View>
-      <Text variant="caption" color="textSecondary" align="center">
-        {caption}
-      </Text>
+      {caption ? (
+        <Text variant="caption" color="textSecondary" align="center">
+          {caption}
+        </Text>
+      ) : null}
     </Card>
   );
 }

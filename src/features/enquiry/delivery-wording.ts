@@ -15,8 +15,9 @@ export const DELIVERY_BADGES: Record<DeliveryStatus, BadgeProps> = {
 };
 
 export function describeDelivery({ status, problem, retryAt }: VisitorEnquiry): string {
-  if (status === 'sent')
+  if (status === 'sent') {
     return 'A booker will reply by email or phone. Your reference goes to your inbox too.';
+  }
   if (status === 'refused') return 'We couldn’t accept this enquiry. Everything you typed is kept.';
   if (problem?.status === 429 && retryAt) {
     return `We can’t take another enquiry from you this hour. It’s saved, and will send when Chhavi is open after ${formatTime(toDeviceTime(retryAt))}.`;

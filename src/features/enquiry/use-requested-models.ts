@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { findKnownModel } from '@/features/models/queries';
+import { findKnownModel, MAX_IDS_PER_REQUEST } from '@/features/models/queries';
 import { useApi } from '@/services/context';
-import { MAX_MODEL_COUNT, toEnquiryModel, type EnquiryModel } from './enquiry-form-schema';
+import { toEnquiryModel, type EnquiryModel } from './enquiry-form-schema';
 
 /**
  * Resolves comma-separated ids, with a request only for those that the phone does not know. Models
@@ -15,11 +15,12 @@ export function useRequestedModels(modelIdsParam: string): EnquiryModel[] | unde
   const [knownModels] = useState(() =>
     modelIds.flatMap((id) => findKnownModel(queryClient, id) ?? []),
   );
-  const ids = modelIds.filter((id) => !knownModels.some((model) => model.id === id));
+  const unknownIds = modelIds.filter((id) => !knownModels.some((model) => model.id === id));
   const query = useQuery({
-    queryKey: ['models', 'requested', ids],
-    queryFn: ({ signal }) => api.get('/models', { query: { ids, limit: MAX_MODEL_COUNT }, signal }),
-    enabled: ids.length > 0,
+    queryKey: ['models', 'requested', unknownIds],
+    queryFn: ({ signal }) =>
+      api.get('/models', { query: { ids: unknownIds, limit: MAX_IDS_PER_REQUEST }, signal }),
+    enabled: unknownIds.length > 0,
   });
   if (query.isLoading && !query.isFetched) return undefined;
 

@@ -46,7 +46,7 @@ export function RangeFilter({
       <View style={styles.heading}>
         <Text variant="label">{label}</Text>
         <Text variant="label" color={rangeText ? 'accent' : 'textMuted'}>
-          {rangeText ?? `Any (${formatRange(rosterBounds, scale)})`}
+          {rangeText?.replace(/^up/, 'Up') ?? `Any (${formatRange(rosterBounds, scale)})`}
         </Text>
       </View>
       <RangeSlider

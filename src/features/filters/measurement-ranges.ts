@@ -67,8 +67,9 @@ export function widenToDisplayedRange({ min, max }: Range, scale: Scale): Range 
   function extendEnd(end: number | undefined, direction: 1 | -1): number | undefined {
     if (end === undefined) return undefined;
     let value = end;
-    while (scale.toDisplayValue(value + direction) === scale.toDisplayValue(end))
+    while (scale.toDisplayValue(value + direction) === scale.toDisplayValue(end)) {
       value += direction;
+    }
     return value;
   }
   return { min: extendEnd(min, -1), max: extendEnd(max, 1) };

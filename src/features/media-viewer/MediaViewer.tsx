@@ -90,7 +90,9 @@ export function MediaViewer({ initialIndex, onClose, ...props }: MediaViewerProp
             </View>
           )}
         </Animated.View>
-        <Animated.View style={[styles.bottomBar, { bottom: bottomClearance }, controlsStyle]}>
+        <Animated.View
+          style={[styles.bottomBar, { paddingBottom: bottomClearance }, controlsStyle]}
+        >
           {activeVideo && activeVideo.url === activeItem?.url && (
             <VideoControls
               {...activeVideo}
@@ -130,5 +132,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.backdrop,
   },
-  bottomBar: { position: 'absolute', left: 0, right: 0, gap: spacing.md },
+  bottomBar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.backdrop,
+  },
 });

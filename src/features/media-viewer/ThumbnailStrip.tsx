@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
@@ -51,12 +51,9 @@ export function ThumbnailStrip({ items, activeIndex, onSelect }: ThumbnailStripP
             style={index !== activeIndex && styles.dimmed}
           >
             {item.kind === 'video' && (
-              <Play
-                size={16}
-                color={colors.textPrimary}
-                fill={colors.textPrimary}
-                style={styles.playIcon}
-              />
+              <View style={styles.playDisc}>
+                <Play size={8} color={colors.textPrimary} fill={colors.textPrimary} />
+              </View>
             )}
           </RemoteImage>
         </Touchable>
@@ -76,5 +73,12 @@ const styles = StyleSheet.create({
   },
   activeItem: { borderColor: colors.textPrimary },
   dimmed: { opacity: 0.6 },
-  playIcon: { position: 'absolute' },
+  playDisc: {
+    position: 'absolute',
+    left: 3,
+    bottom: 3,
+    padding: 5,
+    borderRadius: radii.round,
+    backgroundColor: colors.scrim,
+  },
 });

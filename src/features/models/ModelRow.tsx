@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { RemoteImage } from '@/components/ui/RemoteImage';
-import { PORTRAIT_ASPECT_RATIO, radii } from '@/constants/theme';
+import { colors, PORTRAIT_ASPECT_RATIO, radii } from '@/constants/theme';
 import type { ModelSummary } from './queries';
 
 interface ModelThumbnailProps {
@@ -16,6 +17,7 @@ export function ModelThumbnail({ model, width = 45 }: ModelThumbnailProps): Reac
       width={width}
       height={width / PORTRAIT_ASPECT_RATIO}
       radius={radii.control}
+      style={styles.thumbnail}
     />
   );
 }
@@ -29,3 +31,6 @@ export function ModelRow({ model, ...rowProps }: ModelRowProps): ReactNode {
     <ListRow title={model.displayName} leading={<ModelThumbnail model={model} />} {...rowProps} />
   );
 }
+
+// The default background is a sheet's colour, on which a placeholder would have no edge.
+const styles = StyleSheet.create({ thumbnail: { backgroundColor: colors.input } });

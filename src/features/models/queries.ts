@@ -17,6 +17,9 @@ export type ModelSummary = Schemas['ModelSummary'];
 export type ModelFilters = Omit<Query<'get', '/models'>, 'cursor'>;
 type ModelPages = InfiniteData<Result<'get', '/models'>>;
 
+/** The most `ids` that `GET /models` takes. */
+export const MAX_IDS_PER_REQUEST = 100;
+
 export const modelKeys = {
   lists: ['models', 'list'],
   list: (filters: ModelFilters): unknown[] => ['models', 'list', filters],

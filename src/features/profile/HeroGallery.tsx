@@ -2,20 +2,16 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FittedTitle } from '@/components/ui/FittedTitle';
 import { getDisplayedWidthPx, selectVariantUrl, type Size } from '@/components/ui/image-source';
-import { PhotoCaption } from '@/components/ui/PhotoCaption';
 import { RemoteImage } from '@/components/ui/RemoteImage';
-import { Text } from '@/components/ui/Text';
-import { CANVAS_FADE, colors, spacing } from '@/constants/theme';
-import { describeItem, formatPosition } from '@/features/media-viewer/media-labels';
-import { formatDivisionAndCity } from '@/features/models/divisions';
+import { CANVAS_FADE } from '@/constants/theme';
+import { describeItem } from '@/features/media-viewer/media-labels';
 import type { ModelSummary } from '@/features/models/queries';
 import { getGridLayout } from '@/features/roster/grid-layout';
 import type { Schemas } from '@/services/api/types';
+import { HeroCaption } from './HeroCaption';
 import { HeroSlide } from './HeroSlide';
 
-const LONG_NAME_LENGTH = 18;
 const STATUS_BAR_FADE_HEIGHT = 72;
 // The placeholder's logo is centred in the space that the name leaves above it.
 const NAME_HEIGHT = 90;
@@ -91,7 +87,6 @@ export function HeroGallery({
           >
             <HeroSlide
               image={item}
-              durationSec={item.durationSec}
               previewUrl={item.url === model.cover?.url ? getCardImageUrl(item, width) : undefined}
               width={width}
               height={height}
@@ -105,55 +100,18 @@ export function HeroGallery({
         end={{ x: 0, y: 0 }}
         style={[styles.statusBarScrim, { height: insets.top + STATUS_BAR_FADE_HEIGHT }]}
       />
-      <PhotoCaption style={styles.caption}>
-        <View style={styles.captionText}>
-          <Text variant="overline" color="accent">
-            {formatDivisionAndCity(model)}
-          </Text>
-          <View style={styles.nameRow}>
-            <FittedTitle
-              role="heading"
-              variant={model.displayName.length > LONG_NAME_LENGTH ? 'title' : 'display'}
-              numberOfLines={3}
-              style={styles.name}
-            >
-              {model.displayName}
-            </FittedTitle>
-            {items.length > 1 && (
-              <Text variant="overline" style={styles.position}>
-                {formatPosition(activeIndex, items.length)}
-              </Text>
-            )}
-          </View>
-          <View style={styles.track}>
-            {items.length > 1 && (
-              <View
-                style={[
-                  styles.indicator,
-                  {
-                    width: `${100 / items.length}%`,
-                    left: `${(100 * activeIndex) / items.length}%`,
-                  },
-                ]}
-              />
-            )}
-          </View>
-        </View>
-      </PhotoCaption>
+      <HeroCaption model={model} items={items} activeIndex={activeIndex} />
     </View>
   );
 }
 
-const overlay = { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' } as const;
-
 const styles = StyleSheet.create({
-  statusBarScrim: { ...overlay, top: 0, opacity: 0.65 },
-  // It overlaps the next section by a point, so that no seam shows at fractional heights.
-  caption: { ...overlay, bottom: -1 },
-  captionText: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  nameRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  name: { flex: 1 },
-  position: { marginBottom: 6 },
-  track: { height: 2, marginTop: spacing.sm, backgroundColor: colors.borderStrong },
-  indicator: { height: 2, backgroundColor: colors.textPrimary },
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    opacity: 0.65,
+    pointerEvents: 'none',
+  },
 });

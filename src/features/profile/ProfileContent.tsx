@@ -4,11 +4,11 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '@/components/ui/Notice';
+import { OVERLAY_HEADER_HEIGHT, OverlayHeader } from '@/components/ui/OverlayHeader';
 import { StaleDataNotice } from '@/components/ui/QueryStates';
 import { useContentBottomPadding } from '@/components/ui/Screen';
-import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { useQueryRefresh } from '@/components/ui/use-query-refresh';
-import { radii, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { MediaViewer } from '@/features/media-viewer/MediaViewer';
 import type { Model, ModelSummary } from '@/features/models/queries';
 import { ShareModelButton } from '@/features/sharing/ShareButtons';
@@ -18,9 +18,8 @@ import { getGalleryItems } from './gallery-items';
 import { HeroGallery, type HeroGalleryHandle } from './HeroGallery';
 import { layOutMosaic } from './mosaic-layout';
 import { MosaicRowView } from './MosaicRowView';
-import { OVERLAY_HEADER_HEIGHT, OverlayHeader } from '@/components/ui/OverlayHeader';
 import { PortfolioHeading } from './PortfolioHeading';
-import { StatsSection } from './StatsSection';
+import { StatsSection, StatsSkeleton } from './StatsSection';
 
 // The distance from the bottom of the gallery to the middle of the name.
 const NAME_OFFSET = 48;
@@ -29,15 +28,6 @@ const MAX_PLACEHOLDER_HEIGHT = 400;
 export function useHeroHeight(): number {
   const { width, height } = useWindowDimensions();
   return Math.round(Math.min(width * 1.5, height * 0.68));
-}
-
-export function StatsSkeleton(): ReactNode {
-  return (
-    <Skeleton style={styles.skeleton}>
-      <SkeletonShape width="30%" height={14} />
-      <SkeletonShape height={146} radius={radii.card} />
-    </Skeleton>
-  );
 }
 
 interface ProfileContentProps {
@@ -127,5 +117,4 @@ const styles = StyleSheet.create({
   sections: { paddingHorizontal: spacing.gutter },
   notice: { marginTop: spacing.md },
   footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-  skeleton: { gap: 23, paddingTop: 15 },
 });

@@ -14,7 +14,8 @@ import { HeartButton } from '@/features/models/HeartButton';
 import { useKnownModel, useModel } from '@/features/models/queries';
 import { hasStatus } from '@/services/api/errors';
 import { useCurrentUser } from '@/stores/session';
-import { ProfileContent, StatsSkeleton, useHeroHeight } from './ProfileContent';
+import { ProfileContent, useHeroHeight } from './ProfileContent';
+import { StatsSkeleton } from './StatsSection';
 
 function ProfileSkeleton(): ReactNode {
   return (

@@ -1,24 +1,33 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Skeleton, SkeletonShape } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import type { Model } from '@/features/models/queries';
 import { UnitControl } from '@/features/models/UnitControl';
 import { useMeasurementUnit } from '@/stores/preferences';
 import { getStatRows, type Stat } from './stats';
 
-// A longer label, such as "Bust/Chest", is wider than a quarter of the card.
-const MAX_COLUMN_LABEL_LENGTH = 6;
+// A longer label or value, such as "Bust/chest" or "Dark brown", overflows a quarter of the card.
+const MAX_SHORT_TEXT_LENGTH = 6;
+const EQUAL_COLUMN_WIDTHS: DimensionValue[] = ['24%', '24%', '24%'];
+const LONG_LABEL_COLUMN_WIDTHS: DimensionValue[] = ['23%', '34%', '22%'];
 
-function StatCell({ label, value, suffix, isInColumn }: Stat & { isInColumn: boolean }): ReactNode {
+/** Four measurements must share a line on a small phone, so their gap is the smallest. */
+function getTrailingGap({ value }: Stat, rowLength: number): number {
+  if (value.length > MAX_SHORT_TEXT_LENGTH) return spacing.xl;
+  return rowLength === 4 ? spacing.xs : spacing.md;
+}
+
+function StatCell({ label, value, suffix, style }: Stat & { style?: ViewStyle }): ReactNode {
   return (
     <View
       accessible
       aria-label={`${label}: ${value} ${suffix ?? ''}`.trim()}
-      style={[styles.cell, isInColumn && styles.column]}
+      style={[styles.cell, style]}
     >
       <Text variant="overline" color="textMuted">
         {label}
@@ -31,28 +40,48 @@ function StatCell({ label, value, suffix, isInColumn }: Stat & { isInColumn: boo
   );
 }
 
-/** Lines its cells up in four columns, or spreads them evenly when a label is too long for one. */
-function StatRow({ stats }: { stats: Stat[] }): ReactNode {
-  const hasColumns = stats.every(({ label }) => label.length <= MAX_COLUMN_LABEL_LENGTH);
+interface StatRowProps {
+  stats: Stat[];
+  /** The minimum width of each column but the last. */
+  columnWidths: DimensionValue[];
+}
+
+function StatRow({ stats, columnWidths }: StatRowProps): ReactNode {
   return (
-    <View style={[styles.row, hasColumns ? styles.columns : styles.spread]}>
-      {stats.map((stat) => (
-        <StatCell key={stat.label} {...stat} isInColumn={hasColumns} />
-      ))}
+    <View style={styles.row}>
+      {stats.map((stat, index) => {
+        const isLast = index === stats.length - 1;
+        const style = {
+          minWidth: columnWidths[index],
+          paddingRight: getTrailingGap(stat, stats.length),
+        };
+        return <StatCell key={stat.label} {...stat} style={isLast ? undefined : style} />;
+      })}
     </View>
+  );
+}
+
+export function StatsSkeleton(): ReactNode {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonShape width="30%" height={14} />
+      <SkeletonShape height={146} radius={radii.card} />
+    </Skeleton>
   );
 }
 
 export function StatsSection({ model }: { model: Model }): ReactNode {
   const statRows = getStatRows(model, useMeasurementUnit());
+  const hasLongLabel = statRows.flat().some(({ label }) => label.length > MAX_SHORT_TEXT_LENGTH);
+  const columnWidths = hasLongLabel ? LONG_LABEL_COLUMN_WIDTHS : EQUAL_COLUMN_WIDTHS;
   return (
     <View style={styles.section}>
       <SectionLabel title="Stats" accessory={<UnitControl />} />
       <Card style={styles.card}>
-        {statRows.map((stats, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            <StatRow stats={stats} />
+        {statRows.map((stats, rowIndex) => (
+          <Fragment key={rowIndex}>
+            {rowIndex > 0 && <Divider />}
+            <StatRow stats={stats} columnWidths={columnWidths} />
           </Fragment>
         ))}
       </Card>
@@ -63,9 +92,8 @@ export function StatsSection({ model }: { model: Model }): ReactNode {
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   card: { gap: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  columns: { marginRight: -spacing.md },
-  spread: { justifyContent: 'space-between', columnGap: spacing.sm },
+  // The last cell may extend into the card's padding rather than wrap.
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginRight: -spacing.md },
   cell: { maxWidth: '100%', gap: 2 },
-  column: { minWidth: '24%', paddingRight: spacing.md },
+  skeleton: { gap: 23, paddingTop: 15 },
 });

@@ -67,8 +67,8 @@ function SharedShortlist({ ids }: { ids: string[] }): ReactNode {
         }
         emptyState={
           <EmptyState
-            title="No one here is on our roster now"
-            message="Ask the sender for a new link."
+            title="This shortlist is out of date"
+            message="No one on it is on our roster now. Ask the sender for a new link."
             action={
               isVisitor
                 ? { label: 'Browse the roster', onPress: () => router.dismissTo('/') }

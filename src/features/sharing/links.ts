@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import { MAX_IDS_PER_REQUEST } from '@/features/models/queries';
 
-/** The most ids that the server takes in one request. */
-export const MAX_SHARED_MODELS = 100;
+/** A shared shortlist loads in one request. */
+export const MAX_SHARED_MODELS = MAX_IDS_PER_REQUEST;
 
 export function createModelLink(apiUrl: string, modelId: string): string {
   return `${apiUrl}/share/models/${modelId}`;

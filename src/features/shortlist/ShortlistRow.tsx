@@ -26,7 +26,7 @@ function formatMeasurements(model: ModelSummary, unit: MeasurementUnit): string 
 
 interface ShortlistRowProps {
   model: ModelSummary;
-  onRemove?: () => void;
+  onRemove: () => void;
 }
 
 export function ShortlistRow({ model, onRemove }: ShortlistRowProps): ReactNode {
@@ -45,7 +45,7 @@ export function ShortlistRow({ model, onRemove }: ShortlistRowProps): ReactNode 
           <Text
             variant="heading"
             color={model.published ? 'textPrimary' : 'textMuted'}
-            numberOfLines={2}
+            numberOfLines={3}
           >
             {model.displayName}
           </Text>
@@ -57,7 +57,7 @@ export function ShortlistRow({ model, onRemove }: ShortlistRowProps): ReactNode 
           {!model.published && <Badge label="Unavailable" />}
         </View>
       </Touchable>
-      {onRemove && <IconButton icon={X} label={`Remove ${model.displayName}`} onPress={onRemove} />}
+      <IconButton icon={X} label={`Remove ${model.displayName}`} onPress={onRemove} />
     </View>
   );
 }

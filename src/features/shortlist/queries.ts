@@ -1,8 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { MAX_IDS_PER_REQUEST } from '@/features/models/queries';
 import { useApi } from '@/services/context';
 import { updateShortlistSnapshots, useShortlistStore } from '@/stores/shortlist';
-
-const MAX_IDS_PER_REQUEST = 100;
 
 /** Refreshes the stored copy of each shortlisted model. The store holds the result. */
 export function useShortlistRefresh(): UseQueryResult<null> {

@@ -1,9 +1,9 @@
-import { pressButton } from '@test/interactions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { buildEnquiry, buildEnquiryFormValues } from '@test/factories/enquiries';
 import { buildModel } from '@test/factories/models';
 import { createPage, createProblem } from '@test/fakes/api';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { addToShortlist } from '@/stores/shortlist';
 import { saveDraft, useDraftStore } from '../draft-store';
@@ -195,6 +195,16 @@ describe('a queued enquiry', () => {
     await deliverEnquiry(app, buildEnquiry());
 
     expect(app.api.getRequests('POST /enquiries')).toEqual([]);
+  });
+
+  test('is listed with its reference once it is delivered', async () => {
+    await deliverEnquiry(await queueEnquiry(), buildEnquiry());
+
+    act(() => router.replace('/enquiries'));
+
+    expect(await screen.findByRole('button', { name: /Meher Sethi/ })).toHaveTextContent(
+      /K7M4Q9XD/,
+    );
   });
 
   test('is counted on the Shortlist tab', async () => {

@@ -1,7 +1,7 @@
-import { pressButton } from '@test/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildModel } from '@test/factories/models';
 import { createPage } from '@test/fakes/api';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const models = [
@@ -31,10 +31,9 @@ const routes = {
 };
 
 async function openSheet() {
-  const app = await renderApp({ routes });
+  await renderApp({ routes });
   await pressButton('Filters');
   await screen.findByText('Height');
-  return app;
 }
 
 function selectCity(city) {
@@ -71,6 +70,14 @@ test('the minimum stops at the maximum', async () => {
   for (let index = 0; index < 3; index += 1) adjustSlider('Minimum height', 'increment');
 
   expect(screen.getByText('175 cm')).toBeOnTheScreen();
+});
+
+test('a lowered maximum reads "Up to"', async () => {
+  await openSheet();
+
+  adjustSlider('Maximum height', 'decrement');
+
+  expect(screen.getByText('Up to 176 cm')).toBeOnTheScreen();
 });
 
 test('a thumb returned to the end of the track clears the range', async () => {

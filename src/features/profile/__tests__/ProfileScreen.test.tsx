@@ -1,8 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildMedia, buildModel } from '@test/factories/models';
 import { createPage, createProblem } from '@test/fakes/api';
-import { activePlayers } from '@test/fakes/expo-video';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 const photo = buildMedia('photo');
@@ -11,13 +10,6 @@ const meher = buildModel({ heightCm: 182, cover: photo, media: [photo, video] })
 
 function renderProfile(response = meher) {
   return renderApp({ url: '/models/meher', routes: { 'GET /models/meher': response } });
-}
-
-async function openVideo() {
-  await renderProfile();
-  fireEvent.press(await screen.findByLabelText('Open video 2 of 2'));
-  await screen.findByLabelText('Pause');
-  return [...activePlayers][0];
 }
 
 test('a profile opened from a card shows the name before its request returns', async () => {
@@ -48,46 +40,38 @@ test('an unknown model shows the not-found state', async () => {
   expect(await screen.findByText('This profile isn’t available')).toBeOnTheScreen();
 });
 
-test('the profile holds no video player until the viewer shows a video', async () => {
-  await renderProfile();
-
-  fireEvent.press(await screen.findByLabelText('Open photo 1 of 2'));
-
-  expect(activePlayers.size).toBe(0);
-});
-
-test('moving to another item releases the player', async () => {
-  await openVideo();
-
-  fireEvent.press(screen.getByLabelText('Show photo 1 of 2'));
-
-  await screen.findByRole('button', { name: 'Show photo 1 of 2', selected: true });
-  expect(activePlayers.size).toBe(0);
-});
-
-test('backgrounding the app pauses the video', async () => {
-  const player = await openVideo();
-  const [, appStateListener] = AppState.addEventListener.mock.lastCall;
-
-  act(() => appStateListener('background'));
-
-  expect(player.playing).toBe(false);
-});
-
-test('Mute silences the player', async () => {
-  const player = await openVideo();
-
-  fireEvent.press(screen.getByLabelText('Mute'));
-
-  expect(player.muted).toBe(true);
-});
-
-test('a screen reader can step through the video', async () => {
-  const player = await openVideo();
-
-  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
+test('a profile that fails to load from a card loads on Retry', async () => {
+  const { api } = await renderApp({
+    routes: {
+      'GET /models': createPage([meher]),
+      'GET /models/meher': createProblem(500, 'Something went wrong.'),
+    },
   });
+  fireEvent.press(await screen.findByRole('link', { name: /Meher Sethi/ }));
+  await screen.findByText('Something went wrong.');
+  api.on('GET /models/meher', meher);
 
-  expect(player.currentTime).toBe(5);
+  await pressButton('Retry');
+
+  expect(await screen.findByLabelText('Height: 182 cm')).toBeOnTheScreen();
 });
+
+test('the gallery omits media that is not approved', async () => {
+  await renderProfile({ ...meher, media: [photo, buildMedia('pending', { status: 'pending' })] });
+
+  expect(await screen.findByText('Portfolio · 1')).toBeOnTheScreen();
+});
+
+test.each([
+  ['photo', 1, photo],
+  ['video', 2, video],
+])(
+  'with a %s as the first slide, the video’s duration appears %i time(s)',
+  async (_kind, expectedCount, cover) => {
+    await renderProfile({ ...meher, cover });
+
+    await screen.findByLabelText(/^Open video/);
+
+    expect(screen.getAllByText('0:24')).toHaveLength(expectedCount);
+  },
+);

@@ -16,7 +16,7 @@ function listModels({ query }) {
 
 const routes = { 'GET /models': listModels };
 
-test('a chip shows its division', async () => {
+test('a division chip shows only that division’s models', async () => {
   await renderApp({ routes });
 
   fireEvent.press(await screen.findByRole('radio', { name: 'Men' }));
@@ -33,12 +33,20 @@ test('a search covers every division', async () => {
   expect(await screen.findByText('Kabir Rao')).toBeOnTheScreen();
 });
 
-test('a heart adds to the count on the Shortlist tab', async () => {
+test('a pressed heart offers to remove the model', async () => {
   await renderApp({ routes });
 
   fireEvent.press(await screen.findByLabelText('Add Meher Sethi to shortlist'));
 
   expect(screen.getByLabelText('Remove Meher Sethi from shortlist')).toBeOnTheScreen();
+});
+
+test('a pressed heart adds to the count on the Shortlist tab', async () => {
+  await renderApp({ routes });
+
+  fireEvent.press(await screen.findByLabelText('Add Meher Sethi to shortlist'));
+
+  expect(screen.getByRole('tab', { name: 'Shortlist, 1' })).toBeOnTheScreen();
 });
 
 test('Retry loads the roster after a failure', async () => {

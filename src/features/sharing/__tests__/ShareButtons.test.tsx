@@ -1,9 +1,9 @@
-import { pressButton } from '@test/interactions';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { buildModel } from '@test/factories/models';
 import { buildUser } from '@test/factories/users';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
-import { Linking } from 'react-native';
 import { addToShortlist } from '@/stores/shortlist';
 import { MAX_SHARED_MODELS } from '../links';
 
@@ -71,8 +71,9 @@ describe('on the shortlist', () => {
   });
 
   test('a shortlist too long for a link says so', async () => {
-    for (let index = 0; index <= MAX_SHARED_MODELS; index += 1)
+    for (let index = 0; index <= MAX_SHARED_MODELS; index += 1) {
       addToShortlist(buildModel({ id: `model-${index}` }));
+    }
     const { device } = await renderApp({ url: '/shortlist' });
 
     await pressButton('Share shortlist');

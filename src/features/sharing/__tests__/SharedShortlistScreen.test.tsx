@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
 import { buildModel } from '@test/factories/models';
 import { buildUser } from '@test/factories/users';
 import { createPage } from '@test/fakes/api';
 import { renderApp } from '@test/render-app';
-import { randomUUID } from 'expo-crypto';
 import { addToShortlist, useShortlistStore } from '@/stores/shortlist';
 
 const ira = buildModel({ id: randomUUID(), displayName: 'Ira Menon' });
@@ -45,6 +45,12 @@ test('says how many models have left the roster', async () => {
   await openLink([ira.id, randomUUID()]);
 
   expect(await screen.findByText(/1 is no longer on our roster/)).toBeOnTheScreen();
+});
+
+test('a link whose models have all left the roster is out of date', async () => {
+  await openLink([randomUUID()]);
+
+  expect(await screen.findByText('This shortlist is out of date')).toBeOnTheScreen();
 });
 
 test('skips a truncated id', async () => {
