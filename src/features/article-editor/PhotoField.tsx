@@ -12,8 +12,8 @@ import type { ArticleImage } from '@/features/insider/types';
 import { usePhotoUpload } from './use-photo-upload';
 
 const PLACEHOLDER_HEIGHT = 148;
-// A portrait is cropped, so that the fields below it stay in view.
-const MAX_HEIGHT_RATIO = 3 / 4;
+// A portrait cover is cropped, so that the headline below it stays in view.
+const MAX_COVER_HEIGHT_RATIO = 3 / 4;
 
 interface PhotoFieldProps {
   /** The form field that holds the image's id. */
@@ -33,9 +33,8 @@ export function PhotoField({ name, usage, articleId, images }: PhotoFieldProps):
   const { progress, errorMessage, choosePhoto, retryUpload } = usePhotoUpload(articleId, onChange);
   const [width, setWidth] = useState(0);
   const image = images.find(({ id }) => id === value);
-  const height = image
-    ? width * Math.min(MAX_HEIGHT_RATIO, image.height / image.width)
-    : PLACEHOLDER_HEIGHT;
+  const maxHeight = usage === 'cover' ? width * MAX_COVER_HEIGHT_RATIO : Infinity;
+  const height = image ? Math.min(maxHeight, (width * image.height) / image.width) : 0;
   const isUploading = progress !== null;
   const actionLabel = `${value ? 'Replace' : 'Choose'} ${usage}`;
 

@@ -9,7 +9,7 @@ import { CANVAS_FADE, colors, radii, spacing } from '@/constants/theme';
 import { formatDivisionAndCity } from '@/features/models/divisions';
 import type { Model } from '@/features/models/queries';
 
-const MAX_COVER_HEIGHT = 300;
+const MAX_COVER_HEIGHT = 400;
 // The title overlaps the photo by one line, so a long name extends the card and leaves the face clear.
 const TITLE_OVERLAP = 48;
 

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { MenuRow } from '@/components/ui/MenuRow';
 import type { Model } from '@/features/models/queries';
-import { formatCount, joinDetails } from '@/utils/text';
+import { formatCount } from '@/utils/text';
 
 function describeApprovedMedia({ media }: Model): string {
   const kindCounts = (['photo', 'video'] as const).map((kind) => {
@@ -14,7 +14,8 @@ function describeApprovedMedia({ media }: Model): string {
     return count > 0 && formatCount(count, kind).replace(' ', '\u00a0');
   });
   return (
-    joinDetails(...kindCounts) || (media.length ? 'Nothing approved yet' : 'Add the first photos')
+    kindCounts.filter(Boolean).join(', ') ||
+    (media.length ? 'Nothing approved yet' : 'Add the first photos')
   );
 }
 

@@ -37,7 +37,7 @@ function ModelOverview({ model }: { model: Model }): ReactNode {
       <CoverCard model={model} />
       <ErrorNotice error={updateModel.error} />
       {isPublished && !model.cover && (
-        <Notice tone="accent" message="Visitors see no photo until you add and approve one." />
+        <Notice tone="accent" message="Visitors see no photo until you approve one." />
       )}
       <MenuGroup>
         <PublishedRow value={isPublished} onChange={setPublished} />

@@ -19,7 +19,8 @@ import { useMediaWrites } from './mutations';
 import type { Media, PendingMediaGroup } from './queries';
 import { useHasUnsentWrite, useItemsWithoutUnsentWrite } from './unsent-writes';
 
-export const PREVIEW_HEIGHT_RATIO = 0.54;
+// A 3:4 portrait fills the width of a tall phone, with its buttons still in view.
+export const PREVIEW_HEIGHT_RATIO = 0.56;
 
 export function ApprovalGroupHeader({ model, media }: PendingMediaGroup): ReactNode {
   const writes = useMediaWrites(model);
