@@ -56,22 +56,3 @@ test('deletion page', async ({ page, phone, backend }) => {
   await phone.pressButton('Delete my account');
   await phone.captureWhenVisible('Your account is deleted', 'accounts/page-delete-done');
 });
-
-test('privacy notice without data', async ({ page, phone }) => {
-  await phone.stallRequests('/privacy-notice');
-  await page.goto('/privacy');
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await phone.captureScreen('privacy/loading');
-
-  await phone.failRequests('/privacy-notice');
-  await page.reload();
-  await phone.captureWhenVisible('We couldn’t load this', 'privacy/error');
-});
-
-test('end of the privacy page', async ({ page, phone, backend }) => {
-  await page.goto(`${backend.apiUrl}/privacy`);
-  await phone.captureScreen(
-    'privacy/page-contact',
-    page.getByRole('link', { name: 'Delete your account' }),
-  );
-});

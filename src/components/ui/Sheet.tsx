@@ -64,7 +64,7 @@ export function Sheet({
             ]}
           >
             <View style={styles.header}>
-              <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+              <Text role="heading" variant="heading" style={styles.title}>
                 {title}
               </Text>
               <IconButton icon={X} label="Close" onPress={onClose} />
@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
     paddingBottom: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
   ruledFooter: { borderTopWidth: 1, borderTopColor: colors.border },

@@ -68,7 +68,13 @@ const styles = StyleSheet.create({
   },
   time: { minWidth: 56 },
   // On a narrow screen the badge wraps under the details.
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+  },
   details: { flexGrow: 1, flexBasis: 116, gap: 2 },
   cancelled: { textDecorationLine: 'line-through' },
 });

@@ -24,8 +24,8 @@ import type { CheckIn } from './queries';
 import { describeArrival, describePosition, describeReviewReason } from './review-text';
 
 const DECISION_BUTTONS = [
-  { decision: 'disputed', label: 'Dispute', icon: Flag },
-  { decision: 'accepted', label: 'Accept', icon: Check },
+  { decision: 'disputed', label: 'Dispute', queuedLabel: 'Disputed', icon: Flag },
+  { decision: 'accepted', label: 'Accept', queuedLabel: 'Accepted', icon: Check },
 ] as const;
 
 interface FactProps {
@@ -51,7 +51,7 @@ export function CheckInReviewCard({ checkIn }: { checkIn: CheckIn }): ReactNode 
   const review = useReviewCheckIn(checkIn);
   const openMap = useOpenMap();
   const getQueuedChanges = useQueuedChanges('/checkins/{id}');
-  const reviewStatus = getQueuedChanges(checkIn.id).reviewStatus ?? checkIn.reviewStatus;
+  const queuedDecision = getQueuedChanges(checkIn.id).reviewStatus;
 
   return (
     <Card style={styles.card}>
@@ -90,15 +90,16 @@ export function CheckInReviewCard({ checkIn }: { checkIn: CheckIn }): ReactNode 
       </View>
       <ErrorNotice error={review.error} />
       <EqualColumns>
-        {DECISION_BUTTONS.filter(({ decision }) => decision !== reviewStatus).map(
-          ({ decision, label, icon }) => (
+        {DECISION_BUTTONS.filter(({ decision }) => decision !== checkIn.reviewStatus).map(
+          ({ decision, label, queuedLabel, icon }) => (
             <Button
               key={decision}
-              label={label}
+              label={decision === queuedDecision ? queuedLabel : label}
               accessibilityLabel={`${label} ${model.displayName}’s check-in`}
               icon={icon}
               variant="secondary"
               isCompact
+              isDisabled={decision === queuedDecision}
               isLoading={review.isPending && review.variables === decision}
               onPress={() => review.mutate(decision)}
             />

@@ -17,6 +17,6 @@ export function composeResetMail(publicUrl: string, email: string, token: string
       label: 'Choose a new password',
       url: `${publicUrl}${RESET_PAGE_PATH}?token=${token}`,
     },
-    footnote: 'If you didn’t ask for this, ignore this email. Your password stays as it is.',
+    footnote: 'If you didn’t ask for this, ignore this email. Your password won’t change.',
   });
 }

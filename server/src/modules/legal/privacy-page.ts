@@ -18,6 +18,9 @@ const STYLES = html`<style>
     margin: 2px 0 16px;
     color: var(--textSecondary);
   }
+  .button {
+    margin-top: 32px;
+  }
 </style>`;
 
 function renderSection({ title, entries }: PrivacyNotice['sections'][number]): Html {

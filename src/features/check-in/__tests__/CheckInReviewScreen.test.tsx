@@ -43,7 +43,7 @@ test.each([
   expect(await screen.findByText('Meher Sethi')).toBeOnTheScreen();
 });
 
-test('a check-in accepted offline offers only Dispute', async () => {
+test('a decision made offline disables its own button only', async () => {
   const { api } = await renderReview();
   await screen.findByText('Meher Sethi');
   api.isOffline = true;
@@ -51,6 +51,6 @@ test('a check-in accepted offline offers only Dispute', async () => {
   await pressButton('Accept Meher Sethi’s check-in');
 
   await screen.findByText('Waiting to send');
-  expect(screen.getByLabelText('Dispute Meher Sethi’s check-in')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Accept Meher Sethi’s check-in')).toBeNull();
+  expect(screen.getByLabelText('Dispute Meher Sethi’s check-in')).toBeEnabled();
+  expect(screen.getByLabelText('Accept Meher Sethi’s check-in')).toBeDisabled();
 });
