@@ -54,6 +54,7 @@ function TimeSheet({
         title="Hour"
         accessory={
           <SegmentedControl
+            isInline
             options={PERIOD_OPTIONS}
             value={periodOffset}
             onChange={setPeriodOffset}

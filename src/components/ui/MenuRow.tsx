@@ -15,6 +15,8 @@ interface MenuRowProps {
   /** A badge, a value or a toggle. */
   accessory?: ReactNode;
   isDestructive?: boolean;
+  /** True by default: `onPress` opens another screen. */
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
@@ -24,6 +26,7 @@ export function MenuRow({
   icon: Icon,
   accessory,
   isDestructive,
+  hasChevron = true,
   onPress,
 }: MenuRowProps): ReactNode {
   const content = (
@@ -40,7 +43,7 @@ export function MenuRow({
         ) : null}
       </View>
       {accessory}
-      {onPress && !isDestructive && <ChevronRight size={18} color={colors.textMuted} />}
+      {onPress && hasChevron && <ChevronRight size={18} color={colors.textMuted} />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -10,12 +10,15 @@ interface SegmentedControlProps<Value, OptionValue extends Value> {
   options: readonly (Option<OptionValue> & { shortLabel?: string })[];
   value: Value;
   onChange: (value: OptionValue) => void;
+  /** Sizes the segments by their labels, beside other content; otherwise they share the width. */
+  isInline?: boolean;
 }
 
 export function SegmentedControl<Value, OptionValue extends Value>({
   options,
   value,
   onChange,
+  isInline,
 }: SegmentedControlProps<Value, OptionValue>): ReactNode {
   return (
     <View role="radiogroup" style={styles.control}>
@@ -27,10 +30,14 @@ export function SegmentedControl<Value, OptionValue extends Value>({
           aria-label={option.label}
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.touchTarget}
+          style={[styles.touchTarget, isInline ? styles.inline : styles.equalShare]}
         >
           <View style={[styles.segment, option.value === value && styles.selected]}>
-            <Text variant="label" color={option.value === value ? 'canvas' : 'textSecondary'}>
+            <Text
+              variant="label"
+              align="center"
+              color={option.value === value ? 'canvas' : 'textSecondary'}
+            >
               {option.shortLabel ?? option.label}
             </Text>
           </View>
@@ -51,13 +58,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.input,
   },
-  touchTarget: { flexGrow: 1, minHeight: sizes.touchTarget, paddingVertical: 6 },
+  touchTarget: { minHeight: sizes.touchTarget, paddingVertical: 6 },
+  equalShare: { flex: 1 },
+  inline: { minWidth: 52 },
   segment: {
     flexGrow: 1,
-    minWidth: 50,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control - 3,
   },
   selected: { backgroundColor: colors.textPrimary },

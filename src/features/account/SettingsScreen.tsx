@@ -61,7 +61,7 @@ export function SettingsScreen(): ReactNode {
         </Section>
         <Section title="Account">
           <MenuGroup>
-            <MenuRow icon={LogOut} title="Sign out" onPress={confirmSignOut} />
+            <MenuRow icon={LogOut} title="Sign out" hasChevron={false} onPress={confirmSignOut} />
             <MenuRow
               icon={Trash}
               title="Delete account"

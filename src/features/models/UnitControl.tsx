@@ -11,6 +11,7 @@ const UNIT_OPTIONS = [
 export function UnitControl(): ReactNode {
   return (
     <SegmentedControl
+      isInline
       options={UNIT_OPTIONS}
       value={useMeasurementUnit()}
       onChange={setMeasurementUnit}
