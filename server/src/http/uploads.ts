@@ -16,6 +16,8 @@ export const MAX_PHOTO_BYTES = 10 * MEGABYTE;
 // A request can also hold a poster, text parts and multipart boundaries.
 const MAX_OTHER_PARTS_BYTES = MAX_PHOTO_BYTES + MEGABYTE;
 
+// A larger buffer stores an upload sooner, and delays other requests more meanwhile.
+const WRITE_BUFFER_BYTES = 256 * 1024;
 const TEXT_FIELD_LIMITS = { fields: 10, fieldSize: 1024, fieldNestingDepth: 0 };
 
 /** Documents a file part in a route's `formBody`. */
@@ -63,7 +65,7 @@ function createStorageEngine(directory: string): multer.StorageEngine {
   return {
     _handleFile(_request, file, callback) {
       const path = join(directory, randomUUID());
-      const output = createWriteStream(path, { highWaterMark: MEGABYTE });
+      const output = createWriteStream(path, { highWaterMark: WRITE_BUFFER_BYTES });
       pipeline(file.stream, output, (error) =>
         callback(error, { path, size: output.bytesWritten }),
       );

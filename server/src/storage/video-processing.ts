@@ -19,7 +19,7 @@ const DURATION_TOLERANCE_SEC = 0.5;
 const MAX_EDGE_PX = 8192;
 // The codecs that both iOS and Android play.
 const ACCEPTED_CODECS = ['avc', 'hevc'];
-const WRITE_CHUNK_BYTES = 1024 * 1024;
+const WRITE_CHUNK_BYTES = 256 * 1024;
 const DAMAGED_MESSAGE = 'This video is damaged and can’t be played.';
 
 export interface VideoProperties {
