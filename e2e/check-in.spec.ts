@@ -57,11 +57,13 @@ test('an offline check-in survives a restart and arrives with its original time'
 }) => {
   const booking = await findTalentBooking(backend);
   const checkInTime = new Date(booking.callTime);
-  await page.clock.setFixedTime(checkInTime);
   await setPositionNear(page, booking, 100);
-  await openCheckIn(phone, booking);
+  await phone.openAs('talent', `/talent/bookings/${booking.id}`);
+  // The cache's throttled saves stop once the clock is fixed.
   await phone.waitForSavedData(booking.id);
+  await page.clock.setFixedTime(checkInTime);
   await phone.setOffline(true);
+  await phone.pressButton('Check in');
   await phone.pressButton('Confirm check-in');
   await expect(phone.getText('Your check-in keeps its original time')).toBeVisible();
   await page.reload();
