@@ -25,7 +25,8 @@ interface BookingUpdate {
 }
 
 function describeBooking(modelName: string, date: string): string {
-  return `${modelName}’s booking on ${formatDay(date)}`;
+  // No-break spaces keep the date on one line.
+  return `${modelName}’s booking on ${formatDay(date).replaceAll(' ', '\u00a0')}`;
 }
 
 /** Saves a new booking and opens it. A queued one has no screen yet, so the form just closes. */
