@@ -8,7 +8,8 @@ test('profile and viewer', async ({ page, phone }) => {
   await phone.captureScreen('profile/top');
 
   await phone.selectOption('ft / in');
-  await phone.captureScreen('profile/stats-and-portfolio', phone.getText('Comp card'));
+  await phone.scrollBy(470);
+  await phone.captureScreen('profile/stats-and-portfolio');
   await phone.scrollBy(2000);
   await phone.captureWhenVisible('Instagram', 'profile/about');
 

@@ -116,5 +116,5 @@ export function EnquiryStatusScreen(): ReactNode {
 const styles = StyleSheet.create({
   hero: { gap: spacing.xl, marginBottom: spacing.sm },
   confirmationHero: { gap: spacing.xxl, marginTop: 44 },
-  heading: { gap: spacing.sm },
+  heading: { alignSelf: 'center', maxWidth: 340, gap: spacing.sm },
 });

@@ -37,7 +37,7 @@ export function FilterControls({
     return (
       <EmptyState
         title="Nothing to filter yet"
-        message="Filters appear once there are models on the roster."
+        message="Filters appear once the roster has models."
       />
     );
   }

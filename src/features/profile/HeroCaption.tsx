@@ -11,6 +11,8 @@ import type { ModelSummary } from '@/features/models/queries';
 import type { Schemas } from '@/services/api/types';
 import { formatDuration } from '@/utils/dates';
 
+/** The height of the caption below its fade, with a one-line name. */
+export const CAPTION_TEXT_HEIGHT = 90;
 const LONG_NAME_LENGTH = 18;
 
 interface HeroCaptionProps {

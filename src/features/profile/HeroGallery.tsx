@@ -9,12 +9,10 @@ import { describeItem } from '@/features/media-viewer/media-labels';
 import type { ModelSummary } from '@/features/models/queries';
 import { getGridLayout } from '@/features/roster/grid-layout';
 import type { Schemas } from '@/services/api/types';
-import { HeroCaption } from './HeroCaption';
+import { CAPTION_TEXT_HEIGHT, HeroCaption } from './HeroCaption';
 import { HeroSlide } from './HeroSlide';
 
 const STATUS_BAR_FADE_HEIGHT = 72;
-// The placeholder's logo is centred in the space that the name leaves above it.
-const NAME_HEIGHT = 90;
 
 type Slide = Schemas['Image'] & Partial<Schemas['Media']>;
 
@@ -76,7 +74,12 @@ export function HeroGallery({
           setScrolledIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
         ListEmptyComponent={
-          <RemoteImage image={null} width={width} height={height - NAME_HEIGHT} radius={0} />
+          <RemoteImage
+            image={null}
+            width={width}
+            height={height - CAPTION_TEXT_HEIGHT}
+            radius={0}
+          />
         }
         renderItem={({ item, index }) => (
           <Pressable

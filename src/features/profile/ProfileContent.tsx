@@ -15,14 +15,13 @@ import { ShareModelButton } from '@/features/sharing/ShareButtons';
 import { getErrorMessage } from '@/services/api/errors';
 import { AboutSection } from './AboutSection';
 import { getGalleryItems } from './gallery-items';
+import { CAPTION_TEXT_HEIGHT } from './HeroCaption';
 import { HeroGallery, type HeroGalleryHandle } from './HeroGallery';
 import { layOutMosaic } from './mosaic-layout';
 import { MosaicRowView } from './MosaicRowView';
 import { PortfolioHeading } from './PortfolioHeading';
 import { StatsSection, StatsSkeleton } from './StatsSection';
 
-// The distance from the bottom of the gallery to the middle of the name.
-const NAME_OFFSET = 48;
 const MAX_PLACEHOLDER_HEIGHT = 400;
 
 export function useHeroHeight(): number {
@@ -41,7 +40,7 @@ export function ProfileContent({ summary, query }: ProfileContentProps): ReactNo
   const photoHeight = useHeroHeight();
   const heroHeight = summary.cover ? photoHeight : Math.min(photoHeight, MAX_PLACEHOLDER_HEIGHT);
   const solidHeaderOffset =
-    heroHeight - NAME_OFFSET - OVERLAY_HEADER_HEIGHT - useSafeAreaInsets().top;
+    heroHeight - CAPTION_TEXT_HEIGHT - OVERLAY_HEADER_HEIGHT - useSafeAreaInsets().top;
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useQueryRefresh(query);
   const heroRef = useRef<HeroGalleryHandle>(null);

@@ -21,10 +21,10 @@ video.picture:fullscreen { object-fit: contain; object-position: center }
 .profile, .intro { display: grid; gap: 20px 48px }
 .profile > *, .intro > * { min-width: 0 }
 .bio { max-width: 680px; white-space: pre-line }
-.portfolio { display: grid; grid-template-columns: repeat(2, 1fr); grid-auto-flow: dense; gap: 8px }
-.portfolio > .landscape, .portfolio > :has(.landscape) { grid-column: span 2 }
+.portfolio { display: flex; flex-wrap: wrap; gap: 8px }
+.portfolio > * { flex: 1 1 40%; min-width: 0 }
+.portfolio > .landscape, .portfolio > :has(.landscape) { flex-basis: 100%; grid-column: span 2 }
 .portfolio .landscape, .profile .landscape { aspect-ratio: 3 / 2 }
-.portfolio .picture { min-height: 100% }
 footer .rule { margin-bottom: 4px }
 footer a { display: inline-block; padding: 10px 24px 10px 0 }
 .intro { gap: 0 48px; margin: 12px 0 32px }
@@ -39,6 +39,7 @@ footer a { display: inline-block; padding: 10px 24px 10px 0 }
   h1 { font-size: 52px; line-height: 58px }
   .profile { grid-template-columns: 1fr 1fr; align-items: center }
   .intro { grid-template-columns: 1fr 260px; align-items: end }
-  .portfolio { grid-template-columns: repeat(4, 1fr); gap: 12px }
+  .portfolio { display: grid; grid-template-columns: repeat(4, 1fr); grid-auto-flow: dense; gap: 12px }
+  .portfolio .picture { min-height: 100% }
 }
 `);
