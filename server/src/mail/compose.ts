@@ -70,6 +70,10 @@ export function createMapAction(query: string): MailContent['action'] {
   return { label: 'Open in Maps', url };
 }
 
+export function createContactFootnote(agencyEmail: string): string {
+  return `Questions? Write to ${agencyEmail}.`;
+}
+
 /** Renders one branded mail as both text and escaped HTML. */
 export function composeMail(content: MailContent): Mail {
   const { to, subject } = content;

@@ -94,8 +94,7 @@ export async function createAssignment(
       .returning();
     if (!createdRow) throw new ApiError(409, 'That assignment belongs to someone else.');
     const isCreatedRow = eq(assignments.id, createdRow.id);
-    const now = dependencies.clock.now();
-    await enqueueAuditionMails(transaction, 'assigned', audition, now, isCreatedRow);
+    await enqueueAuditionMails(transaction, dependencies, 'assigned', audition, isCreatedRow);
     return createdRow;
   });
   return toAssignment(dependencies, row);
@@ -128,16 +127,16 @@ export async function updateAssignment(
 
 export async function deleteAssignment(
   caller: Caller,
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   assignmentId: string,
 ): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await dependencies.database.transaction(async (transaction) => {
     const row = await findAssignmentRow(caller, transaction, assignmentId);
     const audition = row && (await lockAudition(transaction, row.auditionId));
     if (!audition) return;
 
     const isDeletedRow = eq(assignments.id, assignmentId);
-    await enqueueAuditionMails(transaction, 'cancelled', audition, clock.now(), isDeletedRow);
+    await enqueueAuditionMails(transaction, dependencies, 'cancelled', audition, isDeletedRow);
     await transaction.delete(assignments).where(isDeletedRow);
   });
 }

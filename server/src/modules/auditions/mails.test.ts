@@ -38,3 +38,9 @@ test('the mail for a cancelled audition has no map link', async () => {
 
   expect(await getMailText('Audition cancelled: Denim casting')).not.toContain('Open in Maps');
 });
+
+test('an audition’s mail names the agency’s address for questions', async () => {
+  expect(await getMailText('New audition: Denim casting')).toContain(
+    `Questions? Write to ${server.config.agencyEmail}.`,
+  );
+});

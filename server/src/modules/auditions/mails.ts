@@ -1,6 +1,7 @@
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.js';
-import { composeMail, createMapAction } from '../../mail/compose.js';
+import type { Dependencies } from '../../dependencies.js';
+import { composeMail, createContactFootnote, createMapAction } from '../../mail/compose.js';
 import { enqueueMail } from '../../mail/jobs.js';
 import type { Mail } from '../../mail/mailer.js';
 import { formatDayAndTime } from '../../time/format.js';
@@ -28,7 +29,12 @@ const MAIL_WORDING = {
 
 type AuditionEvent = keyof typeof MAIL_WORDING;
 
-function composeAuditionMail(to: string, event: AuditionEvent, audition: AuditionRow): Mail {
+function composeAuditionMail(
+  to: string,
+  event: AuditionEvent,
+  audition: AuditionRow,
+  agencyEmail: string,
+): Mail {
   const { heading, paragraph } = MAIL_WORDING[event];
   const details = [
     { label: 'Audition', value: audition.title },
@@ -49,18 +55,19 @@ function composeAuditionMail(to: string, event: AuditionEvent, audition: Auditio
     paragraphs: [paragraph],
     details: details.filter((detail) => detail.value),
     action: isCancelled ? undefined : createMapAction(audition.place),
+    footnote: createContactFootnote(agencyEmail),
   });
 }
 
 /** Mails the assigned models that have an account and have not declined, until `startsAt`. */
 export async function enqueueAuditionMails(
   transaction: Transaction,
+  { clock, config }: Dependencies,
   event: AuditionEvent,
   audition: AuditionRow,
-  now: Date,
   assignmentCondition?: SQL,
 ): Promise<void> {
-  if (audition.startsAt <= now) return;
+  if (audition.startsAt <= clock.now()) return;
   const recipients = await transaction
     .select({ email: users.email })
     .from(assignments)
@@ -73,6 +80,6 @@ export async function enqueueAuditionMails(
       ),
     );
   for (const { email } of recipients) {
-    await enqueueMail(transaction, composeAuditionMail(email, event, audition));
+    await enqueueMail(transaction, composeAuditionMail(email, event, audition, config.agencyEmail));
   }
 }

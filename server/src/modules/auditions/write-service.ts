@@ -24,7 +24,7 @@ export async function createAudition(
   dependencies: Dependencies,
   { id = randomUUID(), modelIds = [], ...input }: AuditionInput,
 ): Promise<Audition> {
-  const { database, clock, config } = dependencies;
+  const { database, config } = dependencies;
   const timeZone = input.timeZone ?? config.agencyTimeZone;
   const startsAt = toExistingInstant('startsAt', input.startsAt, timeZone);
   const distinctModelIds = [...new Set(modelIds)];
@@ -41,7 +41,7 @@ export async function createAudition(
     await transaction
       .insert(assignments)
       .values(distinctModelIds.map((modelId) => ({ auditionId: id, modelId })));
-    await enqueueAuditionMails(transaction, 'assigned', audition, clock.now());
+    await enqueueAuditionMails(transaction, dependencies, 'assigned', audition);
   });
   return getAudition(caller, dependencies, id);
 }
@@ -71,22 +71,22 @@ export async function updateAudition(
         .update(assignments)
         .set({ response: 'pending' })
         .where(eq(assignments.auditionId, auditionId));
-      await enqueueAuditionMails(transaction, 'rescheduled', audition, now);
+      await enqueueAuditionMails(transaction, dependencies, 'rescheduled', audition);
     } else if (audition.place !== previous.place) {
-      await enqueueAuditionMails(transaction, 'relocated', audition, now);
+      await enqueueAuditionMails(transaction, dependencies, 'relocated', audition);
     }
   });
   return getAudition(caller, dependencies, auditionId);
 }
 
 export async function deleteAudition(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   auditionId: string,
 ): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await dependencies.database.transaction(async (transaction) => {
     const audition = await lockAudition(transaction, auditionId);
     if (!audition) return;
-    await enqueueAuditionMails(transaction, 'cancelled', audition, clock.now());
+    await enqueueAuditionMails(transaction, dependencies, 'cancelled', audition);
     await transaction.delete(auditions).where(eq(auditions.id, auditionId));
   });
 }

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import ical, { ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import type { Transaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
-import { composeMail, createMapAction } from '../../mail/compose.js';
+import { composeMail, createContactFootnote, createMapAction } from '../../mail/compose.js';
 import { enqueueMail } from '../../mail/jobs.js';
 import type { Mail } from '../../mail/mailer.js';
 import { formatDay, formatDayAndTime } from '../../time/format.js';
@@ -94,7 +94,7 @@ function composeBookingMail(dependencies: Dependencies, notice: AddressedNotice)
       ...(isConfirmed ? listInstructions(booking) : []),
     ],
     action: isConfirmed ? createMapAction(`${booking.lat},${booking.lng}`) : undefined,
-    footnote: `Questions? Write to ${dependencies.config.agencyEmail}.`,
+    footnote: createContactFootnote(dependencies.config.agencyEmail),
   });
   // An option was never sent as an event, so there is none to cancel.
   if (kind === 'released') return mail;
