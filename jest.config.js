@@ -18,7 +18,7 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/__tests__/*.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/fail-on-console.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
