@@ -46,7 +46,7 @@ test('pickers', async ({ page, phone }) => {
   for (const [label, expectedText, name] of [
     ['Model', 'Aarav Thapa', 'model'],
     ['Client', 'Ambar Jewels', 'client'],
-    ['Day', 'Day', 'day'],
+    ['Date', 'Date', 'day'],
     ['Call time', 'Call time', 'time'],
     ['Time zone', 'Kolkata', 'time-zone'],
   ]) {
@@ -69,7 +69,7 @@ test('picker states', async ({ page, phone }) => {
   await phone.captureScreen('bookings/picker-error');
   await closeButton.click();
 
-  await phone.pressButton(/^Day:/);
+  await phone.pressButton(/^Date:/);
   await phone.pressButton(/^\w+ \d{4}$/);
   await phone.captureScreen('bookings/picker-month');
   await closeButton.click();
@@ -97,7 +97,7 @@ test('edit booking', async ({ page, phone, backend }) => {
   await phone.captureScreen('bookings/form-overlap-unchecked');
 
   await denyLocation(page);
-  await phone.pressButton('Use this phone’s position');
+  await phone.pressButton('Use this phone’s location');
   await expect(phone.getText('isn’t allowed')).toBeVisible();
   await scrollToSection(phone, 'Address');
   await phone.captureScreen('bookings/form-location-denied');

@@ -26,7 +26,7 @@ test('check-in', async ({ page, phone, backend }) => {
 
   await setPositionNear(page, { ...booking, lng: booking.lng - 0.012 }, 700, 900);
   await phone.pressButton('Try again');
-  await phone.captureWhenVisible('Away from the set', 'check-in/far');
+  await phone.captureWhenVisible('Far from the set', 'check-in/far');
 
   await setPositionNear(page, { ...booking, lng: booking.lng + 0.0008 }, -61);
   await phone.pressButton('Try again');
@@ -54,7 +54,7 @@ test('check-in at a location with a long name', async ({ page, phone, backend })
   await lengthenBookingText(backend, booking);
   await setPositionNear(page, booking, 1_150_000);
   await phone.openAs('talent', `/talent/bookings/${booking.id}/check-in`);
-  await phone.captureWhenVisible('Away from the set', 'check-in/long-text');
+  await phone.captureWhenVisible('Far from the set', 'check-in/long-text');
 
   await phone.setOffline(true);
   await phone.pressButton('Confirm check-in');

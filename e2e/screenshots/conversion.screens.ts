@@ -21,7 +21,7 @@ test('conversion for a known client', async ({ phone, backend }) => {
 
   await fillTimesAndLocation(phone);
   await expect(phone.getText('You can still save.')).toBeVisible();
-  await captureSection(phone, 'When', 'overlap');
+  await phone.captureScreen('conversion/overlap', phone.getText('You can still save.'));
   await captureSection(phone, 'Who it’s for', 'matched-client');
 
   await phone.setOffline(true);

@@ -59,11 +59,7 @@ test('your enquiries', async ({ page, phone, backend }) => {
   await phone.setOffline(true);
   await phone.pressButton('Send enquiry');
   await expect(phone.getText('Waiting to send')).toBeVisible();
-  await phone.failRequests(
-    '/enquiries',
-    422,
-    'We couldn’t find one of these models on our roster.',
-  );
+  await phone.failRequests('/enquiries', 422, 'We couldn’t find this model on our roster.');
   await phone.setOffline(false);
   await expect(phone.getText('Not sent')).toBeVisible();
   await phone.captureScreen('enquiry/refused');

@@ -49,9 +49,12 @@ test('profile with a landscape picture', async ({ page, phone, backend }) => {
   await page.goto(`/models/${model.id}`);
   await expect(phone.getText('Portfolio')).toBeVisible();
   await phone.scrollBy(2000);
-  await phone.captureScreen('profile/landscape-mosaic');
+  const tile = page.getByRole('button', {
+    name: `Open photo ${model.media.findIndex(isLandscape) + 1} `,
+  });
+  await phone.captureScreen('profile/landscape-mosaic', tile);
 
-  await phone.pressButton(new RegExp(`^Open photo ${model.media.findIndex(isLandscape) + 1} `));
+  await tile.click();
   await phone.captureScreen('profile/landscape-viewer');
   await phone.pressButton('Close');
   await expect(page.getByRole('dialog')).toBeHidden();

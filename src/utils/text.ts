@@ -13,3 +13,8 @@ export function joinNames(names: string[]): string {
   if (names.length < 2) return names.join('');
   return `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
 }
+
+/** Keeps `text` on one line. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

@@ -19,6 +19,14 @@ export const PHONE_INPUT = {
   placeholder: '98765 43210',
 } satisfies InputProps;
 
+/** Two lines, which fit most addresses. */
+export const ADDRESS_INPUT = {
+  multiline: true,
+  autoComplete: 'off',
+  autoCapitalize: 'words',
+  style: { minHeight: 72 },
+} satisfies InputProps;
+
 export interface TextFieldProps extends FieldLabelProps, InputProps {
   /** A string field of the enclosing form. */
   name: string;

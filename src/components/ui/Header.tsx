@@ -14,6 +14,8 @@ export function navigateBack(): void {
   else router.replace(getHomePath(useSessionStore.getState().user));
 }
 
+export const GO_BACK_ACTION = { label: 'Go back', onPress: navigateBack };
+
 export function BackButton({ isOverPhoto }: { isOverPhoto?: boolean }): ReactNode {
   return (
     <IconButton

@@ -1,7 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { getErrorMessage, NetworkError } from '@/services/api/errors';
 import { EmptyState } from './EmptyState';
@@ -26,8 +26,13 @@ export function LoadErrorState({ query }: { query: RefreshableQuery }): ReactNod
   );
 }
 
+interface StaleDataNoticeProps {
+  query: RefreshableQuery;
+  style?: ViewStyle;
+}
+
 /** Sits above saved data that could not be refreshed. Renders nothing otherwise. */
-export function StaleDataNotice({ query }: { query: RefreshableQuery }): ReactNode {
+export function StaleDataNotice({ query, style }: StaleDataNoticeProps): ReactNode {
   const { error } = query;
   if (!error || query.data === undefined) return null;
   const isOffline = isOfflineError(error);
@@ -36,7 +41,7 @@ export function StaleDataNotice({ query }: { query: RefreshableQuery }): ReactNo
       icon={isOffline ? WifiOff : CloudAlert}
       message={`${isOffline ? 'You’re offline' : 'Couldn’t refresh'}. Showing what was saved.`}
       action={{ label: 'Retry', onPress: () => void query.refetch() }}
-      style={styles.notice}
+      style={[styles.notice, style]}
     />
   );
 }

@@ -1,7 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { hasStatus } from '@/services/api/errors';
 import { EmptyState } from './EmptyState';
+import { GO_BACK_ACTION } from './Header';
 import { LoadErrorState, StaleDataNotice } from './QueryStates';
 import { DetailSkeleton } from './Skeleton';
 
@@ -25,15 +27,26 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactNode {
   if (hasStatus(query.error, 404)) {
-    return notFound ?? <EmptyState title="No longer here" message="It may have been removed." />;
+    return (
+      notFound ?? (
+        <EmptyState
+          title="No longer here"
+          message="It may have been removed."
+          action={GO_BACK_ACTION}
+        />
+      )
+    );
   }
   if (query.data === undefined) {
     return query.error ? <LoadErrorState query={query} /> : (skeleton ?? <DetailSkeleton />);
   }
   return (
     <>
-      <StaleDataNotice query={query} />
+      <StaleDataNotice query={query} style={styles.notice} />
       {children(query.data)}
     </>
   );
 }
+
+// The enclosing `ScrollContent` already has a gap.
+const styles = StyleSheet.create({ notice: { marginBottom: 0 } });

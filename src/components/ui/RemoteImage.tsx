@@ -5,17 +5,26 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { colors, MOTION_DURATION_MS, radii } from '@/constants/theme';
 import type { Schemas } from '@/services/api/types';
 import { useServices } from '@/services/context';
-import { getDisplayedWidthPx, selectVariantUrl, toImageSource, type Size } from './image-source';
+import {
+  getDisplayedWidthPx,
+  isLandscape,
+  selectVariantUrl,
+  toImageSource,
+  type Size,
+} from './image-source';
 import { LogoMark } from './LogoMark';
 
 // Cropping favours the top of a picture, so that heads stay whole.
 const CROP_TOP = '12%';
 const MAX_LOGO_HEIGHT = 96;
 
+type Fit = 'cover' | 'contain';
+
 interface RemoteImageProps extends Size {
   /** `null`, or a video without a poster, shows the logo. */
   image: Schemas['Image'] | null;
-  fit?: 'cover' | 'contain';
+  /** `contain` shows the whole picture over a blur of its own colours. See `getDefaultFit`. */
+  fit?: Fit;
   /** The horizontal position that a crop keeps; 50 is the centre. */
   cropLeftPercent?: number;
   radius?: number;
@@ -28,12 +37,17 @@ interface RemoteImageProps extends Size {
   children?: ReactNode;
 }
 
+/** Cropping a landscape to an upright frame could remove its subject. */
+function getDefaultFit(image: Size | null, frame: Size): Fit {
+  return image && isLandscape(image) && !isLandscape(frame) ? 'contain' : 'cover';
+}
+
 /** Shows the smallest variant that fills `width` × `height`, fading in from the ThumbHash. */
 export function RemoteImage({
   image,
   width,
   height,
-  fit = 'cover',
+  fit = getDefaultFit(image, { width, height }),
   cropLeftPercent = 50,
   radius = radii.photo,
   previewUrl,
@@ -53,6 +67,14 @@ export function RemoteImage({
 
   return (
     <View style={[styles.frame, { width, height, borderRadius: radius }, style]}>
+      {fit === 'contain' && image?.thumbHash && (
+        <Image
+          placeholder={{ thumbhash: image.thumbHash }}
+          placeholderContentFit="cover"
+          accessibilityLabel=""
+          style={styles.blur}
+        />
+      )}
       {url ? (
         <Image
           source={toImageSource(apiUrl, url)}
@@ -85,4 +107,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
+  blur: { position: 'absolute', inset: 0, opacity: 0.4 },
 });

@@ -9,6 +9,12 @@ export interface Size {
   height: number;
 }
 
+const LANDSCAPE_MIN_ASPECT_RATIO = 1.05;
+
+export function isLandscape({ width, height }: Size): boolean {
+  return width / height > LANDSCAPE_MIN_ASPECT_RATIO;
+}
+
 /** Returns the image's width in pixels once it is scaled to cover, or to fit inside, `viewSize`. */
 export function getDisplayedWidthPx(image: Size, viewSize: Size, fit: 'cover' | 'contain'): number {
   const widthAtViewHeight = (viewSize.height * image.width) / image.height;

@@ -45,7 +45,7 @@ export function MoreScreen(): ReactNode {
             <MenuRow
               icon={Images}
               title="Media"
-              accessory={<CountBadge count={counts?.pendingMediaCount} suffix="waiting" />}
+              accessory={<CountBadge count={counts?.pendingMediaCount} suffix="to approve" />}
               onPress={() => router.push('/staff/media-approvals')}
             />
           </MenuGroup>

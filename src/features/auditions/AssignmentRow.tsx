@@ -6,7 +6,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { FieldError } from '@/components/forms/Field';
-import { Badge } from '@/components/ui/Badge';
+import { BadgeLine } from '@/components/ui/BadgeLine';
 import { useConfirmation } from '@/components/ui/ConfirmDialog';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { formatDivisionAndCity } from '@/features/models/divisions';
@@ -56,12 +56,8 @@ export function AssignmentRow({ audition, assignment }: AssignmentRowProps): Rea
 
   return (
     <>
-      <ModelRow
-        model={model}
-        subtitle={formatDivisionAndCity(model)}
-        accessory={<Badge {...RESPONSE_BADGES[currentResponse]} />}
-        onPress={() => setIsSheetOpen(true)}
-      >
+      <ModelRow model={model} onPress={() => setIsSheetOpen(true)}>
+        <BadgeLine text={formatDivisionAndCity(model)} badge={RESPONSE_BADGES[currentResponse]} />
         <PendingMark recordId={assignmentId} />
         {error && <FieldError message={getErrorMessage(error)} />}
       </ModelRow>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { DateField } from '@/components/forms/DateFields';
-import { TextField } from '@/components/forms/TextField';
+import { ADDRESS_INPUT, TextField } from '@/components/forms/TextField';
 import { TimeField } from '@/components/forms/TimeField';
 import { Section } from '@/components/ui/SectionLabel';
 import { TimeZoneField } from '@/features/time-zones/TimeZoneField';
@@ -20,12 +20,7 @@ export function AuditionFields({ minDate, scheduleNotice }: AuditionFieldsProps)
         <TimeField name="time" label="Time" />
         <TimeZoneField name="timeZone" />
         {scheduleNotice}
-        <TextField
-          name="place"
-          label="Place"
-          placeholder="Venue and address"
-          autoCapitalize="words"
-        />
+        <TextField name="place" label="Place" placeholder="Venue and address" {...ADDRESS_INPUT} />
       </Section>
       <Section title="For the models">
         <TextField

@@ -1,7 +1,7 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { navigateBack } from '@/components/ui/Header';
+import { GO_BACK_ACTION } from '@/components/ui/Header';
 
 export function AuditionNotFound(): ReactNode {
   return (
@@ -9,7 +9,7 @@ export function AuditionNotFound(): ReactNode {
       icon={Clapperboard}
       title="This audition is off"
       message="It was cancelled, or it’s no longer on your list."
-      action={{ label: 'Go back', onPress: navigateBack }}
+      action={GO_BACK_ACTION}
     />
   );
 }

@@ -65,12 +65,14 @@ function AnswerButtons({ audition, assignment }: AssignmentProps): ReactNode {
             {...getButtonProps('declined')}
             label={response === 'declined' ? 'Declined' : 'Decline'}
             variant="secondary"
+            icon={response === 'declined' ? Check : undefined}
             isDisabled={response === 'declined'}
           />
           <Button
             {...getButtonProps('attending')}
             label={response === 'attending' ? 'Attending' : 'I’ll attend'}
-            icon={Check}
+            variant={response === 'pending' ? 'primary' : 'secondary'}
+            icon={response === 'attending' ? Check : undefined}
             isDisabled={response === 'attending'}
           />
         </EqualColumns>

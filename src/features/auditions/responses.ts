@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type { BadgeProps } from '@/components/ui/Badge';
 import type { Schemas } from '@/services/api/types';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, preventWrapping } from '@/utils/text';
 
 export type AuditionResponse = Schemas['AuditionResponse'];
 
@@ -25,7 +25,7 @@ export function getTalentBadge(response: AuditionResponse, isClosed: boolean): B
 export function summarizeResponses(responses: AuditionResponse[]): string {
   const counts = Object.entries(RESPONSE_BADGES).map(([response, { label }]) => {
     const count = responses.filter((other) => other === response).length;
-    return count > 0 && `${count} ${label.toLowerCase()}`.replaceAll(' ', '\u00A0');
+    return count > 0 && preventWrapping(`${count} ${label.toLowerCase()}`);
   });
   return joinDetails(...counts) || 'No models yet';
 }

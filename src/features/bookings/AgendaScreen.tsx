@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { PendingChangesNotice } from '@/features/offline/PendingChangesNotice';
 import { formatDay, getToday } from '@/utils/dates';
+import { preventWrapping } from '@/utils/text';
 import { formatDayHeading, parseDateParam, toAgendaRows, type AgendaRow } from './agenda';
 import { AgendaFilterChips, CLEARED_FILTERS, type AgendaFilters } from './AgendaFilterChips';
 import { BookingRow } from './BookingRow';
@@ -63,14 +64,14 @@ export function AgendaScreen(): ReactNode {
     <EmptyState
       icon={SearchX}
       title="No bookings match"
-      message={`Nothing from ${formatDay(date)} onwards fits these filters.`}
+      message={`Nothing from ${preventWrapping(formatDay(date))} onwards fits these filters.`}
       action={{ label: 'Clear filters', onPress: clearFilters }}
     />
   ) : (
     <EmptyState
       icon={CalendarDays}
       title="Nothing booked yet"
-      message={`There are no bookings from ${formatDay(date)} onwards. Add one, or convert an enquiry.`}
+      message={`There are no bookings from ${preventWrapping(formatDay(date))} onwards. Add one, or convert an enquiry.`}
       action={{ label: 'Add a booking', onPress: openNewBooking }}
     />
   );

@@ -53,7 +53,7 @@ export function BookingActions({ booking }: { booking: Booking }): ReactNode {
     onPress: () => changeStatus('confirmed'),
   };
   const completeAction: SheetOption = {
-    label: 'Mark completed',
+    label: 'Mark as completed',
     icon: CircleCheck,
     onPress: () => changeStatus('completed'),
   };

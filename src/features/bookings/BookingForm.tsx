@@ -67,7 +67,7 @@ export function BookingForm({
         onAddClient={() => router.push('/staff/clients/new?origin=booking')}
       />
       <Section title="When">
-        <DateField name="date" label="Day" />
+        <DateField name="date" label="Date" />
         <ShootTimeFields />
         <OverlapWarning
           modelIds={model ? [model.id] : []}

@@ -90,7 +90,7 @@ export function CoordinatesField(): ReactNode {
         />
       )}
       <Button
-        label="Use this phone’s position"
+        label="Use this phone’s location"
         icon={LocateFixed}
         variant="secondary"
         isCompact

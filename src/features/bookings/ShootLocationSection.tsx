@@ -1,8 +1,8 @@
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
-import { TextField } from '@/components/forms/TextField';
+import { Keyboard } from 'react-native';
+import { ADDRESS_INPUT, TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/SectionLabel';
 import { formatCoordinates } from './coordinates';
@@ -37,14 +37,7 @@ export function ShootLocationSection(): ReactNode {
       }
     >
       <TextField name="locationName" label="Location name" placeholder="Studio or venue" />
-      <TextField
-        name="address"
-        label="Address"
-        multiline
-        autoComplete="off"
-        autoCapitalize="words"
-        style={styles.address}
-      />
+      <TextField name="address" label="Address" {...ADDRESS_INPUT} />
       <CoordinatesField />
       {isPickerOpen && (
         <LocationPickerSheet onSelect={fillLocation} onClose={() => setIsPickerOpen(false)} />
@@ -52,6 +45,3 @@ export function ShootLocationSection(): ReactNode {
     </Section>
   );
 }
-
-// Two lines, which fit most addresses.
-const styles = StyleSheet.create({ address: { minHeight: 72 } });

@@ -24,8 +24,8 @@ export type BookingFormOutput = z.output<typeof bookingFormSchema>;
 
 export function toBookingInput(output: BookingFormOutput): Body<'post', '/bookings'> {
   return {
-    ...toShootDetails(output),
     ...toLocalPeriod(output.date, output),
+    ...toShootDetails(output),
     modelId: output.model.id,
     clientId: output.client.id,
   };

@@ -5,6 +5,7 @@ import { useWriteFeedback } from '@/features/offline/use-write-feedback';
 import type { Schemas } from '@/services/api/types';
 import { useSubmitWrite } from '@/services/offline-queue/hooks';
 import { formatDay } from '@/utils/dates';
+import { preventWrapping } from '@/utils/text';
 import {
   toBookingInput,
   type BookingFormOutput,
@@ -26,7 +27,7 @@ interface BookingUpdate {
 
 function describeBooking(modelName: string, date: string): string {
   // No-break spaces keep the date on one line.
-  return `${modelName}’s booking on ${formatDay(date).replaceAll(' ', '\u00a0')}`;
+  return `${modelName}’s booking on ${preventWrapping(formatDay(date))}`;
 }
 
 /** Saves a new booking and opens it. A queued one has no screen yet, so the form just closes. */

@@ -1,5 +1,6 @@
 import type { Question } from '@/components/ui/ConfirmDialog';
 import { formatDay } from '@/utils/dates';
+import { preventWrapping } from '@/utils/text';
 import type { Booking, BookingStatus } from './queries';
 
 export type TargetStatus = Exclude<BookingStatus, 'option'>;
@@ -13,7 +14,7 @@ interface StatusChangeWording {
 /** No status change can be undone, so each one asks first. */
 export function describeStatusChange(booking: Booking, status: TargetStatus): StatusChangeWording {
   const modelName = booking.model.displayName;
-  const shoot = `${booking.client.company} on ${formatDay(booking.callDate)}`;
+  const shoot = `${booking.client.company} on ${preventWrapping(formatDay(booking.callDate))}`;
 
   if (status === 'confirmed') {
     const overlapWarning = booking.hasOverlap ? ' It overlaps another confirmed booking.' : '';
@@ -36,7 +37,7 @@ export function describeStatusChange(booking: Booking, status: TargetStatus): St
       question: {
         title: 'Mark this booking completed?',
         message: `${modelName} will no longer be able to check in, and it can’t be cancelled afterwards.`,
-        confirmLabel: 'Mark completed',
+        confirmLabel: 'Mark as completed',
         cancelLabel: 'Not yet',
         isDestructive: false,
       },

@@ -14,6 +14,7 @@ import {
   parseWallClock,
   toDeviceTime,
 } from '@/utils/dates';
+import { preventWrapping } from '@/utils/text';
 
 function toTimeFigure(label: string, zonedTime: string, zoneAbbreviation: string): Figure {
   const time = parseWallClock(zonedTime);
@@ -36,7 +37,8 @@ export function BookingTimesCard({ booking }: { booking: Booking }): ReactNode {
           <Divider />
           <Text variant="caption" color="textSecondary">
             These times are local to the shoot. Where you are now, the call is at{' '}
-            {formatTime(deviceCallTime)} on {formatDay(deviceCallTime)}.
+            {preventWrapping(formatTime(deviceCallTime))} on{' '}
+            {preventWrapping(formatDay(deviceCallTime))}.
           </Text>
         </>
       )}

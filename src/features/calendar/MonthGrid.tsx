@@ -80,8 +80,8 @@ export function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  day: { alignSelf: 'stretch', alignItems: 'center', paddingBottom: 6 },
-  dots: { height: 7, flexDirection: 'row', alignItems: 'center', gap: 3, marginTop: 2 },
+  day: { alignSelf: 'stretch', alignItems: 'center', paddingBottom: 9 },
+  dots: { height: 7, flexDirection: 'row', alignItems: 'center', gap: 3, marginTop: 1 },
   legend: {
     flexDirection: 'row',
     justifyContent: 'center',

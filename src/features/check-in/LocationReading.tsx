@@ -62,7 +62,7 @@ function DistanceReading({
         </>
       ) : (
         <>
-          <Badge label="Away from the set" tone="accent" />
+          <Badge label="Far from the set" tone="accent" />
           <Note>
             {isImprecise(position)
               ? 'This reading is rough. Turn on precise location or step outside. You can still check in, and the agency will review it.'

@@ -14,7 +14,7 @@ function formatMinutes(minuteCount: number): string {
   if (hourCount === 0) return `${minuteCount} min`;
   if (hourCount >= HOURS_PER_DAY) return formatCount(Math.round(hourCount / HOURS_PER_DAY), 'day');
   const remainingMinuteCount = minuteCount % MINUTES_PER_HOUR;
-  return remainingMinuteCount ? `${hourCount} h ${remainingMinuteCount} min` : `${hourCount} h`;
+  return remainingMinuteCount ? `${hourCount} hr ${remainingMinuteCount} min` : `${hourCount} hr`;
 }
 
 /** "6:12 am, 18 min before call" */
@@ -45,6 +45,6 @@ export function describeReviewReason(
     case 'mocked':
       return 'Position set by another app';
     case 'delayed':
-      return `Reached us ${formatMinutes(dayjs(receivedAt).diff(at, 'minute'))} later`;
+      return `Sent ${formatMinutes(dayjs(receivedAt).diff(at, 'minute'))} after check-in`;
   }
 }

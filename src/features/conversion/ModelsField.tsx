@@ -64,7 +64,7 @@ export function ModelsField({ enquiry }: { enquiry: EnquiryDetail }): ReactNode 
                   .filter(({ modelId }) => modelId === model.id)
                   .map(({ id, status, callDate }) => (
                     <Text key={id} variant="label" color={status === 'option' ? 'info' : 'accent'}>
-                      {BOOKING_STATUS_BADGES[status].label} on {formatDay(callDate)}
+                      {BOOKING_STATUS_BADGES[status].label} for {formatDay(callDate)}
                     </Text>
                   ))}
               </ModelRow>

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '@/components/ui/Badge';
+import { BadgeLine } from '@/components/ui/BadgeLine';
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { ModelRow } from '@/features/models/ModelRow';
 import { formatShootTime } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 import { getAttendanceBadge } from './attendance';
 import type { Dashboard } from './queries';
 
@@ -36,13 +35,11 @@ export function OnSetSection({ dashboard, fetchedAt }: OnSetSectionProps): React
           key={booking.id}
           model={booking.model}
           overline={booking.callDate < today ? 'Since last night' : undefined}
-          subtitle={joinDetails(
-            formatShootTime(booking.callTime, booking.timeZoneAbbreviation),
-            booking.client.company,
-          )}
-          accessory={<Badge {...getAttendanceBadge(booking, fetchedAt)} />}
+          subtitle={formatShootTime(booking.callTime, booking.timeZoneAbbreviation)}
           onPress={() => router.push(`/staff/bookings/${booking.id}`)}
-        />
+        >
+          <BadgeLine text={booking.client.company} badge={getAttendanceBadge(booking, fetchedAt)} />
+        </ModelRow>
       ))}
       {todayBookingCount > onSetBookings.length && (
         <Button

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { StackHeader } from '@/components/ui/Header';
+import { GO_BACK_ACTION, StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
@@ -41,7 +41,7 @@ function EnquiryStatus({ enquiry, isConfirmation }: EnquiryStatusProps): ReactNo
     }
     return (
       status === 'waiting' && (
-        <Button label="Try now" isLoading={isSending} onPress={retryEnquiry} />
+        <Button label="Send now" isLoading={isSending} onPress={retryEnquiry} />
       )
     );
   }
@@ -107,6 +107,7 @@ export function EnquiryStatusScreen(): ReactNode {
         <EmptyState
           title="This enquiry isn’t on this phone"
           message="If it was sent, its reference is in your email."
+          action={GO_BACK_ACTION}
         />
       </ScrollContent>
     </Screen>

@@ -6,6 +6,7 @@ import { DELIVERY_BADGES } from './delivery-wording';
 import { useVisitorEnquiries } from './visitor-enquiries';
 
 const STATUSES_BY_URGENCY = ['refused', 'waiting', 'sent'] as const;
+const COUNT_SUFFIXES = { refused: 'not sent', waiting: 'to send', sent: 'sent' };
 
 /** Leads to the visitor's enquiries and counts the most urgent kind. Renders nothing without any. */
 export function YourEnquiriesLink(): ReactNode {
@@ -14,12 +15,12 @@ export function YourEnquiriesLink(): ReactNode {
   if (!urgentStatus) return null;
 
   const count = statuses.filter((status) => status === urgentStatus).length;
-  const { label, tone } = DELIVERY_BADGES[urgentStatus];
+  const { tone } = DELIVERY_BADGES[urgentStatus];
   return (
     <MenuGroup>
       <MenuRow
         title="Your enquiries"
-        accessory={<Badge label={`${count} ${label.toLowerCase()}`} tone={tone} />}
+        accessory={<Badge label={`${count} ${COUNT_SUFFIXES[urgentStatus]}`} tone={tone} />}
         onPress={() => router.push('/enquiries')}
       />
     </MenuGroup>

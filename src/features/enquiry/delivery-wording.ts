@@ -9,7 +9,7 @@ export const DELIVERY_TITLES: Record<DeliveryStatus, string> = {
 };
 
 export const DELIVERY_BADGES: Record<DeliveryStatus, BadgeProps> = {
-  waiting: { label: 'Waiting', tone: 'info' },
+  waiting: { label: 'Waiting to send', tone: 'info' },
   sent: { label: 'Sent', tone: 'success' },
   refused: { label: 'Not sent', tone: 'danger' },
 };

@@ -17,6 +17,11 @@ import { FilterControls } from './FilterControls';
 import { MEASUREMENT_FIELDS } from './measurement-ranges';
 import { useFilterOptions, useModelCount } from './queries';
 
+function describeResult(modelCount: number | undefined): string {
+  if (modelCount === undefined) return 'Show models';
+  return modelCount === 0 ? 'No matches' : `Show ${formatCount(modelCount, 'model')}`;
+}
+
 interface FilterSheetProps {
   /** What the roster is already narrowed to. */
   scope: Pick<ModelFilters, 'division' | 'search'>;
@@ -60,12 +65,7 @@ export function FilterSheet({
         />
       }
     >
-      <Button
-        label={
-          modelCount === undefined ? 'Show models' : `Show ${formatCount(modelCount, 'model')}`
-        }
-        onPress={() => onApply(draft)}
-      />
+      <Button label={describeResult(modelCount)} onPress={() => onApply(draft)} />
     </ActionRow>
   );
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { StackHeader } from '@/components/ui/Header';
+import { GO_BACK_ACTION, StackHeader } from '@/components/ui/Header';
 import { getAvailableData, QueryView } from '@/components/ui/QueryView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { EnquiryActions } from './EnquiryActions';
@@ -28,7 +28,8 @@ export function EnquiryDetailScreen(): ReactNode {
           notFound={
             <EmptyState
               title="We couldn’t find that enquiry"
-              message="Search for its reference in the inbox."
+              message="Search for its reference in Enquiries."
+              action={GO_BACK_ACTION}
             />
           }
         >

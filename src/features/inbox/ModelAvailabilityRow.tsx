@@ -10,14 +10,14 @@ import { BOOKING_STATUS_BADGES } from '@/features/bookings/BookingStatusBadge';
 import type { Booking } from '@/features/bookings/queries';
 import { ModelRow } from '@/features/models/ModelRow';
 import type { ModelSummary } from '@/features/models/queries';
-import { formatDateRange } from '@/utils/dates';
+import { formatDay } from '@/utils/dates';
 import { getAvailabilityBadge } from './availability';
 
 function BookingLink({ booking }: { booking: Booking }): ReactNode {
   return (
     <Touchable onPress={() => router.push(`/staff/bookings/${booking.id}`)} style={styles.link}>
       <Text variant="caption" color="textSecondary">
-        {`${BOOKING_STATUS_BADGES[booking.status].label} on ${formatDateRange(booking.callDate, booking.callDate)}`}
+        {`${BOOKING_STATUS_BADGES[booking.status].label} for ${formatDay(booking.callDate)}`}
       </Text>
       <Text variant="caption" color="textMuted">
         {`${formatTimeSpan(booking)}\n${booking.client.company}`}

@@ -21,6 +21,7 @@ export function ArticleCover({ cover, ...frame }: ArticleCoverProps): ReactNode 
   return (
     <RemoteImage
       image={cover}
+      fit="cover"
       cropLeftPercent={cover ? getCropLeftPercent(cover, frame) : undefined}
       {...frame}
     />

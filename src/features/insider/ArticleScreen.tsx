@@ -3,7 +3,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { navigateBack } from '@/components/ui/Header';
+import { GO_BACK_ACTION } from '@/components/ui/Header';
 import { OverlayHeader } from '@/components/ui/OverlayHeader';
 import { QueryFallbackScreen } from '@/components/ui/QueryFallbackScreen';
 import { usePagedItems } from '@/components/ui/QueryList';
@@ -68,7 +68,7 @@ export function ArticleScreen(): ReactNode {
           icon={Newspaper}
           title="This story isn’t available"
           message="It may have been taken down."
-          action={{ label: 'Go back', onPress: navigateBack }}
+          action={GO_BACK_ACTION}
         />
       }
     />

@@ -31,7 +31,6 @@ export function ViewerSlide({ item, index, itemCount }: ViewerSlideProps): React
       <RemoteImage
         image={item}
         {...fitContainer(item.width / item.height, { width, height })}
-        fit="contain"
         radius={0}
         accessibilityLabel={describeItem(item.kind, index, itemCount)}
       >

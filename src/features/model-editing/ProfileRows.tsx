@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { MenuRow } from '@/components/ui/MenuRow';
 import type { Model } from '@/features/models/queries';
-import { formatCount } from '@/utils/text';
+import { formatCount, preventWrapping } from '@/utils/text';
 
 function describeApprovedMedia({ media }: Model): string {
   const kindCounts = (['photo', 'video'] as const).map((kind) => {
     const count = media.filter((item) => item.status === 'approved' && item.kind === kind).length;
     // A no-break space keeps each count with its noun when the row wraps.
-    return count > 0 && formatCount(count, kind).replace(' ', '\u00a0');
+    return count > 0 && preventWrapping(formatCount(count, kind));
   });
   return (
     kindCounts.filter(Boolean).join(', ') ||

@@ -21,7 +21,7 @@ const FIELD_LABELS: Record<string, string> = {
   displayName: 'Name',
   gstin: 'GST number',
   contactRole: 'Ask for',
-  rate: 'Rate (₹)',
+  rate: 'Rate in rupees',
   startsAt: 'Starts',
   body: 'Story',
   bring: 'What to bring',

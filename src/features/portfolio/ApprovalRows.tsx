@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { ModelThumbnail } from '@/features/models/ModelRow';
 import type { ModelSummary } from '@/features/models/queries';
+import { useQueuedChanges } from '@/features/offline/use-queued-changes';
 import { formatTimeAgo } from '@/utils/dates';
 import { formatCount, joinDetails } from '@/utils/text';
 import { MediaPreview } from './MediaPreview';
@@ -66,6 +67,7 @@ interface ApprovalCardProps {
 export function ApprovalCard({ model, item }: ApprovalCardProps): ReactNode {
   const writes = useMediaWrites(model);
   const hasUnsentWrite = useHasUnsentWrite(item);
+  const queuedStatus = useQueuedChanges('/media/{id}')(item.id).status;
   const buttonProps = { isCompact: true, isDisabled: writes.isSaving || hasUnsentWrite };
   const subject = `${model.displayName}’s ${item.kind}`;
 
@@ -81,7 +83,7 @@ export function ApprovalCard({ model, item }: ApprovalCardProps): ReactNode {
       {writes.errorMessage && <Notice tone="danger" message={writes.errorMessage} />}
       <EqualColumns>
         <Button
-          label="Reject"
+          label={queuedStatus === 'rejected' ? 'Rejected' : 'Reject'}
           accessibilityLabel={`Reject ${subject}`}
           icon={X}
           variant="secondary"
@@ -89,7 +91,7 @@ export function ApprovalCard({ model, item }: ApprovalCardProps): ReactNode {
           {...buttonProps}
         />
         <Button
-          label="Approve"
+          label={queuedStatus === 'approved' ? 'Approved' : 'Approve'}
           accessibilityLabel={`Approve ${subject}`}
           icon={Check}
           variant="secondary"

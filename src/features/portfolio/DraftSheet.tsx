@@ -5,11 +5,16 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Draft } from '@/features/uploads/drafts';
+import { useUploadPercentage } from '@/features/uploads/hooks';
 import { useUploadQueue } from '@/features/uploads/UploadQueueProvider';
 
 export function DraftSheet({ draft, onClose }: { draft: Draft; onClose: () => void }): ReactNode {
   const queue = useUploadQueue();
   const { failure, kind } = draft;
+  const isUploading = useUploadPercentage(draft.id) !== null;
+  const progressTitle = isUploading
+    ? `Uploading this ${kind}`
+    : `This ${kind} is waiting to upload`;
 
   function retryUpload(): void {
     onClose();
@@ -23,7 +28,7 @@ export function DraftSheet({ draft, onClose }: { draft: Draft; onClose: () => vo
 
   return (
     <Sheet
-      title={failure ? `This ${kind} wasn’t uploaded` : `Uploading this ${kind}`}
+      title={failure ? `This ${kind} wasn’t uploaded` : progressTitle}
       isOpen
       onClose={onClose}
       footer={

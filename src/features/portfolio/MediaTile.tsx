@@ -51,7 +51,14 @@ export function MediaTile({
       <RemoteImage image={item} {...size}>
         {item.status === 'rejected' && <View style={[StyleSheet.absoluteFill, styles.overlay]} />}
         {badge && (
-          <View style={[styles.pill, styles.badge, { backgroundColor: colors[badge.background] }]}>
+          <View
+            style={[
+              styles.pill,
+              styles.badge,
+              item.durationSec !== null && styles.videoBadge,
+              { backgroundColor: colors[badge.background] },
+            ]}
+          >
             <Text variant="badge" color={badge.color} numberOfLines={1}>
               {badge.label}
             </Text>
@@ -78,12 +85,14 @@ const styles = StyleSheet.create({
   },
   // The border keeps the light cover badge distinct on a white photo.
   badge: {
-    top: BADGE_INSET,
+    bottom: BADGE_INSET,
     left: BADGE_INSET,
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderWidth: 1,
     borderColor: colors.scrim,
   },
-  unsent: { bottom: BADGE_INSET, right: BADGE_INSET },
+  // Above the duration.
+  videoBadge: { bottom: BADGE_INSET + spacing.xl },
+  unsent: { top: BADGE_INSET, right: BADGE_INSET },
 });

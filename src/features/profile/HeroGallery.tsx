@@ -10,7 +10,6 @@ import type { ModelSummary } from '@/features/models/queries';
 import { getGridLayout } from '@/features/roster/grid-layout';
 import type { Schemas } from '@/services/api/types';
 import { CAPTION_TEXT_HEIGHT, HeroCaption } from './HeroCaption';
-import { HeroSlide } from './HeroSlide';
 
 const STATUS_BAR_FADE_HEIGHT = 72;
 
@@ -88,11 +87,12 @@ export function HeroGallery({
             disabled={items.length === 0}
             onPress={() => onPressItem(index)}
           >
-            <HeroSlide
+            <RemoteImage
               image={item}
               previewUrl={item.url === model.cover?.url ? getCardImageUrl(item, width) : undefined}
               width={width}
               height={height}
+              radius={0}
             />
           </Pressable>
         )}
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
-    opacity: 0.65,
+    opacity: 0.85,
     pointerEvents: 'none',
   },
 });

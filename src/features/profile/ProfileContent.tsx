@@ -26,7 +26,7 @@ const MAX_PLACEHOLDER_HEIGHT = 400;
 
 export function useHeroHeight(): number {
   const { width, height } = useWindowDimensions();
-  return Math.round(Math.min(width * 1.5, height * 0.68));
+  return Math.round(Math.min(width * 1.5, height * 0.645));
 }
 
 interface ProfileContentProps {

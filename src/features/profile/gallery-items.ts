@@ -3,12 +3,6 @@ import type { Schemas } from '@/services/api/types';
 
 type Media = Schemas['Media'];
 
-const LANDSCAPE_MIN_ASPECT_RATIO = 1.05;
-
-export function isLandscape({ width, height }: Pick<Media, 'width' | 'height'>): boolean {
-  return width / height > LANDSCAPE_MIN_ASPECT_RATIO;
-}
-
 /** The approved portfolio with the cover first, so that the profile opens on the card's picture. */
 export function getGalleryItems({ media, cover }: Model): Media[] {
   const approvedItems = media.filter((item) => item.status === 'approved');

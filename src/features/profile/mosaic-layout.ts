@@ -1,6 +1,6 @@
 import type { Size } from '@/components/ui/image-source';
+import { isLandscape } from '@/components/ui/image-source';
 import { PORTRAIT_ASPECT_RATIO } from '@/constants/theme';
-import { isLandscape } from './gallery-items';
 
 export const MOSAIC_GAP = 6;
 const MAX_LANDSCAPE_ASPECT_RATIO = 2.4;

@@ -21,11 +21,12 @@ export function ReminderRow({ booking }: { booking: Booking }): ReactNode {
   if (!reminder || !permission) return null;
 
   const isActive = remindersOn && permission === 'granted';
+  const inactiveText = remindersOn ? 'Notifications are off' : 'Off';
   return (
     <DetailRow
       icon={isActive ? Bell : BellOff}
       label="Reminder"
-      value={isActive ? describeLeadTime(reminderLeadMin) : 'Off'}
+      value={isActive ? describeLeadTime(reminderLeadMin) : inactiveText}
       action={{
         label: 'Change',
         accessibilityLabel: 'Change reminder',

@@ -39,7 +39,7 @@ function describeSelection(availableCount: number, sharedCount: number): string 
   const summary = `Someone picked ${formatCount(sharedCount, 'model')} for you.`;
   const missingCount = sharedCount - availableCount;
   if (missingCount === 0) return summary;
-  return `${summary} ${missingCount} ${missingCount === 1 ? 'is' : 'are'} no longer on our roster.`;
+  return `${summary} ${missingCount === 1 ? 'One is' : `${missingCount} of them are`} no longer on our roster.`;
 }
 
 function SharedShortlist({ ids }: { ids: string[] }): ReactNode {

@@ -13,7 +13,12 @@ interface AccountRowProps {
   onPress?: () => void;
 }
 
-/** A member or an invitation. Staff have no name, so the email's local part is the title. */
+/** Staff have no name, so the email's local part stands for it. */
+export function getAccountName({ email, model }: AccountRowProps['account']): string {
+  return model?.displayName ?? email.slice(0, email.indexOf('@'));
+}
+
+/** A member or an invitation. */
 export function AccountRow({
   account: { email, model },
   caption,
@@ -30,12 +35,11 @@ export function AccountRow({
     ),
   };
   if (model) return <ModelRow model={model} subtitle={email} {...rowProps} />;
-  const [localPart = '', domain] = email.split('@');
   return (
     <ListRow
-      title={localPart}
+      title={getAccountName({ email, model })}
       titleLineCount={1}
-      subtitle={`@${domain}`}
+      subtitle={email.slice(email.indexOf('@'))}
       leading={<EmailAvatar email={email} />}
       {...rowProps}
     />

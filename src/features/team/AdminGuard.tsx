@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { StackHeader } from '@/components/ui/Header';
+import { GO_BACK_ACTION, StackHeader } from '@/components/ui/Header';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useCurrentUser } from '@/stores/session';
 
@@ -15,6 +15,7 @@ export function AdminGuard({ children }: { children: ReactNode }): ReactNode {
           icon={Lock}
           title="For admins only"
           message="Ask an admin to invite or remove someone."
+          action={GO_BACK_ACTION}
         />
       </ScrollContent>
     </Screen>

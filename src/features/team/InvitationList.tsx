@@ -8,7 +8,7 @@ import { QueryList, usePagedItems } from '@/components/ui/QueryList';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { joinDetails } from '@/utils/text';
 import { describeInvitationExpiry, getInvitationBadge } from './account-status';
-import { AccountRow } from './AccountRow';
+import { AccountRow, getAccountName } from './AccountRow';
 import type { TeamActions } from './mutations';
 import { useInvitations, type Invitation } from './queries';
 import { ROLE_LABELS } from './roles';
@@ -46,7 +46,7 @@ export function InvitationList({ actions }: { actions: TeamActions }): ReactNode
       {selectedInvitation && (
         <OptionSheet
           isOpen
-          title={selectedInvitation.model?.displayName ?? selectedInvitation.email}
+          title={getAccountName(selectedInvitation)}
           onClose={() => setSelectedInvitation(null)}
           options={[
             {

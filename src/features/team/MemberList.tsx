@@ -12,7 +12,7 @@ import { useCurrentUser } from '@/stores/session';
 import { joinDetails } from '@/utils/text';
 import { useDebouncedValue } from '@/utils/use-debounced-value';
 import { describeJoinDate } from './account-status';
-import { AccountRow } from './AccountRow';
+import { AccountRow, getAccountName } from './AccountRow';
 import type { TeamActions } from './mutations';
 import { useTeamMembers, type TeamMember } from './queries';
 import { ROLE_LABELS, type Role } from './roles';
@@ -73,7 +73,7 @@ export function MemberList({ roles, actions }: { roles: Role[]; actions: TeamAct
       {selectedMember && (
         <OptionSheet
           isOpen
-          title={selectedMember.model?.displayName ?? selectedMember.email}
+          title={getAccountName(selectedMember)}
           onClose={() => setSelectedMember(null)}
           options={[
             {

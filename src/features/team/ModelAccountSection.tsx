@@ -64,6 +64,7 @@ function AdminActions({
           <Button
             {...buttonProps}
             label="Remove account"
+            variant="danger"
             onPress={() => void actions.removeMember({ ...user, role: 'talent' })}
           />
         )}
@@ -77,6 +78,7 @@ function AdminActions({
             <Button
               {...buttonProps}
               label="Revoke"
+              variant="danger"
               onPress={() => void actions.revokeInvitation(invitation)}
             />
           </>

@@ -22,7 +22,7 @@ const REQUESTS_PER_IP: RateLimit = { ...REQUESTS_PER_EMAIL, name: 'reset-ip', ma
 function createInvalidLinkError(): ApiError {
   return new ApiError(
     410,
-    'The link has expired or was already used. Ask for a new one with “Forgot your password?” on Sign in.',
+    'The link has expired or was already used. You can get a new one in the Chhavi app.',
   );
 }
 

@@ -117,6 +117,17 @@ describe('POST /enquiries', () => {
     expect(body.errors.map((error) => error.field)).toEqual([field]);
   });
 
+  test.each([
+    [1, 'We couldn’t find this model on our roster.'],
+    [2, 'We couldn’t find one of these models on our roster.'],
+  ])('words the refusal of %i unknown models', async (modelCount, expectedMessage) => {
+    const modelIds = Array.from({ length: modelCount }, () => randomUUID());
+
+    const { body } = await postEnquiry({ modelIds }).expect(422);
+
+    expect(body.errors).toEqual([{ field: 'modelIds', message: expectedMessage }]);
+  });
+
   test('refuses a request without a device id', async () => {
     await server.visitor
       .post('/enquiries')

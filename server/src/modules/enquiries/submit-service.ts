@@ -69,7 +69,8 @@ async function loadSubmissionState(
 function assertAcceptable(state: SubmissionState, modelIds: string[]): void {
   // Unpublished models count as known: a queued enquiry can name one that has since left the roster.
   if (state.knownModelCount < modelIds.length) {
-    throw createFieldError('modelIds', 'We couldn’t find one of these models on our roster.');
+    const subject = modelIds.length === 1 ? 'this model' : 'one of these models';
+    throw createFieldError('modelIds', `We couldn’t find ${subject} on our roster.`);
   }
   if (state.retryAfterMs > 0) {
     throw createRateLimitError(

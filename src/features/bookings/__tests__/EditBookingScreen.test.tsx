@@ -76,7 +76,7 @@ test('the device’s position fills the coordinates', async () => {
   const { device } = await renderForm();
   device.location.readings = [{ lat: 18.99491234, lng: 72.8258 }];
 
-  fireEvent.press(screen.getByRole('button', { name: 'Use this phone’s position' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Use this phone’s location' }));
 
   expect(await screen.findByDisplayValue('18.994912, 72.8258')).toBeOnTheScreen();
 });
@@ -85,7 +85,7 @@ test('a denied location permission shows a notice', async () => {
   const { device } = await renderForm();
   device.location.access = 'denied';
 
-  fireEvent.press(screen.getByRole('button', { name: 'Use this phone’s position' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Use this phone’s location' }));
 
   expect(await screen.findByText(/isn’t allowed to use this phone’s location/)).toBeOnTheScreen();
 });

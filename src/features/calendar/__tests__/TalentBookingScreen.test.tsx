@@ -1,3 +1,4 @@
+import { createFakeDevice } from '@test/fakes/device';
 import { screen } from '@testing-library/react-native';
 import { buildBooking } from '@test/factories/bookings';
 import { buildUser } from '@test/factories/users';
@@ -15,9 +16,9 @@ const NEW_YORK_NIGHT_SHOOT = buildBooking({
   wrapTimeZoneAbbreviation: 'EDT',
 });
 
-function renderBooking(booking) {
+function renderBooking(booking, device = undefined) {
   const routes = { 'GET /bookings': createPage([booking]) };
-  return renderApp({ url: `/talent/bookings/${booking.id}`, user, routes });
+  return renderApp({ url: `/talent/bookings/${booking.id}`, user, routes, device });
 }
 
 beforeEach(() => startClockAt('2027-02-10T10:00:00+05:30'));
@@ -43,6 +44,15 @@ test('a shoot abroad also gives its call in the phone’s time', async () => {
   await renderBooking(NEW_YORK_NIGHT_SHOOT);
 
   expect(await screen.findByText(/the call is at 8:30 am on Sun 14 Mar/)).toBeOnTheScreen();
+});
+
+test('the reminder row says when the phone blocks notifications', async () => {
+  const device = createFakeDevice();
+  device.notifications.permission = 'blocked';
+
+  await renderBooking(buildBooking(), device);
+
+  expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
 });
 
 test('a cancelled booking shows a notice in place of the check-in button', async () => {

@@ -52,7 +52,7 @@ test('the button enables itself when the window opens', async () => {
 
 test.each([
   [300, 'You’re on location'],
-  [301, 'Away from the set'],
+  [301, 'Far from the set'],
 ])('%i m from the site reads "%s"', async (distanceM, expectedText) => {
   await openCheckIn({ readings: [getPositionNorthOf(booking, distanceM)] });
 

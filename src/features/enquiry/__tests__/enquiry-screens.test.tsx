@@ -212,6 +212,6 @@ describe('a queued enquiry', () => {
 
     act(() => router.replace('/shortlist'));
 
-    expect(await screen.findByText('1 waiting')).toBeOnTheScreen();
+    expect(await screen.findByText('1 to send')).toBeOnTheScreen();
   });
 });

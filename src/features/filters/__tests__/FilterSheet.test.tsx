@@ -112,7 +112,7 @@ test('filters that match no one have their own empty state', async () => {
   await openSheet();
   selectCity('Kochi');
 
-  await pressButton('Show 0 models');
+  await pressButton('No matches');
 
   expect(await screen.findByText('No one fits these filters')).toBeOnTheScreen();
 });
@@ -120,7 +120,7 @@ test('filters that match no one have their own empty state', async () => {
 test('filters can cover every division', async () => {
   await openSheet();
   selectCity('Kochi');
-  await pressButton('Show 0 models');
+  await pressButton('No matches');
 
   fireEvent.press(screen.getByRole('radio', { name: 'All' }));
 
@@ -130,7 +130,7 @@ test('filters can cover every division', async () => {
 test('clearing filters on All returns to Women', async () => {
   await openSheet();
   selectCity('Kochi');
-  await pressButton('Show 0 models');
+  await pressButton('No matches');
   fireEvent.press(screen.getByRole('radio', { name: 'All' }));
 
   await pressButton('Remove filter: Kochi');

@@ -25,7 +25,7 @@ function closeEnquiry() {
 test('a model’s booking on the requested dates is listed', async () => {
   await renderDetail({ otherBookings: [buildBooking({ status: 'option' })] });
 
-  expect(screen.getByText(/^Option on 12 Feb/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Option for Fri 12 Feb/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -53,6 +53,14 @@ test('a decision made offline is marked and cannot be repeated', async () => {
   expect(screen.getByRole('button', { name: 'Reject Meher Sethi’s photo' })).toBeDisabled();
 });
 
+test('the button of a decision made offline names that decision', async () => {
+  await openQueue({ [QUEUE_ROUTE]: createQueue('first') });
+
+  await pressButton('Reject Meher Sethi’s photo');
+
+  expect(await screen.findByText('Rejected')).toBeOnTheScreen();
+});
+
 test('Approve all is hidden once its approvals are queued', async () => {
   await openQueue({ [QUEUE_ROUTE]: createQueue('a', 'b') });
 

@@ -44,7 +44,7 @@ test('offers only the models that are not shortlisted yet', async () => {
 test('says how many models have left the roster', async () => {
   await openLink([ira.id, randomUUID()]);
 
-  expect(await screen.findByText(/1 is no longer on our roster/)).toBeOnTheScreen();
+  expect(await screen.findByText(/One is no longer on our roster/)).toBeOnTheScreen();
 });
 
 test('a link whose models have all left the roster is out of date', async () => {
