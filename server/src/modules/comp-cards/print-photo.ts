@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import type { Image } from '../../storage/file-urls.js';
 import type { MediaStorage } from '../../storage/media-storage.js';
-import { readPhoto } from '../models/photos.js';
+import { getResizeOptions, readPhoto } from '../models/photos.js';
 import type { Frame } from './layout.js';
 
 const PIXELS_PER_POINT = 240 / 72;
@@ -15,7 +15,7 @@ export interface PrintPhoto {
   jpeg: Buffer;
 }
 
-/** Crops a photo to its frame from the top, lowering the resolution until it fits its byte budget. */
+/** Fits a photo to its frame, lowering the resolution until it meets its byte budget. */
 export async function preparePrintPhoto(
   mediaStorage: MediaStorage,
   photo: Image,
@@ -26,9 +26,11 @@ export async function preparePrintPhoto(
   const maxBytes = frame.width * frame.height * MAX_BYTES_PER_SQUARE_POINT;
   for (let scale = PIXELS_PER_POINT; ; scale *= DOWNSCALE_STEP) {
     const jpeg = await sharp(source)
-      .resize(Math.round(frame.width * scale), Math.round(frame.height * scale), {
-        position: 'top',
-      })
+      .resize(
+        Math.round(frame.width * scale),
+        Math.round(frame.height * scale),
+        getResizeOptions(photo),
+      )
       .jpeg({ quality: JPEG_QUALITY })
       .toBuffer();
     if (jpeg.length <= maxBytes) return { frame, jpeg };

@@ -1,3 +1,5 @@
+import type { ResizeOptions } from 'sharp';
+import { brandColors } from '../../brand.js';
 import type { Image } from '../../storage/file-urls.js';
 import type { MediaStorage } from '../../storage/media-storage.js';
 import type { Media } from '../media/schemas.js';
@@ -9,10 +11,14 @@ export function isLandscape({ width, height }: Image): boolean {
   return width / height > LANDSCAPE_MIN_ASPECT_RATIO;
 }
 
-/**
- * The photos to crop into portrait frames, cover first. Landscape photos after the first are
- * omitted, because the crop can exclude the model.
- */
+/** A portrait is cropped from the top. A landscape stays whole, as a crop can exclude the model. */
+export function getResizeOptions(photo: Image): ResizeOptions {
+  return isLandscape(photo)
+    ? { fit: 'contain', background: brandColors.surface }
+    : { position: 'top' };
+}
+
+/** The photos for portrait frames, cover first. Landscape photos after the first are omitted. */
 export function listFeaturedPhotos(model: Model): Media[] {
   const isCover = (photo: Media): boolean => photo.url === model.cover?.url;
   const photos = model.media.filter((item) => item.kind === 'photo');

@@ -4,7 +4,7 @@ import type { Image } from '../../storage/file-urls.js';
 import type { MediaStorage } from '../../storage/media-storage.js';
 import { FONT_FILES } from '../fonts/font-files.js';
 import { openFont } from '../fonts/open-font.js';
-import { readPhoto } from '../models/photos.js';
+import { getResizeOptions, readPhoto } from '../models/photos.js';
 
 export const PREVIEW_SIZE = { width: 1200, height: 630 };
 
@@ -52,7 +52,7 @@ async function createTileLayer(
   const { width, height, top, radius } = TILE;
   const mask = `<svg width="${width}" height="${height}"><rect width="100%" height="100%" rx="${radius}"/></svg>`;
   const { data, info } = await sharp(await readPhoto(mediaStorage, photo, width))
-    .resize(width, height, { position: 'top' })
+    .resize(width, height, getResizeOptions(photo))
     .composite([{ input: Buffer.from(mask), blend: 'dest-in' }])
     .raw()
     .toBuffer({ resolveWithObject: true });
