@@ -80,7 +80,7 @@ export function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  day: { alignSelf: 'stretch', alignItems: 'center', paddingBottom: 9 },
+  day: { alignSelf: 'stretch', alignItems: 'center', paddingBottom: 7 },
   dots: { height: 7, flexDirection: 'row', alignItems: 'center', gap: 3, marginTop: 1 },
   legend: {
     flexDirection: 'row',

@@ -15,6 +15,7 @@ import { ModelPickerSheet } from '@/features/models/ModelPickerSheet';
 import { ModelRow } from '@/features/models/ModelRow';
 import type { ModelSummary } from '@/features/models/queries';
 import { formatDay } from '@/utils/dates';
+import { preventWrapping } from '@/utils/text';
 import type { ConversionFormValues } from './conversion-form-schema';
 
 /** The enquiry's models as checkboxes, and any others that staff add. */
@@ -64,7 +65,8 @@ export function ModelsField({ enquiry }: { enquiry: EnquiryDetail }): ReactNode 
                   .filter(({ modelId }) => modelId === model.id)
                   .map(({ id, status, callDate }) => (
                     <Text key={id} variant="label" color={status === 'option' ? 'info' : 'accent'}>
-                      {BOOKING_STATUS_BADGES[status].label} for {formatDay(callDate)}
+                      {BOOKING_STATUS_BADGES[status].label} for{' '}
+                      {preventWrapping(formatDay(callDate))}
                     </Text>
                   ))}
               </ModelRow>

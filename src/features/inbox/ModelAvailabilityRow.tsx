@@ -11,13 +11,14 @@ import type { Booking } from '@/features/bookings/queries';
 import { ModelRow } from '@/features/models/ModelRow';
 import type { ModelSummary } from '@/features/models/queries';
 import { formatDay } from '@/utils/dates';
+import { preventWrapping } from '@/utils/text';
 import { getAvailabilityBadge } from './availability';
 
 function BookingLink({ booking }: { booking: Booking }): ReactNode {
   return (
     <Touchable onPress={() => router.push(`/staff/bookings/${booking.id}`)} style={styles.link}>
       <Text variant="caption" color="textSecondary">
-        {`${BOOKING_STATUS_BADGES[booking.status].label} for ${formatDay(booking.callDate)}`}
+        {`${BOOKING_STATUS_BADGES[booking.status].label} for ${preventWrapping(formatDay(booking.callDate))}`}
       </Text>
       <Text variant="caption" color="textMuted">
         {`${formatTimeSpan(booking)}\n${booking.client.company}`}

@@ -62,12 +62,7 @@ export function StaffModelScreen(): ReactNode {
   const query = useModel(id);
   return (
     <Screen
-      header={
-        <StackHeader
-          title={getAvailableData(query)?.displayName ?? 'Model'}
-          accessory={<PendingMark recordId={id} />}
-        />
-      }
+      header={<StackHeader title="Model" accessory={<PendingMark recordId={id} />} />}
       footer={
         getAvailableData(query) && (
           <Button

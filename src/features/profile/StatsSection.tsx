@@ -1,5 +1,11 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type DimensionValue,
+  type ViewStyle,
+} from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -15,6 +21,13 @@ import { getStatRows, type Stat } from './stats';
 const MAX_SHORT_TEXT_LENGTH = 6;
 const EQUAL_COLUMN_WIDTHS: DimensionValue[] = ['24%', '24%', '24%'];
 const LONG_LABEL_COLUMN_WIDTHS: DimensionValue[] = ['23%', '34%', '22%'];
+const HALF_COLUMN_WIDTHS: DimensionValue[] = ['50%', '50%', '50%'];
+const MIN_LONG_LABEL_SCREEN_WIDTH = 360;
+
+function getColumnWidths(stats: Stat[], screenWidth: number): DimensionValue[] {
+  if (stats.every(({ label }) => label.length <= MAX_SHORT_TEXT_LENGTH)) return EQUAL_COLUMN_WIDTHS;
+  return screenWidth < MIN_LONG_LABEL_SCREEN_WIDTH ? HALF_COLUMN_WIDTHS : LONG_LABEL_COLUMN_WIDTHS;
+}
 
 /** Four measurements must share a line on a small phone, so their gap is the smallest. */
 function getTrailingGap({ value }: Stat, rowLength: number): number {
@@ -72,8 +85,7 @@ export function StatsSkeleton(): ReactNode {
 
 export function StatsSection({ model }: { model: Model }): ReactNode {
   const statRows = getStatRows(model, useMeasurementUnit());
-  const hasLongLabel = statRows.flat().some(({ label }) => label.length > MAX_SHORT_TEXT_LENGTH);
-  const columnWidths = hasLongLabel ? LONG_LABEL_COLUMN_WIDTHS : EQUAL_COLUMN_WIDTHS;
+  const columnWidths = getColumnWidths(statRows.flat(), useWindowDimensions().width);
   return (
     <View style={styles.section}>
       <SectionLabel title="Stats" accessory={<UnitControl />} />

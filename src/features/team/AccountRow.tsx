@@ -15,7 +15,8 @@ interface AccountRowProps {
 
 /** Staff have no name, so the email's local part stands for it. */
 export function getAccountName({ email, model }: AccountRowProps['account']): string {
-  return model?.displayName ?? email.slice(0, email.indexOf('@'));
+  // A zero-width space lets a long local part wrap after a dot.
+  return model?.displayName ?? email.slice(0, email.indexOf('@')).replaceAll('.', '.\u200B');
 }
 
 /** A member or an invitation. */

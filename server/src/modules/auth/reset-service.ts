@@ -22,7 +22,7 @@ const REQUESTS_PER_IP: RateLimit = { ...REQUESTS_PER_EMAIL, name: 'reset-ip', ma
 function createInvalidLinkError(): ApiError {
   return new ApiError(
     410,
-    'The link has expired or was already used. You can get a new one in the Chhavi app.',
+    'The link has expired or was already used. Chhavi can send you a new one.',
   );
 }
 
