@@ -71,7 +71,7 @@ const config: ExpoConfig = {
   name: 'Chhavi',
   slug: 'chhavi',
   scheme: 'chhavi',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',

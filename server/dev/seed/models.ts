@@ -27,7 +27,7 @@ async function loadPortfolio(definition: SeedModel): Promise<PortfolioItem[]> {
   const sources = pictures.map((image): MediaSource => ({ kind: 'photo', image }));
   if (hasVideo) {
     const path = join(ARTWORK_DIRECTORY, directoryName, 'showreel.mp4');
-    sources.splice(VIDEO_INDEX, 0, { kind: 'video', path, poster: pictures[0] });
+    sources.splice(VIDEO_INDEX, 0, { kind: 'video', path, poster: pictures.at(-1) });
   }
   const items = sources.map((source): PortfolioItem => ({
     source,

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from './Header';
 import { Text } from './Text';
-import { colors, MOTION_DURATION_MS, sizes, spacing } from '@/constants/theme';
+import { CANVAS_FADE, colors, MOTION_DURATION_MS, sizes, spacing } from '@/constants/theme';
 
 export const OVERLAY_HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
@@ -13,16 +13,13 @@ interface OverlayHeaderProps {
   title?: string;
   /** Hides the content that scrolls under the header, and shows `title`. */
   isSolid?: boolean;
-  /** Darkens the photo behind the status bar, unless the photo has its own scrim. */
-  hasScrim?: boolean;
   accessory?: ReactNode;
 }
 
-/** The header of a full-bleed screen that starts with a photo. */
+/** The header of a full-bleed screen that starts with a photo. It darkens the status bar. */
 export function OverlayHeader({
   title,
   isSolid = false,
-  hasScrim,
   accessory,
 }: OverlayHeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -31,12 +28,12 @@ export function OverlayHeader({
   }));
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-      {hasScrim && (
-        <LinearGradient
-          colors={[colors.scrim, colors.canvasClear]}
-          style={[StyleSheet.absoluteFill, styles.passThrough]}
-        />
-      )}
+      <LinearGradient
+        colors={CANVAS_FADE}
+        start={{ x: 0, y: 1 }}
+        end={{ x: 0, y: 0 }}
+        style={[StyleSheet.absoluteFill, styles.passThrough]}
+      />
       <Animated.View style={[styles.background, !isSolid && styles.passThrough, fadeStyle]} />
       <BackButton isOverPhoto={!isSolid} />
       <Animated.View aria-hidden={!isSolid} style={[styles.title, styles.passThrough, fadeStyle]}>

@@ -120,7 +120,7 @@ export function BlockList(blockContext: BlockContext): ReactNode {
       </Section>
       {menuIndex !== null && (
         <OptionSheet
-          title={`Block ${menuIndex + 1}`}
+          title={BLOCK_TYPES[getValues(`blocks.${menuIndex}.type`)].label}
           isOpen
           options={listMenuOptions(menuIndex)}
           onClose={() => setMenuIndex(null)}

@@ -56,7 +56,7 @@ export function ArticleScreen(): ReactNode {
     return (
       <Screen isFullBleed>
         <ArticleSkeleton />
-        <OverlayHeader hasScrim />
+        <OverlayHeader />
       </Screen>
     );
   }

@@ -69,7 +69,7 @@ export function ArticleView({ article, query, accessory, children }: ArticleView
           {children}
         </View>
       </ScrollView>
-      <OverlayHeader hasScrim title={headline} isSolid={!isCoverVisible} accessory={accessory} />
+      <OverlayHeader title={headline} isSolid={!isCoverVisible} accessory={accessory} />
     </>
   );
 }

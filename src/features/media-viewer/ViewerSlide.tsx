@@ -26,11 +26,14 @@ export function ViewerSlide({ item, index, itemCount }: ViewerSlideProps): React
   const { width, height } = useWindowDimensions();
   const state = use(SlideStateContext);
   const isActive = index === state?.activeIndex;
+  const size = fitContainer(item.width / item.height, { width, height });
   return (
     <View aria-hidden={!isActive}>
       <RemoteImage
         image={item}
-        {...fitContainer(item.width / item.height, { width, height })}
+        // At a fractional size, the poster shows along the edge of its video.
+        width={Math.round(size.width)}
+        height={Math.round(size.height)}
         radius={0}
         accessibilityLabel={describeItem(item.kind, index, itemCount)}
       >

@@ -12,13 +12,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { ModelThumbnail } from '@/features/models/ModelRow';
 import type { ModelSummary } from '@/features/models/queries';
-import { useQueuedChanges } from '@/features/offline/use-queued-changes';
 import { formatTimeAgo } from '@/utils/dates';
 import { formatCount, joinDetails } from '@/utils/text';
 import { MediaPreview } from './MediaPreview';
 import { useMediaWrites } from './mutations';
 import type { Media, PendingMediaGroup } from './queries';
-import { useHasUnsentWrite, useItemsWithoutUnsentWrite } from './unsent-writes';
+import { useHasUnsentWrite, useItemsWithoutUnsentWrite, useQueuedStatus } from './unsent-writes';
 
 // A 3:4 portrait fills the width of a tall phone, with its buttons still in view.
 export const PREVIEW_HEIGHT_RATIO = 0.56;
@@ -67,7 +66,7 @@ interface ApprovalCardProps {
 export function ApprovalCard({ model, item }: ApprovalCardProps): ReactNode {
   const writes = useMediaWrites(model);
   const hasUnsentWrite = useHasUnsentWrite(item);
-  const queuedStatus = useQueuedChanges('/media/{id}')(item.id).status;
+  const queuedStatus = useQueuedStatus(item);
   const buttonProps = { isCompact: true, isDisabled: writes.isSaving || hasUnsentWrite };
   const subject = `${model.displayName}’s ${item.kind}`;
 

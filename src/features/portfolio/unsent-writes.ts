@@ -1,3 +1,4 @@
+import { useQueuedChanges } from '@/features/offline/use-queued-changes';
 import { useQueueEntries } from '@/services/offline-queue/hooks';
 import type { Media } from './queries';
 
@@ -12,4 +13,16 @@ export function useItemsWithoutUnsentWrite(items: Media[]): Media[] {
 
 export function useHasUnsentWrite(item: Media): boolean {
   return useItemsWithoutUnsentWrite([item]).length === 0;
+}
+
+/** The decision that an unsent write, for this item alone or for several, will apply to `item`. */
+export function useQueuedStatus(item: Media): Media['status'] | undefined {
+  const queuedChanges = useQueuedChanges('/media/{id}')(item.id);
+  const bulkApprovals = useQueueEntries(
+    ({ request, status, recordIds }) =>
+      request.path === '/models/{id}/media-approvals' &&
+      status === 'queued' &&
+      recordIds.includes(item.id),
+  );
+  return bulkApprovals.length > 0 ? 'approved' : queuedChanges.status;
 }

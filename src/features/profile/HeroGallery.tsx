@@ -1,17 +1,12 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { FlatList, Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FlatList, Pressable, View } from 'react-native';
 import { getDisplayedWidthPx, selectVariantUrl, type Size } from '@/components/ui/image-source';
 import { RemoteImage } from '@/components/ui/RemoteImage';
-import { CANVAS_FADE } from '@/constants/theme';
 import { describeItem } from '@/features/media-viewer/media-labels';
 import type { ModelSummary } from '@/features/models/queries';
 import { getGridLayout } from '@/features/roster/grid-layout';
 import type { Schemas } from '@/services/api/types';
 import { CAPTION_TEXT_HEIGHT, HeroCaption } from './HeroCaption';
-
-const STATUS_BAR_FADE_HEIGHT = 72;
 
 type Slide = Schemas['Image'] & Partial<Schemas['Media']>;
 
@@ -44,7 +39,6 @@ export function HeroGallery({
   height,
   onPressItem,
 }: HeroGalleryProps): ReactNode {
-  const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<Slide>>(null);
   const [scrolledIndex, setScrolledIndex] = useState(0);
   const slides: Slide[] = items.length > 0 || !model.cover ? items : [model.cover];
@@ -97,24 +91,7 @@ export function HeroGallery({
           </Pressable>
         )}
       />
-      <LinearGradient
-        colors={CANVAS_FADE}
-        start={{ x: 0, y: 1 }}
-        end={{ x: 0, y: 0 }}
-        style={[styles.statusBarScrim, { height: insets.top + STATUS_BAR_FADE_HEIGHT }]}
-      />
       <HeroCaption model={model} items={items} activeIndex={activeIndex} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  statusBarScrim: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    opacity: 0.85,
-    pointerEvents: 'none',
-  },
-});

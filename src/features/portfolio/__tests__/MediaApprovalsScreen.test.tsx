@@ -61,6 +61,14 @@ test('the button of a decision made offline names that decision', async () => {
   expect(await screen.findByText('Rejected')).toBeOnTheScreen();
 });
 
+test('a queued Approve all marks each item as approved', async () => {
+  await openQueue({ [QUEUE_ROUTE]: createQueue('a', 'b') });
+
+  await pressButton('Approve all for Meher Sethi');
+
+  expect(await screen.findAllByText('Approved')).toHaveLength(2);
+});
+
 test('Approve all is hidden once its approvals are queued', async () => {
   await openQueue({ [QUEUE_ROUTE]: createQueue('a', 'b') });
 
