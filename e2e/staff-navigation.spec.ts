@@ -33,7 +33,7 @@ test('each row of More opens its screen', async ({ phone }) => {
   for (const [rowName, expectedText] of [
     [/^Enquiries/, 'Sahyadri Outdoors'],
     [/^Check-ins/, 'Far from the set'],
-    [/^Media.*waiting/, 'Approve all'],
+    [/^Media.*to approve/, 'Approve all'],
     [/^Auditions/, 'Bridal couture week casting'],
     [/^Insider editor/, 'Drafts'],
     [/^Team and invitations/, 'booker'],
